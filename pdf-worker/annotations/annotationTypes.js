@@ -1,0 +1,62 @@
+import {PDFName} from 'pdf-lib';
+import {readDictionary, readItems, readName, readValue} from './pdfValues';
+
+const TYPES_BY_INTENT = {
+  CircleDimension: 'length',
+  FreeTextCallout: 'callout',
+  LineDimension: 'length',
+  PolygonCloud: 'cloud',
+  PolygonCount: 'symbol',
+  PolygonDimension: 'area',
+  PolygonRadius: 'radius',
+  PolygonVolume: 'volume',
+  PolyLineDimension: 'length',
+  SquareImage: 'image',
+};
+
+const TYPES_BY_SUBTYPE = {
+  Circle: 'ellipse',
+  FreeText: 'text',
+  Highlight: 'highlighter',
+  Ink: 'pen',
+  Line: 'line',
+  Polygon: 'polygon',
+  PolyLine: 'polyline',
+  Square: 'rectangle',
+  Squiggly: 'highlighter',
+  Stamp: 'stamp',
+  StrikeOut: 'highlighter',
+  Underline: 'highlighter',
+};
+
+function hasArrowhead(dictionary) {
+  return readItems(dictionary, 'LE').some(
+    ending =>
+      ending instanceof PDFName && ending.decodeText().includes('Arrow'),
+  );
+}
+
+/** Returns the Keelmark markup type that is nearest to the annotation. /Subj is free text and is not used. */
+export function getNearestMarkupType(dictionary) {
+  const subtype = readName(dictionary, 'Subtype');
+  const intent = readName(dictionary, 'IT');
+  const isCloudy = readName(readDictionary(dictionary, 'BE'), 'S') === 'C';
+  if (intent === 'PolyLineDimension' && !readValue(dictionary, 'RiseDrop')) {
+    return 'perimeter';
+  }
+  if (Object.hasOwn(TYPES_BY_INTENT, intent)) {
+    return TYPES_BY_INTENT[intent];
+  }
+  if (isCloudy && subtype !== 'FreeText') {
+    return 'cloud';
+  }
+  if (subtype === 'Line' && hasArrowhead(dictionary)) {
+    return 'arrow';
+  }
+  if (subtype === 'Ink' && readName(dictionary, 'BM') === 'Multiply') {
+    return 'highlighter';
+  }
+  return Object.hasOwn(TYPES_BY_SUBTYPE, subtype)
+    ? TYPES_BY_SUBTYPE[subtype]
+    : 'note';
+}
