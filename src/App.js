@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {useAppLifecycle} from 'hooks/useAppLifecycle';
+import {ServicesContext} from 'hooks/useServices';
+import {createAppServices} from 'services/createAppServices';
+import {createStore} from 'store/index';
+
+const AppContent = () => {
+  useAppLifecycle();
+  return null;
+};
+
+const App = ({services: platformServices}) => {
+  const [services] = useState(() => createAppServices(platformServices));
+  const [store] = useState(() => createStore(services));
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <ServicesContext.Provider value={services}>
+          <Provider store={store}>
+            <AppContent />
+          </Provider>
+        </ServicesContext.Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({root: {flex: 1}});
+
+export default App;

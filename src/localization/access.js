@@ -1,0 +1,3 @@
+export const accessText = {
+  annotationsForbidden: 'This PDF’s author doesn’t allow comments or markups.',
+};

@@ -1,0 +1,20 @@
+export const commonErrorText = {
+  storageFull:
+    'This device is out of storage. Free up some space and try again.',
+  offline: 'Offline — reconnect to continue',
+  cancelled: 'Cancelled.',
+  permissionDenied: 'You don’t have permission to do that.',
+  recordTooLarge: 'That is too large to save. Split it into smaller parts.',
+  newerFormat:
+    'Your work was saved by a newer version of Keelmark. Update the app to open it.',
+  unknown: 'Something went wrong. Please try again.',
+};
+
+/** Returns the user's sentence for `error.code`. A message may be a function of `error.details`. */
+export function describeError(error, domainMessages = {}) {
+  const message =
+    domainMessages[error?.code] ??
+    commonErrorText[error?.code] ??
+    commonErrorText.unknown;
+  return typeof message === 'function' ? message(error.details) : message;
+}

@@ -1,0 +1,11 @@
+/** Runs asynchronous tasks one at a time, in call order. A rejected task does not stop later ones. */
+export function createSerialQueue() {
+  let previousTask = Promise.resolve();
+
+  return {
+    runTask(task) {
+      previousTask = previousTask.then(task, task);
+      return previousTask;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export const selectAccountStatus = state => state.account.status;
+export const selectLaunchErrorCode = state => state.account.launchErrorCode;
+export const selectUser = state => state.account.user;

@@ -1,0 +1,44 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import account, {accountClosed} from './account/slice';
+import documents from './documents/slice';
+import network from './network/slice';
+import notices from './notices/slice';
+import records from './records/reducer';
+import viewer from './viewer/slice';
+
+const combinedReducer = combineReducers({
+  account,
+  documents,
+  network,
+  notices,
+  records,
+  viewer,
+});
+
+/** Signing out drops everything that belongs to the account. */
+function rootReducer(state, action) {
+  const keptState = accountClosed.match(action)
+    ? {network: state.network}
+    : state;
+  return combinedReducer(keptState, action);
+}
+
+export function createStore(services) {
+  const listenerMiddleware = createListenerMiddleware({
+    onError: error => services.crashReporter.notify(error),
+  });
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        // Both checks walk every markup on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listenerMiddleware.middleware),
+  });
+}

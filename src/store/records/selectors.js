@@ -1,0 +1,134 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getFieldKey} from './collections';
+
+const EMPTY_LIST = [];
+const EMPTY_MAP = new Map();
+
+export const selectContent = (state, documentId) => state.records[documentId];
+
+const createRecordsSelector = kind => (state, documentId) =>
+  selectContent(state, documentId)?.[kind] ?? EMPTY_MAP;
+
+export const selectStructure = (state, documentId) =>
+  selectContent(state, documentId)?.structure;
+
+export const selectPages = (state, documentId) =>
+  selectStructure(state, documentId)?.pages ?? EMPTY_LIST;
+
+export const selectPagesById = createSelector(
+  selectPages,
+  pages => new Map(pages.map(page => [page.id, page])),
+);
+
+export const selectForeignAnnotations = (state, documentId) =>
+  selectStructure(state, documentId)?.annotations ?? EMPTY_LIST;
+
+const selectForeignAnnotationsById = createSelector(
+  selectForeignAnnotations,
+  annotations =>
+    new Map(annotations.map(annotation => [annotation.id, annotation])),
+);
+
+const selectMarkupRecords = createRecordsSelector('markups');
+
+/** Keelmark's markups, without deleted ones and those whose page was deleted. */
+export const selectMarkups = createSelector(
+  [selectMarkupRecords, selectPagesById],
+  (markupsById, pagesById) =>
+    Array.from(markupsById.values()).filter(
+      markup => !markup.deleted && pagesById.has(markup.pageId),
+    ),
+);
+
+/** One page's markups, back to front. */
+export const selectPageMarkups = createSelector(
+  [selectMarkups, (state, documentId, pageId) => pageId],
+  (markups, pageId) =>
+    markups
+      .filter(markup => markup.pageId === pageId)
+      .sort((a, b) => a.zIndex - b.zIndex || (a.id < b.id ? -1 : 1)),
+);
+
+/** Returns a Keelmark markup or another program's annotation. */
+export function selectMarkup(state, documentId, markupId) {
+  const markup = selectMarkupRecords(state, documentId).get(markupId);
+  if (markup) {
+    return markup.deleted ? undefined : markup;
+  }
+  return selectForeignAnnotationsById(state, documentId).get(markupId);
+}
+
+const isLaterChange = (change, other) =>
+  change.modifiedAt === other.modifiedAt
+    ? change.id > other.id
+    : change.modifiedAt > other.modifiedAt;
+
+/** The effective change of each field, by `getFieldKey(targetId, field)`. */
+export const selectLatestChanges = createSelector(
+  createRecordsSelector('changes'),
+  changesById => {
+    const latestChanges = new Map();
+    changesById.forEach(change => {
+      const key = getFieldKey(change.targetId, change.field);
+      const latestChange = latestChanges.get(key);
+      if (
+        !change.deleted &&
+        (!latestChange || isLaterChange(change, latestChange))
+      ) {
+        latestChanges.set(key, change);
+      }
+    });
+    return latestChanges;
+  },
+);
+
+export const selectFieldChange = (state, documentId, targetId, field) =>
+  selectLatestChanges(state, documentId).get(getFieldKey(targetId, field));
+
+/** Returns null for a field that was never set, or whose first change was undone. */
+export const selectFieldValue = (state, documentId, targetId, field) =>
+  selectFieldChange(state, documentId, targetId, field)?.value ?? null;
+
+function groupByMarkup(recordsById, compareRecords) {
+  const groups = new Map();
+  const records = Array.from(recordsById.values())
+    .filter(record => !record.deleted)
+    .sort(compareRecords);
+  for (const record of records) {
+    groups.set(record.markupId, [
+      ...(groups.get(record.markupId) ?? []),
+      record,
+    ]);
+  }
+  return groups;
+}
+
+export const selectRepliesByMarkup = createSelector(
+  createRecordsSelector('replies'),
+  replies => groupByMarkup(replies, (a, b) => a.createdAt - b.createdAt),
+);
+
+export const selectAttachmentsByMarkup = createSelector(
+  createRecordsSelector('attachments'),
+  attachments => groupByMarkup(attachments, (a, b) => a.order - b.order),
+);
+
+export const selectNextPunchNumber = (state, documentId) =>
+  (selectContent(state, documentId)?.lastPunchNumber ?? 0) + 1;
+
+export const selectCanUndo = (state, documentId) =>
+  selectContent(state, documentId)?.history.undoSteps.length > 0;
+
+export const selectCanRedo = (state, documentId) =>
+  selectContent(state, documentId)?.history.redoSteps.length > 0;
+
+/** Returns 'failed', 'saving' or 'saved', over all loaded documents. */
+export function selectSaveState(state) {
+  const contents = Object.values(state.records);
+  if (contents.some(content => content.hasSaveFailed)) {
+    return 'failed';
+  }
+  return contents.some(content => content.unsavedEdits.length > 0)
+    ? 'saving'
+    : 'saved';
+}
