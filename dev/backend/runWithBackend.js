@@ -1,0 +1,50 @@
+const {spawn} = require('node:child_process');
+const {once} = require('node:events');
+const fs = require('node:fs');
+const fakeServerStarters = require('./fakeServers');
+const {getBackendPorts} = require('./ports');
+const {startEmulators} = require('./startEmulators');
+
+function waitForStopSignal() {
+  return new Promise(resolve => {
+    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(name => process.on(name, resolve));
+  });
+}
+
+async function runCommand(command) {
+  const child = spawn(command, {shell: true, stdio: 'inherit'});
+  const [exitCode] = await once(child, 'exit');
+  return exitCode ?? 1;
+}
+
+/** Starts the fake servers and emulators, runs `task`, and stops them when it ends or on Ctrl-C. */
+async function runWithBackend({dataDirectory, keepsData}, task) {
+  const ports = getBackendPorts();
+  const stopSignal = waitForStopSignal();
+  fs.mkdirSync(dataDirectory, {recursive: true});
+  const servers = await Promise.all(
+    fakeServerStarters.map(startServer => startServer({ports, dataDirectory})),
+  );
+  const environment = Object.assign(
+    {},
+    ...servers.map(server => server.environment),
+  );
+  console.log('Starting the Firebase emulators…');
+  const emulators = await startEmulators({
+    ports,
+    dataDirectory,
+    environment,
+    keepsData,
+  });
+  try {
+    const taskResult = emulators.ready.then(() =>
+      task({ports, logPath: emulators.logPath}),
+    );
+    await Promise.race([taskResult, stopSignal]);
+  } finally {
+    await emulators.close();
+    await Promise.all(servers.map(server => server.close()));
+  }
+}
+
+module.exports = {runCommand, runWithBackend};

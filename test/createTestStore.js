@@ -1,0 +1,35 @@
+import {createAppServices} from 'services/createAppServices';
+import {openAccount} from 'store/account/lifecycle';
+import {createStore} from 'store/index';
+import {connectivityChanged} from 'store/network/slice';
+import {createMemoryFileSystem} from '../dev/standIns/createMemoryFileSystem';
+import {createMemoryKeyValueStorage} from '../dev/standIns/createMemoryKeyValueStorage';
+
+export const TEST_USER = {
+  id: 'site-lead',
+  displayName: 'Site lead',
+  email: 'site.lead@keelmark.test',
+  initials: 'SL',
+  color: '#1668DC',
+};
+
+/**
+ * Resolves `{store, services}` with in-memory storage and `user` signed in. Pass an earlier
+ * result's `fileSystem` and `keyValueStorage` to simulate a restart. Watchers are not started.
+ */
+export async function createTestStore({
+  user = TEST_USER,
+  isOnline = true,
+  ...platformServices
+} = {}) {
+  const services = createAppServices({
+    fileSystem: createMemoryFileSystem(),
+    keyValueStorage: createMemoryKeyValueStorage(),
+    crashReporter: {setUser() {}, notify: error => console.error(error)},
+    ...platformServices,
+  });
+  const store = createStore(services);
+  store.dispatch(connectivityChanged(isOnline));
+  await store.dispatch(openAccount(user));
+  return {store, services};
+}
