@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native';
+import Icon from 'common/Icon';
+import Touchable from 'common/Touchable';
+import {colors, radii, sizes} from 'theme';
+
+export default function IconButton({
+  icon,
+  label,
+  color = colors.text,
+  size,
+  isActive,
+  isOutlined = false,
+  style,
+  ...touchableProps
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isActive}
+      style={[
+        styles.button,
+        isOutlined && styles.outlined,
+        isActive && styles.active,
+        style,
+      ]}
+      {...touchableProps}>
+      <Icon
+        icon={icon}
+        size={size}
+        color={isActive ? colors.accentText : color}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+  },
+  outlined: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  active: {backgroundColor: colors.accentTint},
+});

@@ -1,0 +1,24 @@
+import {useEffect, useRef} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** Consumes Android's back button while `isEnabled`. The handler enabled last wins. */
+export function useBackHandler(isEnabled, onBack) {
+  const onBackRef = useRef(onBack);
+  useEffect(() => {
+    onBackRef.current = onBack;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBackRef.current();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
