@@ -1,0 +1,75 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {z} from 'zod';
+import Dialog from 'common/Dialog';
+import FormField from 'common/FormField';
+import Text from 'common/Text';
+import {commonText} from 'localization/common';
+import {describeError} from 'localization/errors';
+
+const MAX_NAME_LENGTH = 120;
+const nameSchema = z
+  .string()
+  .trim()
+  .min(1, commonText.required)
+  .max(MAX_NAME_LENGTH, commonText.tooLong(MAX_NAME_LENGTH));
+
+/**
+ * Asks for one value, validated by the zod `schema`. Awaits `onSubmit(value)`, then calls
+ * `onClose`; a rejection is shown under the field. `fieldProps` go to TextField.
+ */
+export default function PromptDialog({
+  message,
+  label = commonText.name,
+  initialValue = '',
+  schema = nameSchema,
+  submitLabel = commonText.save,
+  cancelLabel = commonText.cancel,
+  errorMessages,
+  fieldProps,
+  onSubmit,
+  onClose,
+  ...dialogProps
+}) {
+  const {control, handleSubmit, setError, formState} = useForm({
+    defaultValues: {value: initialValue},
+    resolver: zodResolver(z.object({value: schema})),
+  });
+
+  const submitForm = handleSubmit(async ({value}) => {
+    try {
+      await onSubmit(value);
+      onClose();
+    } catch (error) {
+      setError('value', {message: describeError(error, errorMessages)});
+    }
+  });
+
+  return (
+    <Dialog
+      width={440}
+      onClose={onClose}
+      hasUnsavedInput={formState.isDirty}
+      actions={[
+        {label: cancelLabel, variant: 'secondary', onPress: onClose},
+        {
+          label: submitLabel,
+          isBusy: formState.isSubmitting,
+          onPress: submitForm,
+        },
+      ]}
+      {...dialogProps}>
+      {message ? <Text isSecondary>{message}</Text> : null}
+      <FormField
+        control={control}
+        name="value"
+        label={label}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+        {...fieldProps}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,84 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {TONE_ICONS} from 'common/Banner';
+import Icon from 'common/Icon';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {colors, radii, shadows, sizes, spacing, tones} from 'theme';
+import {presentActiveToast} from './showToast';
+
+// Clears the bottom bar, the tool strip and the page control.
+const BOTTOM_OFFSET = 84;
+
+function renderMessage({props: {text, tone, action}, isVisible, hide}) {
+  if (!isVisible) {
+    return null;
+  }
+
+  function handleAction() {
+    hide();
+    action.onPress();
+  }
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        !action && styles.passive,
+        tone === 'error' && styles.error,
+      ]}>
+      <Icon icon={TONE_ICONS[tone]} size={20} color={tones[tone].tint} />
+      <Text color={colors.textInverse} numberOfLines={5} style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <Text weight="semibold" color={colors.accentTint}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {message: renderMessage, success: () => null};
+
+export default function ToastHost({position = 'bottom'}) {
+  const insets = useSafeAreaInsets();
+  useEffect(() => presentActiveToast, []);
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position={position}
+      topOffset={insets.top + spacing.lg}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: 560,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.railRaised,
+    ...shadows.floating,
+  },
+  passive: {pointerEvents: 'none'},
+  error: {backgroundColor: tones.error.text},
+  text: {flexShrink: 1, padding: spacing.md},
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,2 @@
+export {showErrorToast, showToast} from './showToast';
+export {default as ToastHost} from './ToastHost';
