@@ -1,11 +1,6 @@
 import {PDFDict, PDFRef} from 'pdf-lib';
-import {
-  readDictionary,
-  readName,
-  readRawItems,
-  readText,
-  readValue,
-} from './pdfValues';
+import {getDictionary, getEntry, getText} from '../pdfLib/readObjects';
+import {getPlainText, getRawElements} from './pdfValues';
 
 const NON_MARKUP_SUBTYPES = new Set([
   'Link',
@@ -18,17 +13,17 @@ const NON_MARKUP_SUBTYPES = new Set([
 const SHX_TEXT_AUTHOR = 'AutoCAD SHX Text';
 
 function isMarkupAnnotation(dictionary) {
-  const subtype = readName(dictionary, 'Subtype');
+  const subtype = getText(dictionary, 'Subtype');
   return (
     subtype !== undefined &&
     !NON_MARKUP_SUBTYPES.has(subtype) &&
-    readText(dictionary, 'T') !== SHX_TEXT_AUTHOR
+    getPlainText(dictionary, 'T') !== SHX_TEXT_AUTHOR
   );
 }
 
 /** Returns `{dictionary, ref}` for each dictionary in the page's /Annots; a direct one has no `ref`. */
 export function listPageAnnotations(pageNode) {
-  return readRawItems(pageNode, 'Annots')
+  return getRawElements(pageNode, 'Annots')
     .map(item => ({
       dictionary: pageNode.context.lookup(item),
       ref: item instanceof PDFRef ? item : undefined,
@@ -41,7 +36,7 @@ function findRoot(dictionary, pageDictionaries) {
   const visited = new Set([dictionary]);
   let current = dictionary;
   for (;;) {
-    const parent = readDictionary(current, 'IRT');
+    const parent = getDictionary(current, 'IRT');
     if (!pageDictionaries.has(parent)) {
       return current;
     }
@@ -54,10 +49,10 @@ function findRoot(dictionary, pageDictionaries) {
 }
 
 function getThreadRole(dictionary) {
-  if (readName(dictionary, 'RT') === 'Group') {
+  if (getText(dictionary, 'RT') === 'Group') {
     return 'members';
   }
-  return readValue(dictionary, 'State') ? 'states' : 'replies';
+  return getEntry(dictionary, 'State') ? 'states' : 'replies';
 }
 
 /**

@@ -1,5 +1,10 @@
 import {PDFName} from 'pdf-lib';
-import {readDictionary, readItems, readName, readValue} from './pdfValues';
+import {
+  getDictionary,
+  getElements,
+  getEntry,
+  getText,
+} from '../pdfLib/readObjects';
 
 const TYPES_BY_INTENT = {
   CircleDimension: 'length',
@@ -30,7 +35,7 @@ const TYPES_BY_SUBTYPE = {
 };
 
 function hasArrowhead(dictionary) {
-  return readItems(dictionary, 'LE').some(
+  return getElements(getEntry(dictionary, 'LE')).some(
     ending =>
       ending instanceof PDFName && ending.decodeText().includes('Arrow'),
   );
@@ -38,10 +43,10 @@ function hasArrowhead(dictionary) {
 
 /** Returns the Keelmark markup type that is nearest to the annotation. /Subj is free text and is not used. */
 export function getNearestMarkupType(dictionary) {
-  const subtype = readName(dictionary, 'Subtype');
-  const intent = readName(dictionary, 'IT');
-  const isCloudy = readName(readDictionary(dictionary, 'BE'), 'S') === 'C';
-  if (intent === 'PolyLineDimension' && !readValue(dictionary, 'RiseDrop')) {
+  const subtype = getText(dictionary, 'Subtype');
+  const intent = getText(dictionary, 'IT');
+  const isCloudy = getText(getDictionary(dictionary, 'BE'), 'S') === 'C';
+  if (intent === 'PolyLineDimension' && !getEntry(dictionary, 'RiseDrop')) {
     return 'perimeter';
   }
   if (Object.hasOwn(TYPES_BY_INTENT, intent)) {
@@ -53,7 +58,7 @@ export function getNearestMarkupType(dictionary) {
   if (subtype === 'Line' && hasArrowhead(dictionary)) {
     return 'arrow';
   }
-  if (subtype === 'Ink' && readName(dictionary, 'BM') === 'Multiply') {
+  if (subtype === 'Ink' && getText(dictionary, 'BM') === 'Multiply') {
     return 'highlighter';
   }
   return Object.hasOwn(TYPES_BY_SUBTYPE, subtype)

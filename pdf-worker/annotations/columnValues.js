@@ -2,11 +2,11 @@
 import {PDFArray, PDFBool, PDFDict} from 'pdf-lib';
 import {
   decodeText,
-  readItems,
-  readName,
-  readText,
-  readValue,
-} from './pdfValues';
+  getElements,
+  getEntry,
+  getText,
+} from '../pdfLib/readObjects';
+import {getPlainText} from './pdfValues';
 
 export const COLUMNS_KEY = 'BSIAnnotColumns';
 export const COLUMN_VALUES_KEY = 'BSIColumnData';
@@ -20,28 +20,32 @@ function readChoice(item) {
 
 /** Returns `{id, dictionary}` for every array index, deleted columns included. */
 export function readColumnEntries(catalog) {
-  return readItems(catalog, COLUMNS_KEY).map((item, index) => {
+  return getElements(getEntry(catalog, COLUMNS_KEY)).map((item, index) => {
     const dictionary = item instanceof PDFDict ? item : undefined;
-    const id = readText(dictionary, COLUMN_ID_KEY) || `imported-${index}`;
+    const id = getPlainText(dictionary, COLUMN_ID_KEY) || `imported-${index}`;
     return {id, dictionary};
   });
 }
 
 export function isColumnDeleted({dictionary}) {
-  return !dictionary || readValue(dictionary, 'Deleted') === PDFBool.True;
+  return !dictionary || getEntry(dictionary, 'Deleted') === PDFBool.True;
 }
 
 export function readColumnDefinition({dictionary}) {
   return {
-    name: readText(dictionary, 'Name'),
-    kind: KINDS_BY_SUBTYPE[readName(dictionary, 'Subtype')] ?? 'text',
-    choices: readItems(dictionary, 'Items').map(readChoice).filter(Boolean),
+    name: getPlainText(dictionary, 'Name'),
+    kind: KINDS_BY_SUBTYPE[getText(dictionary, 'Subtype')] ?? 'text',
+    choices: getElements(getEntry(dictionary, 'Items'))
+      .map(readChoice)
+      .filter(Boolean),
   };
 }
 
 /** Returns the annotation's non-empty values by column id. */
 export function readColumnValues(dictionary, columnEntries) {
-  const values = readItems(dictionary, COLUMN_VALUES_KEY).map(decodeText);
+  const values = getElements(getEntry(dictionary, COLUMN_VALUES_KEY)).map(
+    decodeText,
+  );
   return Object.fromEntries(
     columnEntries.flatMap((entry, index) =>
       values[index] && !isColumnDeleted(entry)

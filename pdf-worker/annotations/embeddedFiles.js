@@ -1,28 +1,24 @@
-import {
-  readDictionary,
-  readName,
-  readNumber,
-  readStream,
-  readText,
-} from './pdfValues';
+import {getDictionary, getNumber, getText} from '../pdfLib/readObjects';
+import {getPlainText, getStream} from './pdfValues';
 
 const DEFAULT_FILE_NAME = 'Attachment';
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
 
 /** Returns `{name, mimeType, sizeBytes, stream}` for a FileAttachment annotation that embeds its file. */
 export function readEmbeddedFile(dictionary) {
-  const specification = readDictionary(dictionary, 'FS');
-  const streams = readDictionary(specification, 'EF');
-  const stream = readStream(streams, 'F') ?? readStream(streams, 'UF');
+  const specification = getDictionary(dictionary, 'FS');
+  const streams = getDictionary(specification, 'EF');
+  const stream = getStream(streams, 'F') ?? getStream(streams, 'UF');
   if (!stream) {
     return undefined;
   }
-  const path = readText(specification, 'UF') || readText(specification, 'F');
+  const path =
+    getPlainText(specification, 'UF') || getPlainText(specification, 'F');
   return {
     name: path.split(/[\\/]/).pop() || DEFAULT_FILE_NAME,
-    mimeType: readName(stream.dict, 'Subtype') ?? DEFAULT_MIME_TYPE,
+    mimeType: getText(stream.dict, 'Subtype') ?? DEFAULT_MIME_TYPE,
     sizeBytes:
-      readNumber(readDictionary(stream.dict, 'Params'), 'Size') ??
+      getNumber(getDictionary(stream.dict, 'Params'), 'Size') ??
       stream.contents.length,
     stream,
   };

@@ -1,118 +1,49 @@
-// Readers return undefined, or an empty value, for an entry that is missing or has the wrong type.
+// Annotation values: tolerant readers in the manner of pdfLib/readObjects, and their writers.
 import {
   decodePDFRawStream,
-  hasUtf16BOM,
   parseDate,
   PDFArray,
-  PDFDict,
-  pdfDocEncodingDecode,
   PDFHexString,
-  PDFName,
-  PDFNumber,
   PDFRawStream,
   PDFString,
-  utf16Decode,
 } from 'pdf-lib';
+import {getEntry, getText} from '../pdfLib/readObjects';
 
-const UTF8_BOM = [0xef, 0xbb, 0xbf];
 const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
 
-export function readValue(dictionary, key) {
-  return dictionary?.lookup(PDFName.of(key));
+// Initializing the compressor costs more than it saves on the thousands of small streams in an export.
+const MIN_COMPRESSED_LENGTH = 1024;
+
+export function getStream(dictionary, key) {
+  const value = getEntry(dictionary, key);
+  return value instanceof PDFRawStream ? value : undefined;
 }
 
-function readInstance(dictionary, key, type) {
-  const value = readValue(dictionary, key);
-  return value instanceof type ? value : undefined;
+/** Returns the array's elements as they are stored: references stay references. */
+export function getRawElements(dictionary, key) {
+  const value = getEntry(dictionary, key);
+  return value instanceof PDFArray ? value.asArray() : [];
 }
 
-export function readDictionary(dictionary, key) {
-  return readInstance(dictionary, key, PDFDict);
-}
-
-export function readStream(dictionary, key) {
-  return readInstance(dictionary, key, PDFRawStream);
-}
-
-export function readName(dictionary, key) {
-  return readInstance(dictionary, key, PDFName)?.decodeText();
-}
-
-export function readNumber(dictionary, key) {
-  return readInstance(dictionary, key, PDFNumber)?.asNumber();
-}
-
-/** Returns the array's items as they are stored: references stay references. */
-export function readRawItems(dictionary, key) {
-  return readInstance(dictionary, key, PDFArray)?.asArray() ?? [];
-}
-
-/** Returns the array's items with references resolved. */
-export function readItems(dictionary, key) {
-  return readRawItems(dictionary, key).map(item =>
-    dictionary.context.lookup(item),
-  );
-}
-
-export function readDictionaries(dictionary, key) {
-  return readItems(dictionary, key).filter(item => item instanceof PDFDict);
-}
-
-export function readNumbers(dictionary, key) {
-  return readItems(dictionary, key)
-    .filter(item => item instanceof PDFNumber)
-    .map(item => item.asNumber());
-}
-
-/** Returns a normalized [minX, minY, maxX, maxY]. */
-export function readRectangle(dictionary, key) {
-  const numbers = readNumbers(dictionary, key);
-  if (numbers.length !== 4) {
-    return undefined;
-  }
-  const [x0, y0, x1, y1] = numbers;
-  return [
-    Math.min(x0, x1),
-    Math.min(y0, y1),
-    Math.max(x0, x1),
-    Math.max(y0, y1),
-  ];
-}
-
-function decodeTextBytes(bytes) {
-  if (hasUtf16BOM(bytes)) {
-    return utf16Decode(bytes);
-  }
-  if (UTF8_BOM.every((byte, index) => bytes[index] === byte)) {
-    return new TextDecoder().decode(bytes);
-  }
-  return pdfDocEncodingDecode(bytes);
-}
-
-/** Decodes a PDFDocEncoding, UTF-16 or UTF-8 string, with line breaks as \n and no NUL terminator. */
-export function decodeText(value) {
-  if (!(value instanceof PDFString || value instanceof PDFHexString)) {
-    return '';
-  }
-  return decodeTextBytes(value.asBytes())
-    .replaceAll('\0', '')
-    .replace(/\r\n?/g, '\n');
-}
-
-export function readText(dictionary, key) {
-  return decodeText(readValue(dictionary, key));
+/** Returns the string with its line breaks as \n, or '' when it is missing. */
+export function getPlainText(dictionary, key) {
+  return (getText(dictionary, key) ?? '').replace(/\r\n?/g, '\n');
 }
 
 /** Returns epoch milliseconds. */
-export function readDate(dictionary, key) {
-  const text = readText(dictionary, key).trim();
+export function getDate(dictionary, key) {
+  const text = getPlainText(dictionary, key).trim();
   const time = parseDate(text.startsWith('D:') ? text : `D:${text}`)?.getTime();
   return Number.isFinite(time) ? time : undefined;
 }
 
-/** Throws when the stream is corrupt or uses an image filter. */
+/** Returns undefined when the stream is corrupt or uses an image filter. */
 export function decodeStream(stream) {
-  return decodePDFRawStream(stream).decode();
+  try {
+    return decodePDFRawStream(stream).decode();
+  } catch {
+    return undefined;
+  }
 }
 
 export function createText(text) {
@@ -124,9 +55,6 @@ export function createText(text) {
 export function createDate(epochMilliseconds) {
   return PDFString.fromDate(new Date(epochMilliseconds));
 }
-
-// Initializing the compressor costs more than it saves on the thousands of small streams in an export.
-const MIN_COMPRESSED_LENGTH = 1024;
 
 export function registerStream(context, contents, entries = {}) {
   return context.register(

@@ -8,13 +8,8 @@ import {
   readColumnValues,
 } from './columnValues';
 import {listThreadFiles} from './embeddedFiles';
-import {
-  readDate,
-  readDictionary,
-  readNumbers,
-  readRectangle,
-  readText,
-} from './pdfValues';
+import {getBounds, getDictionary, getNumbers} from '../pdfLib/readObjects';
+import {getDate, getPlainText} from './pdfValues';
 import {readReviewStatus} from './reviewStates';
 
 const DEFAULT_COLOR = '#000000';
@@ -32,7 +27,7 @@ function convertToRgb(components) {
 }
 
 function readColor(dictionary) {
-  const rgb = convertToRgb(readNumbers(dictionary, 'C'));
+  const rgb = convertToRgb(getNumbers(dictionary, 'C'));
   if (rgb.length !== 3) {
     return DEFAULT_COLOR;
   }
@@ -45,7 +40,7 @@ function readColor(dictionary) {
 }
 
 function readRichText(dictionary) {
-  return readText(dictionary, 'RC')
+  return getPlainText(dictionary, 'RC')
     .replace(/<\/p>|<br\s*\/?>/g, '\n')
     .replace(/<[^<>]*>/g, '')
     .replace(/&#(\d{1,5});/g, (_, code) => String.fromCodePoint(Number(code)))
@@ -54,15 +49,15 @@ function readRichText(dictionary) {
 }
 
 export function readComment(dictionary) {
-  return readText(dictionary, 'Contents') || readRichText(dictionary);
+  return getPlainText(dictionary, 'Contents') || readRichText(dictionary);
 }
 
 /** Dates are null when the annotation has none. */
 export function readAuthorship(dictionary) {
-  const createdAt = readDate(dictionary, 'CreationDate');
-  const modifiedAt = readDate(dictionary, 'M');
+  const createdAt = getDate(dictionary, 'CreationDate');
+  const modifiedAt = getDate(dictionary, 'M');
   return {
-    authorName: readText(dictionary, 'T'),
+    authorName: getPlainText(dictionary, 'T'),
     createdAt: createdAt ?? modifiedAt ?? null,
     modifiedAt: modifiedAt ?? createdAt ?? null,
   };
@@ -96,7 +91,7 @@ function readForeignAnnotation(thread, page, columnEntries) {
   const {root, members} = thread;
   const shapes = [root, ...members];
   const rectangles = shapes
-    .map(shape => readRectangle(shape, 'Rect'))
+    .map(shape => getBounds(shape, 'Rect'))
     .filter(Boolean);
   const comments = new Set(shapes.map(readComment).filter(Boolean));
   return {
@@ -108,7 +103,7 @@ function readForeignAnnotation(thread, page, columnEntries) {
       rectangles.length > 0
         ? mergeBounds(rectangles)
         : [page.box[0], page.box[3], page.box[0], page.box[3]],
-    subject: readText(root, 'Subj'),
+    subject: getPlainText(root, 'Subj'),
     comment: [...comments].join('\n'),
     ...readAuthorship(root),
     color: readColor(root),
@@ -120,8 +115,8 @@ function readForeignAnnotation(thread, page, columnEntries) {
       mimeType,
       sizeBytes,
     })),
-    measurementLabel: readDictionary(root, 'Measure')
-      ? readText(root, 'Contents')
+    measurementLabel: getDictionary(root, 'Measure')
+      ? getPlainText(root, 'Contents')
       : null,
   };
 }

@@ -1,4 +1,4 @@
-import {readName, readText} from './pdfValues';
+import {getPlainText} from './pdfValues';
 
 export const REVIEW_STATE_MODEL = 'Review';
 
@@ -10,15 +10,10 @@ export const STATES_BY_STATUS = {
   cancelled: 'Cancelled',
 };
 
-// The standard requires strings, but some writers use names.
-function readStateEntry(dictionary, key) {
-  return readName(dictionary, key) ?? readText(dictionary, key);
-}
-
 /** Returns undefined for another state model, such as the Marked check mark. */
 export function readReviewStatus(dictionary) {
-  const model = readStateEntry(dictionary, 'StateModel') || REVIEW_STATE_MODEL;
-  const status = readStateEntry(dictionary, 'State').toLowerCase();
+  const model = getPlainText(dictionary, 'StateModel') || REVIEW_STATE_MODEL;
+  const status = getPlainText(dictionary, 'State').toLowerCase();
   return model === REVIEW_STATE_MODEL && Object.hasOwn(STATES_BY_STATUS, status)
     ? status
     : undefined;
