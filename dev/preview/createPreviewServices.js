@@ -1,0 +1,36 @@
+import {browserLocalPersistence} from 'firebase/auth';
+import {createFirebaseServices} from 'services/firebase/createFirebaseServices';
+import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
+import {appleSignIn} from './standIns/appleSignIn';
+import DatePicker from './standIns/DatePicker';
+import {documentPicker} from './standIns/documentPicker';
+import {fileSystem} from './standIns/fileSystem';
+import {incomingFiles} from './standIns/incomingFiles';
+import {keyValueStorage} from './standIns/keyValueStorage';
+import {networkMonitor} from './standIns/network';
+import PdfDocumentView from './standIns/PdfDocumentView';
+import PdfPageView from './standIns/PdfPageView';
+import {printer, shareSheet} from './standIns/sharing';
+
+export function createPreviewServices() {
+  const firebase = createFirebaseServices({
+    ...import.meta.env.FIREBASE_SETTINGS,
+    persistence: browserLocalPersistence,
+  });
+
+  return {
+    appleSignIn,
+    crashReporter: consoleCrashReporter,
+    DatePicker,
+    documentPicker,
+    fileSystem,
+    firebase,
+    incomingFiles,
+    keyValueStorage,
+    networkMonitor,
+    PdfDocumentView,
+    PdfPageView,
+    printer,
+    shareSheet,
+  };
+}
