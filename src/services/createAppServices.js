@@ -7,5 +7,6 @@ export function createAppServices(platformServices) {
     ...platformServices,
     recordStorage: createRecordStorage(platformServices.keyValueStorage),
     documentWriteQueue: createSerialQueue(),
+    toolSetWriteQueue: createSerialQueue(),
   };
 }

@@ -8,6 +8,9 @@ import documents from './documents/slice';
 import network from './network/slice';
 import notices from './notices/slice';
 import records from './records/reducer';
+import review from './review/slice';
+import tools from './tools/slice';
+import toolSets from './toolSets/slice';
 import viewer from './viewer/slice';
 
 const combinedReducer = combineReducers({
@@ -16,6 +19,9 @@ const combinedReducer = combineReducers({
   network,
   notices,
   records,
+  review,
+  tools,
+  toolSets,
   viewer,
 });
 

@@ -1,8 +1,14 @@
 import {loadDocuments} from 'store/documents/thunks';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
+import {loadToolPreferences} from 'store/tools/thunks';
+import {loadToolSets} from 'store/toolSets/storage';
 
 /** Thunks that read an account's stored records. They finish before its first screen, so they never use the network. */
-export const ACCOUNT_LOADERS = [loadDocuments];
+export const ACCOUNT_LOADERS = [
+  loadDocuments,
+  loadToolPreferences,
+  loadToolSets,
+];
 
 /** Thunks that start background work for the open account. Each returns a function that stops it. */
 export const ACCOUNT_WATCHERS = [watchUnsavedRecords];
