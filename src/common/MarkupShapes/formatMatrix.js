@@ -1,0 +1,3 @@
+export function formatMatrix(matrix) {
+  return `matrix(${matrix.join(' ')})`;
+}
