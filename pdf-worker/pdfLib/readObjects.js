@@ -26,6 +26,12 @@ export function getElements(array) {
     : [];
 }
 
+/** Returns the elements of an array entry with its references unresolved. */
+export function getRawElements(dictionary, key) {
+  const array = getEntry(dictionary, key);
+  return array instanceof PDFArray ? array.asArray() : [];
+}
+
 export function getDictionaries(dictionary, key) {
   return getElements(getEntry(dictionary, key)).filter(
     element => element instanceof PDFDict,

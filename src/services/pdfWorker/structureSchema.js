@@ -13,6 +13,8 @@ const viewportSchema = z.object({
 
 const pageSchema = z.object({
   id: z.string(),
+  // Names the page's cached images and text. It survives page edits, and changes with a new revision of the file.
+  contentId: z.string(),
   label: z.string(),
   box: boundsSchema,
   rotation: z.literal([0, 90, 180, 270]),
@@ -46,7 +48,7 @@ const linkSchema = z.object({
 
 /** What the app knows about a PDF without opening it: the JSON file at `document.structurePath`. */
 export const structureSchema = z.object({
-  // Changes only when the pages' appearance does. Cached images and text are named by it.
+  // Changes whenever the pages do. A bookmark edit changes `filePath` but not this.
   contentVersion: z.string(),
   pages: z.array(pageSchema).min(1),
   outline: z.array(bookmarkSchema),

@@ -1,0 +1,17 @@
+import {inspect} from './inspect/inspect';
+import {validateFile} from './inspect/validateFile';
+import {extractPage} from './pages/extractPage';
+import {closeDocument, verifyPassword} from './pdfium/documentCache';
+import {initialize} from './pdfium/loadPdfium';
+import {renderImage} from './render/renderImage';
+
+/** Every method that the app can request. A handler is `async (params, host)`. */
+export const handlers = {
+  closeDocument,
+  extractPage,
+  initialize,
+  inspect,
+  renderImage,
+  validateFile,
+  verifyPassword,
+};

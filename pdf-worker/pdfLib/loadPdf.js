@@ -1,0 +1,53 @@
+import {ParseSpeeds, PDFDocument} from 'pdf-lib';
+import {AppError} from 'services/errors';
+import {openDocument} from '../pdfium/documentCache';
+import {decryptPdf} from '../pdfium/encryption';
+
+const sharedPdfs = new WeakMap();
+
+async function parsePdf(bytes, expectedPageCount) {
+  try {
+    const pdfDocument = await PDFDocument.load(bytes, {
+      updateMetadata: false,
+      parseSpeed: ParseSpeeds.Fastest,
+    });
+    const pageCount = pdfDocument.getPageCount();
+    if (pageCount !== expectedPageCount) {
+      throw new Error(`found ${pageCount} of ${expectedPageCount} pages`);
+    }
+    return pdfDocument;
+  } catch (cause) {
+    throw new AppError('damagedPdf', `pdf-lib: ${cause.message}`, {cause});
+  }
+}
+
+async function parseDocument(document, password, host) {
+  const {bytes, encryption} = document.isEncrypted
+    ? await decryptPdf(document.bytes, password, host)
+    : {bytes: document.bytes, encryption: null};
+  const pdfDocument = await parsePdf(bytes, document.pageCount);
+  return {pdfDocument, bytes, encryption};
+}
+
+/** Like `loadPdf`, but parsed once while the file stays open. The caller must not modify it. */
+export async function loadSharedPdf(source, host) {
+  const document = await openDocument(source, host);
+  if (!sharedPdfs.has(document)) {
+    sharedPdfs.set(
+      document,
+      await parseDocument(document, source.password, host),
+    );
+  }
+  return sharedPdfs.get(document);
+}
+
+/**
+ * Resolves `{pdfDocument, bytes, encryption}` for `source`, `{path, password}`.
+ * `pdfDocument` is a pdf-lib document that the caller may modify, and `bytes` is what it was parsed from.
+ * `encryption` is null unless the file was decrypted; pass it to `savePdf`.
+ */
+export async function loadPdf(source, host) {
+  const pdf = await loadSharedPdf(source, host);
+  sharedPdfs.delete(await openDocument(source, host));
+  return pdf;
+}

@@ -1,0 +1,49 @@
+import {readFile} from 'node:fs/promises';
+import {resolve} from 'node:path';
+import {PNG} from 'pngjs';
+import {AppError} from 'services/errors';
+import assetPaths from '../../pdf-worker/assets.json';
+
+// Jest gives each test file its own Uint8Array, and pdf-lib checks its input with instanceof.
+export async function readAsset(name) {
+  const assetPath = resolve(__dirname, '../..', assetPaths[name]);
+  return new Uint8Array(await readFile(assetPath));
+}
+
+export function encodeImage({pixels, width, height}) {
+  const data = Buffer.from(pixels.buffer, pixels.byteOffset, pixels.length);
+  return PNG.sync
+    .write({width, height, data}, {deflateLevel: 1, filterType: 0})
+    .toString('base64');
+}
+
+/** Returns a host for calling worker handlers directly. `host.files` maps each path to its bytes. */
+export function createNodeHost(initialFiles = {}) {
+  const files = new Map(Object.entries(initialFiles));
+  return {
+    files,
+    state: {},
+    readAsset,
+    encodeImage,
+    reportProgress: () => {},
+    checkCancellation: async () => {},
+    async copyFile(from, to) {
+      files.set(to, files.get(from));
+    },
+    async readFile(path) {
+      if (!files.has(path)) {
+        throw new AppError('notFound', `No file at ${path}`);
+      }
+      return new Uint8Array(files.get(path));
+    },
+    async writeFile(path, bytes) {
+      files.set(path, bytes);
+    },
+    async writeBase64(path, base64) {
+      files.set(path, Buffer.from(base64, 'base64'));
+    },
+    async appendFile(path, bytes) {
+      files.set(path, Buffer.concat([files.get(path), bytes]));
+    },
+  };
+}
