@@ -22,5 +22,10 @@ service cloud.firestore {
     function hasServerTime() {
       return request.resource.data.updatedAt == request.time;
     }
+
+    // Media usage and entitlements. Only functions write them.
+    match /accounts/{userId} {
+      allow get: if isUser(userId);
+    }
   }
 }

@@ -1,6 +1,8 @@
+const {startFileServer} = require('./startFileServer');
+
 /**
  * Stand-ins for the servers that functions call. Each entry is
- * `async ({ports, dataDirectory}) => ({environment, close})`, where
- * `environment` holds the variables that point the functions at it.
+ * `async ({ports, dataDirectory}) => ({environment, secrets, close})`, where
+ * `environment` and `secrets` hold the values that point the functions at it.
  */
-module.exports = [];
+module.exports = [startFileServer];

@@ -1,9 +1,20 @@
 const {spawn} = require('node:child_process');
 const {once} = require('node:events');
 const fs = require('node:fs');
+const path = require('node:path');
 const fakeServerStarters = require('./fakeServers');
 const {getBackendPorts} = require('./ports');
 const {startEmulators} = require('./startEmulators');
+
+const SECRETS_PATH = path.join(__dirname, '../../functions/.secret.local');
+
+/** The emulator asks Google's Secret Manager for every secret that this file lacks. */
+function writeLocalSecrets(servers) {
+  const lines = servers
+    .flatMap(server => Object.entries(server.secrets ?? {}))
+    .map(([name, value]) => `${name}="${value}"\n`);
+  fs.writeFileSync(SECRETS_PATH, lines.join(''));
+}
 
 function waitForStopSignal() {
   return new Promise(resolve => {
@@ -29,6 +40,7 @@ async function runWithBackend({dataDirectory, keepsData}, task) {
     {},
     ...servers.map(server => server.environment),
   );
+  writeLocalSecrets(servers);
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators({
     ports,

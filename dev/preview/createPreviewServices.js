@@ -5,6 +5,7 @@ import {appleSignIn} from './standIns/appleSignIn';
 import DatePicker from './standIns/DatePicker';
 import {documentPicker} from './standIns/documentPicker';
 import {fileSystem} from './standIns/fileSystem';
+import {fileTransfer} from './standIns/fileTransfer';
 import {incomingFiles} from './standIns/incomingFiles';
 import {keyValueStorage} from './standIns/keyValueStorage';
 import {networkMonitor} from './standIns/network';
@@ -24,6 +25,7 @@ export function createPreviewServices() {
     DatePicker,
     documentPicker,
     fileSystem,
+    fileTransfer,
     firebase,
     incomingFiles,
     keyValueStorage,

@@ -1,9 +1,11 @@
 import {createRecordStorage} from './createRecordStorage';
 import {createSerialQueue} from './createSerialQueue';
+import {createMediaStore} from './media/createMediaStore';
 
 /** Adds the services that are the same everywhere to those that an entry point supplies. */
 export function createAppServices(platformServices) {
   return {
+    mediaStore: createMediaStore(platformServices),
     ...platformServices,
     recordStorage: createRecordStorage(platformServices.keyValueStorage),
     documentWriteQueue: createSerialQueue(),

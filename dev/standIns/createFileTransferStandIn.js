@@ -1,0 +1,50 @@
+import {AppError, throwIfAborted} from 'services/errors';
+
+/** The `fileTransfer` service over `fetch` and a `fileSystem`. */
+export function createFileTransferStandIn({
+  fileSystem,
+  encodeBase64,
+  decodeBase64,
+}) {
+  async function fetchBytes(url, options) {
+    try {
+      const response = await fetch(url, options);
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      return {status: response.status, bytes};
+    } catch (cause) {
+      throwIfAborted(options.signal);
+      throw new AppError('offline', `${options.method} ${url} failed`, {cause});
+    }
+  }
+
+  return {
+    async sendRequest(request) {
+      const {url, method, headers, signal, bodyPath, responsePath} = request;
+      const body = bodyPath
+        ? decodeBase64(await fileSystem.readBase64(bodyPath))
+        : request.bodyText;
+      const {status, bytes} = await fetchBytes(url, {
+        method,
+        headers,
+        body,
+        signal,
+      });
+      request.onProgress?.(1);
+      if (responsePath && status === 200) {
+        await fileSystem.writeBase64(responsePath, encodeBase64(bytes));
+        return {status, text: ''};
+      }
+      return {status, text: new TextDecoder().decode(bytes)};
+    },
+
+    async copyRange(fromPath, toPath, range) {
+      const base64 = await fileSystem.readBase64(fromPath, range);
+      await fileSystem.writeBase64(toPath, base64);
+    },
+
+    async appendFile(fromPath, toPath) {
+      const base64 = await fileSystem.readBase64(fromPath);
+      await fileSystem.appendBase64(toPath, base64);
+    },
+  };
+}
