@@ -1,0 +1,94 @@
+// The text box that a callout or a cloud points from. `properties.notePosition` is its top
+// left corner and `properties.textRotation` its rotation.
+import {isPointInBounds} from '../geometry/bounds';
+import {getFrameMatrix, resizeFrame} from '../geometry/frame';
+import {
+  invertMatrix,
+  transformCoordinates,
+  transformPoint,
+} from '../geometry/matrix';
+import {convertToDisplay, convertToUser, getDisplaySize} from '../pageSpace';
+import {getSheetScale} from '../style';
+import {
+  getTextBoxFrame,
+  getTextBoxMatrix,
+  layoutTextBox,
+} from '../text/textBox';
+import {withProperties} from '../transform';
+import {createHandle, createResizeHandle} from './handles';
+
+export function layoutNoteBox(markup) {
+  const {notePosition, textRotation = 0} = markup.properties;
+  return layoutTextBox(markup, notePosition, textRotation);
+}
+
+/** Returns the properties of a new note box that extends left or right from `point` and stays on the page. */
+export function createNoteProperties(template, point, isLeftward, page) {
+  const box = layoutTextBox(template, point, page.rotation);
+  const pageSize = getDisplaySize(page);
+  const [x, y] = convertToDisplay(page, ...point);
+  const clamp = (value, max) => Math.max(0, Math.min(value, max));
+  const properties = {
+    textRotation: page.rotation,
+    notePosition: convertToUser(
+      page,
+      clamp(isLeftward ? x - box.maxWidth : x, pageSize.width - box.maxWidth),
+      clamp(y - box.height / 2, pageSize.height - box.height),
+    ),
+  };
+  // A box that fits its text grows to the right, which would leave a gap before `point`.
+  return isLeftward
+    ? {...properties, boxWidth: box.maxWidth / getSheetScale(template)}
+    : properties;
+}
+
+/** Returns the leader's tip, knee and box end, or null when the box covers `tip`. */
+export function calculateLeader(box, tip) {
+  const matrix = getFrameMatrix(getTextBoxFrame(box));
+  const [x, y] = transformPoint(invertMatrix(matrix), ...tip);
+  const halfWidth = box.width / 2;
+  const halfHeight = box.height / 2;
+  if (isPointInBounds([-halfWidth, -halfHeight, halfWidth, halfHeight], x, y)) {
+    return null;
+  }
+  const getStub = (offset, edge) => {
+    const length = Math.min(box.fontSize * 1.5, (Math.abs(offset) - edge) / 2);
+    return [Math.sign(offset) * (edge + length), Math.sign(offset) * edge];
+  };
+  if (Math.abs(x) > halfWidth) {
+    const [kneeX, edgeX] = getStub(x, halfWidth);
+    return transformCoordinates(matrix, [x, y, kneeX, 0, edgeX, 0]);
+  }
+  const [kneeY, edgeY] = getStub(y, halfHeight);
+  return transformCoordinates(matrix, [x, y, 0, kneeY, 0, edgeY]);
+}
+
+/** Drags the box's left (-1) or right (1) edge; returns its top left corner and `boxWidth`. */
+export function resizeTextBox(markup, box, sideX, point) {
+  const {width} = resizeFrame(getTextBoxFrame(box), [sideX, 0], point);
+  const offsetX = sideX < 0 ? box.width - width : 0;
+  return {
+    position: transformPoint(getTextBoxMatrix(box), offsetX, 0),
+    boxWidth: width / getSheetScale(markup),
+  };
+}
+
+export function getNoteHandles(box) {
+  const {x, y} = createResizeHandle(getTextBoxFrame(box), [1, 0]);
+  return [
+    {...createHandle('noteMove', [], [box.x, box.y]), kind: 'move'},
+    {...createHandle('noteResize', [], [x, y]), kind: 'resize'},
+  ];
+}
+
+export function isNoteHandle({kind}) {
+  return kind === 'noteMove' || kind === 'noteResize';
+}
+
+export function moveNoteHandle(markup, {kind}, point) {
+  if (kind === 'noteMove') {
+    return withProperties(markup, {notePosition: point});
+  }
+  const {boxWidth} = resizeTextBox(markup, layoutNoteBox(markup), 1, point);
+  return withProperties(markup, {boxWidth});
+}
