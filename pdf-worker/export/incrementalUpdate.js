@@ -136,8 +136,13 @@ function serializeXrefStream(context, entries, trailer, xrefOffset) {
 /**
  * Yields the bytes to append to the original: every new object, and each existing indirect
  * object in the set `modifiedObjects`. Yields nothing when there is no such object.
+ * `isRemovable` marks the update for `removeOwnUpdate`.
  */
-export function* serializeIncrementalUpdate(update, modifiedObjects) {
+export function* serializeIncrementalUpdate(
+  update,
+  modifiedObjects,
+  isRemovable,
+) {
   const {context, previousXref, originalLength, firstNewObjectNumber} = update;
   const objects = context
     .enumerateIndirectObjects()
@@ -166,9 +171,10 @@ export function* serializeIncrementalUpdate(update, modifiedObjects) {
   yield previousXref.isStream
     ? serializeXrefStream(context, entries, trailer, offset)
     : serializeXrefTable(context, entries, trailer);
-  yield mergeIntoTypedArray(
-    `${ORIGINAL_LENGTH_COMMENT} ${originalLength}\nstartxref\n${offset}\n%%EOF\n`,
-  );
+  if (isRemovable) {
+    yield mergeIntoTypedArray(`${ORIGINAL_LENGTH_COMMENT} ${originalLength}\n`);
+  }
+  yield mergeIntoTypedArray(`startxref\n${offset}\n%%EOF\n`);
 }
 
 /** Returns the original's bytes if `bytes` ends with an update from Keelmark, and otherwise undefined. */
