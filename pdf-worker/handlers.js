@@ -1,9 +1,9 @@
 import {inspect} from './inspect/inspect';
 import {validateFile} from './inspect/validateFile';
 import {extractPage} from './pages/extractPage';
-import {closeDocument, verifyPassword} from './pdfium/documentCache';
+import {closeDocument} from './pdfium/documentCache';
 import {initialize} from './pdfium/loadPdfium';
-import {renderImage} from './render/renderImage';
+import {renderImage, writeImage} from './render/renderImage';
 
 /** Every method that the app can request. A handler is `async (params, host)`. */
 export const handlers = {
@@ -13,5 +13,5 @@ export const handlers = {
   inspect,
   renderImage,
   validateFile,
-  verifyPassword,
+  writeImage,
 };

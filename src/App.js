@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import PdfWorkerMount from 'components/PdfWorkerMount';
 import {useAppLifecycle} from 'hooks/useAppLifecycle';
 import {ServicesContext} from 'hooks/useServices';
 import {createAppServices} from 'services/createAppServices';
@@ -21,6 +22,7 @@ const App = ({services: platformServices}) => {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext.Provider value={services}>
+          <PdfWorkerMount />
           <Provider store={store}>
             <AppContent />
           </Provider>

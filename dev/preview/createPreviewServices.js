@@ -11,6 +11,7 @@ import {keyValueStorage} from './standIns/keyValueStorage';
 import {networkMonitor} from './standIns/network';
 import PdfDocumentView from './standIns/PdfDocumentView';
 import PdfPageView from './standIns/PdfPageView';
+import PdfWorkerHost from './standIns/PdfWorkerHost';
 import {printer, shareSheet} from './standIns/sharing';
 
 export function createPreviewServices() {
@@ -32,6 +33,7 @@ export function createPreviewServices() {
     networkMonitor,
     PdfDocumentView,
     PdfPageView,
+    PdfWorkerHost,
     printer,
     shareSheet,
   };

@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import babel from '@babel/core';
@@ -61,6 +62,17 @@ const appSourcePlugin = {
   },
 };
 
+const pdfWorkerPlugin = {
+  name: 'keelmark-pdf-worker',
+  buildStart() {
+    execFileSync(
+      process.execPath,
+      [resolveProjectPath('scripts/buildPdfWorker.mjs')],
+      {stdio: 'inherit'},
+    );
+  },
+};
+
 export default defineConfig(({command}) => {
   const isDevelopment = command === 'serve';
   const reactNativeGlobals = {
@@ -81,7 +93,7 @@ export default defineConfig(({command}) => {
         emulators: backend.getEmulatorAddresses(backend.getBackendPorts()),
       }),
     },
-    plugins: [appSourcePlugin],
+    plugins: [pdfWorkerPlugin, appSourcePlugin],
     resolve: {
       extensions: EXTENSIONS,
       alias: [

@@ -1,5 +1,6 @@
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {readForeignAnnotations} from '../annotations/readForeignAnnotations';
 import {loadSharedPdf} from '../pdfLib/loadPdf';
 import {openDocument} from '../pdfium/documentCache';
 import {readUtf16String} from '../pdfium/memory';
@@ -15,7 +16,7 @@ function readPageLabel({pdfium, handle}, pageIndex) {
 }
 
 /**
- * Resolves the structure of a PDF, without its annotations and custom columns.
+ * Resolves the structure of a PDF, as `structureSchema` describes it.
  * `knownPages`, `[{id, contentId?}]` in page order, gives the pages identifiers that already exist.
  */
 export async function inspect({source, knownPages}, host) {
@@ -37,6 +38,7 @@ export async function inspect({source, knownPages}, host) {
     contentVersion: createId(),
     pages,
     ...readNavigation(pdfDocument, pages),
+    ...readForeignAnnotations(pdfDocument, pages),
     ...readProtection(document),
     requiresPassword: Boolean(source.password),
   };

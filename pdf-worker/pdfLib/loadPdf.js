@@ -2,6 +2,7 @@ import {ParseSpeeds, PDFDocument} from 'pdf-lib';
 import {AppError} from 'services/errors';
 import {openDocument} from '../pdfium/documentCache';
 import {decryptPdf} from '../pdfium/encryption';
+import {restorePageTypes} from './restorePageTypes';
 
 const sharedPdfs = new WeakMap();
 
@@ -11,6 +12,7 @@ async function parsePdf(bytes, expectedPageCount) {
       updateMetadata: false,
       parseSpeed: ParseSpeeds.Fastest,
     });
+    restorePageTypes(pdfDocument);
     const pageCount = pdfDocument.getPageCount();
     if (pageCount !== expectedPageCount) {
       throw new Error(`found ${pageCount} of ${expectedPageCount} pages`);

@@ -24,7 +24,3 @@ export async function openDocument({path, password}, host) {
   host.state.openDocument = {path, password: password ?? '', document};
   return document;
 }
-
-export async function verifyPassword({source}, host) {
-  await openDocument(source, host);
-}

@@ -1,11 +1,13 @@
 import {createRecordStorage} from './createRecordStorage';
 import {createSerialQueue} from './createSerialQueue';
 import {createMediaStore} from './media/createMediaStore';
+import {createPdfServices} from './pdfFiles/createPdfServices';
 
 /** Adds the services that are the same everywhere to those that an entry point supplies. */
 export function createAppServices(platformServices) {
   return {
     mediaStore: createMediaStore(platformServices),
+    ...createPdfServices(platformServices),
     ...platformServices,
     recordStorage: createRecordStorage(platformServices.keyValueStorage),
     documentWriteQueue: createSerialQueue(),

@@ -4,10 +4,13 @@ import {PNG} from 'pngjs';
 import {AppError} from 'services/errors';
 import assetPaths from '../../pdf-worker/assets.json';
 
+export function getAssetPath(name) {
+  return resolve(__dirname, '../..', assetPaths[name]);
+}
+
 // Jest gives each test file its own Uint8Array, and pdf-lib checks its input with instanceof.
 export async function readAsset(name) {
-  const assetPath = resolve(__dirname, '../..', assetPaths[name]);
-  return new Uint8Array(await readFile(assetPath));
+  return new Uint8Array(await readFile(getAssetPath(name)));
 }
 
 export function encodeImage({pixels, width, height}) {

@@ -52,9 +52,7 @@ export class PdfWorkerClient {
     });
 
     if (replaceKey) {
-      [this.runningRequest, ...this.queue]
-        .filter(other => other?.replaceKey === replaceKey)
-        .forEach(other => this.cancel(other));
+      this.findRequests(replaceKey).forEach(other => this.cancel(other));
     }
     if (signal?.aborted) {
       cancelRequest();
@@ -66,6 +64,14 @@ export class PdfWorkerClient {
     return promise.finally(() =>
       signal?.removeEventListener('abort', cancelRequest),
     );
+  }
+
+  /** Makes the request with `replaceKey`, if there is one, at least as urgent as `priority`. */
+  raisePriority(replaceKey, priority) {
+    for (const request of this.findRequests(replaceKey)) {
+      request.priority = Math.min(request.priority, priority);
+    }
+    this.runNextRequest();
   }
 
   /** Tries again after the worker could not start. */
@@ -83,6 +89,12 @@ export class PdfWorkerClient {
     if (isResuming && this.state.status === 'ready') {
       this.initializeWorker();
     }
+  }
+
+  findRequests(replaceKey) {
+    return [this.runningRequest, ...this.queue].filter(
+      request => request?.replaceKey === replaceKey,
+    );
   }
 
   setState(state) {

@@ -1,4 +1,5 @@
 import {loadDocuments} from 'store/documents/thunks';
+import {watchPdfFiles} from 'store/pdf/watchPdfFiles';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
 import {loadToolPreferences} from 'store/tools/thunks';
 import {loadToolSets} from 'store/toolSets/storage';
@@ -11,4 +12,4 @@ export const ACCOUNT_LOADERS = [
 ];
 
 /** Thunks that start background work for the open account. Each returns a function that stops it. */
-export const ACCOUNT_WATCHERS = [watchUnsavedRecords];
+export const ACCOUNT_WATCHERS = [watchPdfFiles, watchUnsavedRecords];

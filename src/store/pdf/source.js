@@ -1,0 +1,48 @@
+import {AppError} from 'services/errors';
+import {selectDocument} from 'store/documents/selectors';
+import {selectPages} from 'store/records/selectors';
+
+/** Returns `{path, password}`, which the worker's handlers take as `source`. */
+export const getPdfSource =
+  documentId =>
+  (dispatch, getState, {pdfPasswords}) => ({
+    path: selectDocument(getState(), documentId).filePath,
+    password: pdfPasswords.get(documentId),
+  });
+
+/** Runs `task({source, page, pageIndex})`, and again if an edit replaced the file while the task was queued. */
+export const runPageTask =
+  (documentId, pageId, task) => async (dispatch, getState) => {
+    const pages = selectPages(getState(), documentId);
+    const pageIndex = pages.findIndex(page => page.id === pageId);
+    if (pageIndex === -1) {
+      throw new AppError('cancelled', `pageId ${pageId} is no longer loaded`);
+    }
+    const source = dispatch(getPdfSource(documentId));
+    try {
+      return await task({source, page: pages[pageIndex], pageIndex});
+    } catch (error) {
+      const currentPath = selectDocument(getState(), documentId)?.filePath;
+      if (error.code === 'notFound' && currentPath !== source.path) {
+        return dispatch(runPageTask(documentId, pageId, task));
+      }
+      throw error;
+    }
+  };
+
+// Whatever waits for the same result in the foreground shows these.
+const EXPECTED_BACKGROUND_ERRORS = [
+  'cancelled',
+  'damagedPdf',
+  'storageFull',
+  'workerUnavailable',
+];
+
+/** Handles the failure of work that the user did not ask for. */
+export const reportBackgroundError =
+  error =>
+  (dispatch, getState, {crashReporter}) => {
+    if (!EXPECTED_BACKGROUND_ERRORS.includes(error.code)) {
+      crashReporter.notify(error);
+    }
+  };

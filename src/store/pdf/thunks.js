@@ -1,0 +1,139 @@
+import {
+  calculatePageArea,
+  calculateRegionArea,
+  PAGE_IMAGE_PIXELS,
+  THUMBNAIL_PIXELS,
+} from 'services/pdfFiles/imageAreas';
+import {PRIORITIES} from 'services/pdfWorker/priorities';
+import {structureReplaced} from 'store/records/reducer';
+import {selectPages, selectStructure} from 'store/records/selectors';
+import {getStoredStructure, readStructure} from './revisions';
+import {getPdfSource, reportBackgroundError, runPageTask} from './source';
+
+export {getPdfSource};
+
+/** Unlocks a loaded document. Rejects with `passwordRequired` or `wrongPassword`. Pair it with `closePdf`. */
+export const openPdf =
+  (documentId, {password} = {}) =>
+  async (dispatch, getState, {pdfPasswords}) => {
+    const structure = selectStructure(getState(), documentId);
+    if (!structure.requiresPassword) {
+      return;
+    }
+    const source = dispatch(getPdfSource(documentId));
+    source.password = password ?? source.password;
+    const {contentVersion, pages} = structure;
+    const unlockedStructure = await dispatch(readStructure(source, pages));
+    pdfPasswords.set(documentId, source.password);
+    dispatch(
+      structureReplaced({
+        documentId,
+        structure: {...unlockedStructure, contentVersion},
+      }),
+    );
+  };
+
+/** Stops background work, and leaves nothing readable of a password-protected document. Never rejects. */
+export const closePdf =
+  documentId =>
+  async (
+    dispatch,
+    getState,
+    {pdfPasswords, pdfTasks, pdfWorker, pageFiles},
+  ) => {
+    pdfTasks.abortTask(`prefetch/${documentId}`);
+    pdfTasks.abortTask(`region/${documentId}`);
+    if (!pdfPasswords.delete(documentId)) {
+      return;
+    }
+    const structure = selectStructure(getState(), documentId);
+    if (structure) {
+      dispatch(
+        structureReplaced({
+          documentId,
+          structure: getStoredStructure(structure),
+        }),
+      );
+    }
+    await Promise.all([
+      pageFiles.clearProtectedFiles(),
+      pdfWorker.request('closeDocument', {}),
+    ]).catch(error => dispatch(reportBackgroundError(error)));
+  };
+
+const renderWholePage =
+  (documentId, pageId, longSidePixels, options) =>
+  (dispatch, getState, {pageFiles}) =>
+    dispatch(
+      runPageTask(documentId, pageId, target => {
+        const area = calculatePageArea(target.page, longSidePixels);
+        return pageFiles.getImage(target, area, options);
+      }),
+    );
+
+const prefetchNeighbours =
+  (documentId, pageId) =>
+  (dispatch, getState, {pdfTasks}) => {
+    const pages = selectPages(getState(), documentId);
+    const pageIndex = pages.findIndex(page => page.id === pageId);
+    const neighbours = [pages[pageIndex + 1], pages[pageIndex - 1]];
+    const options = {
+      priority: PRIORITIES.prefetch,
+      signal: pdfTasks.startTask(`prefetch/${documentId}`),
+    };
+    for (const {id} of neighbours.filter(Boolean)) {
+      dispatch(
+        renderWholePage(documentId, id, PAGE_IMAGE_PIXELS, options),
+      ).catch(error => dispatch(reportBackgroundError(error)));
+    }
+  };
+
+/** Resolves `{uri, pixelWidth, pixelHeight, region}` for a whole page; `region` is in display space. */
+export const renderPage =
+  (documentId, pageId, {signal} = {}) =>
+  async dispatch => {
+    const options = {priority: PRIORITIES.visible, signal};
+    const image = await dispatch(
+      renderWholePage(documentId, pageId, PAGE_IMAGE_PIXELS, options),
+    );
+    dispatch(prefetchNeighbours(documentId, pageId));
+    return image;
+  };
+
+export const renderThumbnail = (documentId, pageId, {signal} = {}) =>
+  renderWholePage(documentId, pageId, THUMBNAIL_PIXELS, {
+    priority: PRIORITIES.thumbnail,
+    signal,
+  });
+
+/** Resolves the image of `region` at `scale` pixels per point, or null if it is off the page. Cancels the previous call. */
+export const renderRegion =
+  (documentId, pageId, {region, scale, signal}) =>
+  (dispatch, getState, {pageFiles, pdfTasks}) => {
+    const options = {
+      priority: PRIORITIES.visible,
+      signal: pdfTasks.startTask(`region/${documentId}`, signal),
+      isTransient: true,
+    };
+    return dispatch(
+      runPageTask(documentId, pageId, target => {
+        const area = calculateRegionArea(target.page, region, scale);
+        return area && pageFiles.getImage(target, area, options);
+      }),
+    );
+  };
+
+/** Resolves `{path, password}` of a PDF that holds only this page. */
+export const extractPageFile =
+  (documentId, pageId, {signal} = {}) =>
+  (dispatch, getState, {pageFiles}) =>
+    dispatch(
+      runPageTask(documentId, pageId, async target => ({
+        path: await pageFiles.getFile(
+          target,
+          {method: 'extractPage', suffix: 'page.pdf'},
+          {priority: PRIORITIES.prefetch, signal},
+        ),
+        password: target.source.password,
+      })),
+    );
