@@ -1,5 +1,6 @@
 import {AppRegistry} from 'react-native';
-import App from '../../src/App';
+import {name as appName} from '../../app.json';
+import {registerApp} from '../../src/registerApp';
 import {installPreviewControls} from './controls';
 import {createPreviewServices} from './createPreviewServices';
 import {startFileServiceWorker} from './standIns/fileSystem';
@@ -10,8 +11,5 @@ const services = createPreviewServices();
 installPreviewControls(services);
 await startFileServiceWorker();
 
-AppRegistry.registerComponent('Keelmark', () => App);
-AppRegistry.runApplication('Keelmark', {
-  rootTag: document.getElementById('root'),
-  initialProps: {services},
-});
+registerApp(services);
+AppRegistry.runApplication(appName, {rootTag: document.getElementById('root')});

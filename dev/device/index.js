@@ -1,0 +1,24 @@
+// The entry of debug builds: the device's adapters, against the backend of `npm run dev`.
+import 'react-native-get-random-values';
+import Config from 'react-native-config';
+import {createDeviceServices} from 'device/createDeviceServices';
+import {registerApp} from '../../src/registerApp';
+import {
+  DEVELOPMENT_BASE_PORT,
+  FIREBASE_OPTIONS,
+  getEmulatorAddresses,
+  getPorts,
+} from '../backend/ports';
+import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
+
+registerApp(
+  createDeviceServices({
+    firebaseOptions: FIREBASE_OPTIONS,
+    emulators: getEmulatorAddresses(getPorts(DEVELOPMENT_BASE_PORT)),
+    appleWebClient: {
+      servicesId: Config.APPLE_SERVICES_ID,
+      redirectUri: Config.APPLE_REDIRECT_URI,
+    },
+    crashReporter: consoleCrashReporter,
+  }),
+);
