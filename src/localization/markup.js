@@ -28,6 +28,20 @@ export const markupText = {
     cloudWithNote: 'Cloud with note',
     polygonCloud: 'Polygon cloud',
   },
-  noScale: 'No scale',
-  crossedOutline: 'Outline crosses itself',
+  symbolSetNames: {
+    punch: 'Punch items',
+    stamps: 'Review stamps',
+    references: 'Drawing references',
+    electrical: 'Electrical',
+    mechanical: 'Mechanical and plumbing',
+    fire: 'Fire protection',
+    safety: 'Site safety',
+  },
+  stampPlaceholder: 'Name · Date',
+  measurementProblems: {
+    noScale: 'No scale',
+    crossedOutline: 'No area: outline crosses itself',
+    noDepth: 'No depth',
+  },
+  formatRadius: radius => `R ${radius}`,
 };

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MARKUP_TYPES} from './markupTypes';
+import {LENGTH_UNITS} from './measurement/units';
 import {
   DASH_STYLES,
   LINE_END_STYLES,
@@ -78,7 +79,7 @@ const propertiesSchema = z
     title: z.string().max(MAX_FIELD_LENGTH),
     timezoneOffset: z.number().min(-1440).max(1440),
     depth: lengthSchema,
-    depthUnit: z.enum(['mm', 'cm', 'm', 'in', 'ft']),
+    depthUnit: z.enum(LENGTH_UNITS),
   })
   .partial();
 

@@ -34,6 +34,18 @@ export function createTool({id, type, label, subject, style, properties = {}}) {
 const SHAPE_STYLE = {fillOpacity: 0.2};
 const BOX_STYLE = {fillColor: WHITE, hasBorder: true, width: 1.5};
 
+const MEASURE_STYLE = {color: MARKUP_COLORS.teal, width: 1.5, fontSize: 12};
+const DIMENSION_STYLE = {
+  ...MEASURE_STYLE,
+  startStyle: 'butt',
+  endStyle: 'butt',
+};
+const REGION_STYLE = {
+  ...MEASURE_STYLE,
+  ...SHAPE_STYLE,
+  fillColor: MARKUP_COLORS.teal,
+};
+
 const BUILT_IN_TOOL_OPTIONS = {
   pen: {},
   highlighter: {style: {color: MARKUP_COLORS.yellow, width: 14, opacity: 0.4}},
@@ -56,6 +68,12 @@ const BUILT_IN_TOOL_OPTIONS = {
   polygon: {style: SHAPE_STYLE},
   image: {style: {size: 200}},
   media: {style: {color: MARKUP_COLORS.blue, size: 32}},
+  length: {style: DIMENSION_STYLE},
+  polylength: {style: DIMENSION_STYLE},
+  area: {style: REGION_STYLE},
+  perimeter: {style: MEASURE_STYLE},
+  radius: {style: MEASURE_STYLE},
+  volume: {style: REGION_STYLE},
 };
 
 export const BUILT_IN_TOOLS = Object.fromEntries(

@@ -136,3 +136,18 @@ export function simplifyPolyline(coordinates, tolerance) {
 export function translateCoordinates(coordinates, dx, dy) {
   return coordinates.map((value, index) => value + (index % 2 === 0 ? dx : dy));
 }
+
+// User space units. Closer points are one vertex, as after a double tap.
+const MIN_SEGMENT_LENGTH = 0.05;
+
+export function removeRepeatedVertices(coordinates, isClosed) {
+  const isApart = (first, second) =>
+    calculateDistance(first, second) >= MIN_SEGMENT_LENGTH;
+  const vertices = getVertices(coordinates).filter(
+    (vertex, index, all) => index === 0 || isApart(vertex, all[index - 1]),
+  );
+  if (isClosed && !isApart(vertices[0], vertices[vertices.length - 1])) {
+    vertices.pop();
+  }
+  return vertices.flat();
+}

@@ -3,6 +3,16 @@ import {cloudType} from './cloudType';
 import {imageType} from './imageType';
 import {highlighterType, penType} from './inkTypes';
 import {mediaType, noteType} from './markerTypes';
+import {
+  areaType,
+  lengthType,
+  perimeterType,
+  polylengthType,
+  radiusType,
+  volumeType,
+} from './measurementTypes';
+import {stampType} from './stampType';
+import {symbolType} from './symbolType';
 import {calloutType, textType} from './textTypes';
 import {lineType, polygonType, polylineType} from './vertexTypes';
 
@@ -32,4 +42,12 @@ export const TYPE_DEFINITIONS = {
   note: noteType,
   image: imageType,
   media: mediaType,
+  symbol: symbolType,
+  stamp: stampType,
+  length: lengthType,
+  polylength: polylengthType,
+  area: areaType,
+  perimeter: perimeterType,
+  radius: radiusType,
+  volume: volumeType,
 };

@@ -1,7 +1,7 @@
 import {calculateBounds} from '../geometry/bounds';
 import {createFrame} from '../geometry/frame';
 import {createPolygonPath} from '../geometry/path';
-import {calculateDistance, getVertices} from '../geometry/polyline';
+import {removeRepeatedVertices} from '../geometry/polyline';
 import {createPathPrimitive, getShapePaint} from '../primitives';
 import {rotateGeometry} from '../transform';
 import {
@@ -13,22 +13,7 @@ import {
 import {drawOpenLine} from './lineEnds';
 import {FILL_OPTIONS, LINE_END_OPTIONS, STROKE_OPTIONS} from './styleOptions';
 
-// User space units. Closer points are one vertex, as after a double tap.
-const MIN_SEGMENT_LENGTH = 0.05;
-
-function removeRepeatedVertices(points, isClosed) {
-  const isApart = (first, second) =>
-    calculateDistance(first, second) >= MIN_SEGMENT_LENGTH;
-  const vertices = getVertices(points).filter(
-    (vertex, index, all) => index === 0 || isApart(vertex, all[index - 1]),
-  );
-  if (isClosed && !isApart(vertices[0], vertices[vertices.length - 1])) {
-    vertices.pop();
-  }
-  return vertices.flat();
-}
-
-export function getGeometryFrame(markup) {
+function getGeometryFrame(markup) {
   return createFrame(calculateBounds(markup.geometry));
 }
 

@@ -1,0 +1,140 @@
+import {convertUnit, INCHES_PER_FOOT} from './units';
+
+// Real use stays far below this: 100 km.
+const MAX_MILLIMETERS = 1e8;
+const MAX_INPUT_LENGTH = 60;
+
+const UNIT_PATTERNS = {
+  mm: 'mm|millimet(?:er|re)s?',
+  cm: 'cm|centimet(?:er|re)s?',
+  m: 'm|met(?:er|re)s?',
+  in: '"|in\\.?|inch(?:es)?',
+  ft: "'|ft\\.?|foot|feet",
+};
+
+const NUMBER = '(\\d+(?: | ?- ?)\\d+/\\d+|\\d+/\\d+|[\\d.,]+)';
+const INCHES = `${NUMBER} ?(?:${UNIT_PATTERNS.in})?`;
+const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
+const FEET_AND_INCHES = new RegExp(
+  `^${NUMBER} ?(?:${UNIT_PATTERNS.ft})[ ,-]*${INCHES}$`,
+);
+const UNMARKED_FEET_AND_INCHES = new RegExp(`^(\\d+)(?: | ?- ?)${INCHES}$`);
+const NUMBER_WITH_UNIT = Object.entries(UNIT_PATTERNS).map(
+  ([unit, pattern]) => [unit, new RegExp(`^${NUMBER} ?(?:${pattern})$`)],
+);
+
+function normalizeText(text) {
+  return (
+    text
+      .replace(/[’‘′‚´`]/g, "'")
+      .replace(/[”“″„]|''/g, '"')
+      .replace(/[‐‑–—−]/g, '-')
+      // NFKC alone would join "6½" into "61⁄2".
+      .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      .normalize('NFKC')
+      .replace(/ ?[⁄/] ?/g, '/')
+      .replace(/\s+/g, ' ')
+      .replace(/(\d) (?=\d{3}(?![\d/]))/g, '$1')
+      .trim()
+      .toLowerCase()
+  );
+}
+
+function parseDecimal(text, decimalSeparator) {
+  const groupSeparator = decimalSeparator === '.' ? ',' : '.';
+  const isLocaleGrouped =
+    /^[1-9]\d*[.,]\d{3}$/.test(text) && text.includes(groupSeparator);
+  if (isLocaleGrouped) {
+    return Number(text.replace(groupSeparator, ''));
+  }
+  if (/^\d*[.,]?\d*$/.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
+  if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(text)) {
+    return Number(text.replace(/,/g, ''));
+  }
+  if (/^\d{1,3}(\.\d{3})+(,\d+)?$/.test(text)) {
+    return Number(text.replace(/\./g, '').replace(',', '.'));
+  }
+  return NaN;
+}
+
+function parseNumber(text, decimalSeparator) {
+  const fraction = text.match(/^(?:(\d+)[ -]+)?(\d+)\/(\d+)$/);
+  if (!fraction) {
+    return parseDecimal(text, decimalSeparator);
+  }
+  const [, whole = 0, numerator, denominator] = fraction;
+  return Number(whole) + numerator / denominator;
+}
+
+function matchLength(text, {unit, isFractional, decimalSeparator}) {
+  const parse = number => parseNumber(number, decimalSeparator);
+  if (BARE_NUMBER.test(text)) {
+    return {value: parse(text), unit, isFractional};
+  }
+  for (const [typedUnit, pattern] of NUMBER_WITH_UNIT) {
+    const match = text.match(pattern);
+    if (match) {
+      const isFeetMark = text.endsWith("'");
+      const keepsFractions = isFractional && typedUnit === 'ft';
+      return {
+        value: parse(match[1]),
+        unit: typedUnit,
+        isFractional: isFeetMark || keepsFractions,
+      };
+    }
+  }
+  const match =
+    text.match(FEET_AND_INCHES) ??
+    (isFractional ? text.match(UNMARKED_FEET_AND_INCHES) : null);
+  if (!match) {
+    return {error: 'unreadable'};
+  }
+  const inches = parse(match[2]);
+  return inches >= INCHES_PER_FOOT
+    ? {error: 'tooManyInches'}
+    : {
+        value: parse(match[1]) + inches / INCHES_PER_FOOT,
+        unit: 'ft',
+        isFractional: true,
+      };
+}
+
+export function getDecimalSeparator(locale) {
+  return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+}
+
+/**
+ * Reads a length as people type it. A bare number is in `unit`. Returns
+ * {value, unit, isFractional} in the typed unit, or {error} with one of 'empty', 'notPositive',
+ * 'unreadable', 'tooManyInches' and 'tooLarge'.
+ */
+export function parseLength(
+  input,
+  {unit, isFractional = false, decimalSeparator = getDecimalSeparator()},
+) {
+  const text = normalizeText(input);
+  if (text === '') {
+    return {error: 'empty'};
+  }
+  if (text.length > MAX_INPUT_LENGTH) {
+    return {error: 'unreadable'};
+  }
+  if (/^- ?[\d.,]/.test(text)) {
+    return {error: 'notPositive'};
+  }
+  const length = matchLength(text, {unit, isFractional, decimalSeparator});
+  if (length.error) {
+    return length;
+  }
+  if (!Number.isFinite(length.value)) {
+    return {error: 'unreadable'};
+  }
+  if (length.value === 0) {
+    return {error: 'notPositive'};
+  }
+  return convertUnit(length.value, length.unit, 'mm') > MAX_MILLIMETERS
+    ? {error: 'tooLarge'}
+    : length;
+}
