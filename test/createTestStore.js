@@ -2,6 +2,7 @@ import {createAppServices} from 'services/createAppServices';
 import {openAccount} from 'store/account/lifecycle';
 import {createStore} from 'store/index';
 import {connectivityChanged} from 'store/network/slice';
+import {createCopyingImageResizer} from '../dev/standIns/createCopyingImageResizer';
 import {createMemoryFileSystem} from '../dev/standIns/createMemoryFileSystem';
 import {createMemoryKeyValueStorage} from '../dev/standIns/createMemoryKeyValueStorage';
 
@@ -20,10 +21,12 @@ export const TEST_USER = {
 export async function createTestStore({
   user = TEST_USER,
   isOnline = true,
+  fileSystem = createMemoryFileSystem(),
   ...platformServices
 } = {}) {
   const services = createAppServices({
-    fileSystem: createMemoryFileSystem(),
+    fileSystem,
+    imageResizer: createCopyingImageResizer(fileSystem),
     keyValueStorage: createMemoryKeyValueStorage(),
     crashReporter: {setUser() {}, notify: error => console.error(error)},
     ...platformServices,

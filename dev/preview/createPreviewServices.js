@@ -6,13 +6,17 @@ import DatePicker from './standIns/DatePicker';
 import {documentPicker} from './standIns/documentPicker';
 import {fileSystem} from './standIns/fileSystem';
 import {fileTransfer} from './standIns/fileTransfer';
+import {imageResizer} from './standIns/imageResizer';
 import {incomingFiles} from './standIns/incomingFiles';
 import {keyValueStorage} from './standIns/keyValueStorage';
+import {mediaPicker} from './standIns/mediaPicker';
 import {networkMonitor} from './standIns/network';
 import PdfDocumentView from './standIns/PdfDocumentView';
 import PdfPageView from './standIns/PdfPageView';
 import PdfWorkerHost from './standIns/PdfWorkerHost';
 import {printer, shareSheet} from './standIns/sharing';
+import {videoCompressor} from './standIns/videoCompressor';
+import VideoPlayer from './standIns/VideoPlayer';
 
 export function createPreviewServices() {
   const firebase = createFirebaseServices({
@@ -28,13 +32,17 @@ export function createPreviewServices() {
     fileSystem,
     fileTransfer,
     firebase,
+    imageResizer,
     incomingFiles,
     keyValueStorage,
+    mediaPicker,
     networkMonitor,
     PdfDocumentView,
     PdfPageView,
     PdfWorkerHost,
     printer,
     shareSheet,
+    videoCompressor,
+    VideoPlayer,
   };
 }

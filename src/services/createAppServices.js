@@ -11,6 +11,8 @@ export function createAppServices(platformServices) {
     ...platformServices,
     recordStorage: createRecordStorage(platformServices.keyValueStorage),
     documentWriteQueue: createSerialQueue(),
+    mediaDownloadQueue: createSerialQueue(),
+    mediaWriteQueue: createSerialQueue(),
     toolSetWriteQueue: createSerialQueue(),
   };
 }

@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import account, {accountClosed} from './account/slice';
 import documents from './documents/slice';
+import media from './media/slice';
 import network from './network/slice';
 import notices from './notices/slice';
 import records from './records/reducer';
@@ -16,6 +17,7 @@ import viewer from './viewer/slice';
 const combinedReducer = combineReducers({
   account,
   documents,
+  media,
   network,
   notices,
   records,

@@ -44,14 +44,14 @@ async function resizeInto(services, sourcePath, targetPath, options) {
   return image;
 }
 
-/** Writes the thumbnail of a photo and resolves `{thumbnailPath}`. */
+/** Writes the thumbnail of a photo and resolves `{thumbnailPath, width, height}`. */
 export async function createPhotoPreview(services, path, directory, format) {
   const thumbnailPath = `${directory}/thumbnail.${format.extension}`;
-  await resizeInto(services, path, thumbnailPath, {
+  const {sourceSize} = await resizeInto(services, path, thumbnailPath, {
     maxSize: THUMBNAIL_SIZE,
     extension: format.extension,
   });
-  return {thumbnailPath};
+  return {thumbnailPath, ...sourceSize};
 }
 
 /** Writes the thumbnail of a video and resolves `{thumbnailPath, durationSeconds, width, height}`. */
@@ -72,13 +72,20 @@ export async function createVideoPreview(services, path, directory) {
   }
 }
 
-async function storePhoto(services, {sourcePath, path, directory, format}) {
-  const image = await resizeInto(services, sourcePath, path, {
+async function storePhoto(
+  services,
+  {sourcePath, path, directory, format, isPrepared},
+) {
+  if (isPrepared) {
+    await services.fileSystem.copyFile(sourcePath, path);
+    return createPhotoPreview(services, path, directory, format);
+  }
+  const {capturedAt} = await resizeInto(services, sourcePath, path, {
     maxSize: PHOTO_SIZE,
     extension: format.extension,
   });
   const preview = await createPhotoPreview(services, path, directory, format);
-  return {...image, ...preview};
+  return {...preview, capturedAt};
 }
 
 async function storeVideo(services, {sourcePath, path, directory}) {
@@ -131,9 +138,13 @@ async function getAcceptedFormat(fileSystem, file, kinds) {
 
 /**
  * Validates `file` and writes its stored form and thumbnail into `directory`, leaving `file` as it
- * is. A photo is stored upright and at most PHOTO_SIZE long. Resolves the media record's file fields.
+ * is. A photo is stored upright and at most PHOTO_SIZE long, unless `isPrepared` says that it
+ * already is. Resolves the media record's file fields.
  */
-export async function createMediaFiles(services, {file, directory, kinds}) {
+export async function createMediaFiles(
+  services,
+  {file, directory, kinds, isPrepared},
+) {
   const {fileSystem} = services;
   const format = await getAcceptedFormat(fileSystem, file, kinds);
   const path = `${directory}/original.${format.extension}`;
@@ -144,6 +155,7 @@ export async function createMediaFiles(services, {file, directory, kinds}) {
       path,
       directory,
       format,
+      isPrepared,
     });
     return {
       kind: format.kind,

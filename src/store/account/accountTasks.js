@@ -1,4 +1,6 @@
 import {loadDocuments} from 'store/documents/thunks';
+import {loadMedia} from 'store/media/thunks';
+import {watchUploads} from 'store/media/watchUploads';
 import {watchPdfFiles} from 'store/pdf/watchPdfFiles';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
 import {loadToolPreferences} from 'store/tools/thunks';
@@ -7,9 +9,14 @@ import {loadToolSets} from 'store/toolSets/storage';
 /** Thunks that read an account's stored records. They finish before its first screen, so they never use the network. */
 export const ACCOUNT_LOADERS = [
   loadDocuments,
+  loadMedia,
   loadToolPreferences,
   loadToolSets,
 ];
 
 /** Thunks that start background work for the open account. Each returns a function that stops it. */
-export const ACCOUNT_WATCHERS = [watchPdfFiles, watchUnsavedRecords];
+export const ACCOUNT_WATCHERS = [
+  watchPdfFiles,
+  watchUnsavedRecords,
+  watchUploads,
+];

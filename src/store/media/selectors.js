@@ -1,0 +1,36 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {selectUser} from 'store/account/selectors';
+import {selectAttachmentsByMarkup} from 'store/records/selectors';
+
+const EMPTY_LIST = [];
+
+export const selectMediaById = state => state.media.mediaById;
+export const selectMedia = (state, mediaId) => selectMediaById(state)[mediaId];
+export const selectAllMedia = createSelector(selectMediaById, Object.values);
+export const selectRemovalsById = state => state.media.removalsById;
+export const selectPinnedIds = state => state.media.pinnedIds;
+
+export const selectMediaDirectory = state =>
+  `accounts/${selectUser(state).id}/media`;
+
+/** Returns `{stage, progress}` while the media is being compressed or uploaded, otherwise null. */
+export function selectMediaTask(state, mediaId) {
+  const {activeTask} = state.media;
+  return activeTask?.mediaId === mediaId ? activeTask : null;
+}
+
+export const selectPendingUploadCount = createSelector(
+  selectAllMedia,
+  records => records.filter(media => media.uploadState !== 'done').length,
+);
+
+export const selectFailedUploadIds = createSelector(selectAllMedia, records =>
+  records.filter(media => media.uploadState === 'failed').map(({id}) => id),
+);
+
+export const selectAttachments = (state, documentId, markupId) =>
+  selectAttachmentsByMarkup(state, documentId).get(markupId) ?? EMPTY_LIST;
+
+/** The number of picked files that are still being prepared for a markup. */
+export const selectImportCount = (state, markupId) =>
+  state.media.importCounts[markupId] ?? 0;
