@@ -62,6 +62,7 @@ const propertiesSchema = z
     isRectangular: z.boolean(),
     hasNote: z.boolean(),
     notePosition: z.tuple([z.number(), z.number()]),
+    isNoteLeftward: z.boolean(),
     boxWidth: lengthSchema,
     mediaId: z.string().min(1).max(128),
     aspectRatio: lengthSchema,

@@ -157,6 +157,7 @@ export function createTemplate(markup, page = {rotation: 0}) {
     rotation,
     textRotation,
     notePosition,
+    isNoteLeftward,
     strokeOffsets,
     ...properties
   } = markup.properties;

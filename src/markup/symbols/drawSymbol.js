@@ -49,6 +49,15 @@ function drawTextShape(shape, text, {matrix, scale, style, properties}) {
   );
 }
 
+function createSymbolMatrix(symbol, frame, isFlipped) {
+  const scale = frame.width / symbol.width;
+  const scaleX = isFlipped ? -scale : scale;
+  return multiplyMatrices(
+    [scaleX, 0, 0, -scale, (-scaleX * symbol.width) / 2, frame.height / 2],
+    getFrameMatrix(frame),
+  );
+}
+
 /** Draws `symbol` to fill `frame`. `resolveText` replaces the fields in a text shape. */
 export function drawSymbol(
   symbol,
@@ -58,13 +67,13 @@ export function drawSymbol(
   resolveText = text => text,
 ) {
   const scale = frame.width / symbol.width;
-  const scaleX = properties.isFlipped ? -scale : scale;
-  const matrix = multiplyMatrices(
-    [scaleX, 0, 0, -scale, (-scaleX * symbol.width) / 2, frame.height / 2],
-    getFrameMatrix(frame),
-  );
-  const placement = {matrix, scale, style, properties};
+  const uprightFrame = {...frame, rotation: properties.textRotation ?? 0};
+  const symbolMatrix = createSymbolMatrix(symbol, frame, properties.isFlipped);
   return symbol.shapes.flatMap(shape => {
+    const matrix = shape.isUpright
+      ? createSymbolMatrix(symbol, uprightFrame, false)
+      : symbolMatrix;
+    const placement = {matrix, scale, style, properties};
     if (shape.kind === 'path') {
       return [drawPathShape(shape, placement)];
     }

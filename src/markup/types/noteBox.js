@@ -1,5 +1,5 @@
-// The text box that a callout or a cloud points from. `properties.notePosition` is its top
-// left corner and `properties.textRotation` its rotation.
+// The text box that a callout or a cloud points from. `properties.notePosition` is its top left
+// corner, or its top right one when `properties.isNoteLeftward`; `textRotation` is its rotation.
 import {isPointInBounds} from '../geometry/bounds';
 import {getFrameMatrix, resizeFrame} from '../geometry/frame';
 import {
@@ -18,8 +18,13 @@ import {withProperties} from '../transform';
 import {createHandle, createResizeHandle} from './handles';
 
 export function layoutNoteBox(markup) {
-  const {notePosition, textRotation = 0} = markup.properties;
-  return layoutTextBox(markup, notePosition, textRotation);
+  const {notePosition, isNoteLeftward, textRotation = 0} = markup.properties;
+  const box = layoutTextBox(markup, notePosition, textRotation);
+  if (!isNoteLeftward) {
+    return box;
+  }
+  const [x, y] = transformPoint(getTextBoxMatrix(box), -box.width, 0);
+  return {...box, x, y};
 }
 
 /** Returns the properties of a new note box that extends left or right from `point` and stays on the page. */
@@ -28,18 +33,16 @@ export function createNoteProperties(template, point, isLeftward, page) {
   const pageSize = getDisplaySize(page);
   const [x, y] = convertToDisplay(page, ...point);
   const clamp = (value, max) => Math.max(0, Math.min(value, max));
-  const properties = {
+  const offsetX = isLeftward ? box.maxWidth : 0;
+  return {
     textRotation: page.rotation,
+    isNoteLeftward: isLeftward,
     notePosition: convertToUser(
       page,
-      clamp(isLeftward ? x - box.maxWidth : x, pageSize.width - box.maxWidth),
+      clamp(x - offsetX, pageSize.width - box.maxWidth) + offsetX,
       clamp(y - box.height / 2, pageSize.height - box.height),
     ),
   };
-  // A box that fits its text grows to the right, which would leave a gap before `point`.
-  return isLeftward
-    ? {...properties, boxWidth: box.maxWidth / getSheetScale(template)}
-    : properties;
 }
 
 /** Returns the leader's tip, knee and box end, or null when the box covers `tip`. */
@@ -87,8 +90,17 @@ export function isNoteHandle({kind}) {
 
 export function moveNoteHandle(markup, {kind}, point) {
   if (kind === 'noteMove') {
-    return withProperties(markup, {notePosition: point});
+    return withProperties(markup, {notePosition: point, isNoteLeftward: false});
   }
-  const {boxWidth} = resizeTextBox(markup, layoutNoteBox(markup), 1, point);
-  return withProperties(markup, {boxWidth});
+  const {position, boxWidth} = resizeTextBox(
+    markup,
+    layoutNoteBox(markup),
+    1,
+    point,
+  );
+  return withProperties(markup, {
+    notePosition: position,
+    isNoteLeftward: false,
+    boxWidth,
+  });
 }

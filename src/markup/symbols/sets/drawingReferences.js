@@ -2,6 +2,13 @@ import {createFill, createStroke, createText, traceCircle} from '../shapes';
 
 const CALLOUT_FIELDS = {fields: {detail: '1', sheet: 'A101'}};
 
+// Rotating a marker turns its pointer around the bubble, which stays readable.
+const MARKER_BUBBLE = [
+  createStroke(`${traceCircle(50, 50, 32)}M18 50H82`),
+  createText('{detail}', 50, 36, 20, 40),
+  createText('{sheet}', 50, 63, 16, 46),
+].map(shape => ({...shape, isUpright: true}));
+
 export const DRAWING_REFERENCES = [
   {
     id: 'revisionDelta',
@@ -27,10 +34,8 @@ export const DRAWING_REFERENCES = [
     name: 'Section marker',
     properties: CALLOUT_FIELDS,
     shapes: [
-      createStroke(`${traceCircle(50, 55, 32)}M18 55H82`),
-      createFill('M5 55L50 10L95 55H82A32 32 0 0 0 18 55Z'),
-      createText('{detail}', 50, 41, 20, 40),
-      createText('{sheet}', 50, 68, 16, 46),
+      createFill('M5 50L50 5L95 50H82A32 32 0 0 0 18 50Z'),
+      ...MARKER_BUBBLE,
     ],
   },
   {
@@ -38,10 +43,8 @@ export const DRAWING_REFERENCES = [
     name: 'Elevation marker',
     properties: CALLOUT_FIELDS,
     shapes: [
-      createStroke(`${traceCircle(50, 60, 32)}M18 60H82`),
-      createFill('M27.4 37.4L50 14.7L72.6 37.4A32 32 0 0 0 27.4 37.4Z'),
-      createText('{detail}', 50, 46, 20, 40),
-      createText('{sheet}', 50, 73, 16, 46),
+      createFill('M27.4 27.4L50 4.7L72.6 27.4A32 32 0 0 0 27.4 27.4Z'),
+      ...MARKER_BUBBLE,
     ],
   },
   {
