@@ -7,12 +7,17 @@ import {createIncomingFiles} from './createIncomingFiles';
 import DatePicker from './DatePicker';
 import {documentPicker} from './documentPicker';
 import {fileSystem} from './fileSystem';
+import {fileTransfer} from './fileTransfer';
+import {imageResizer} from './imageResizer';
 import {keyValueStorage} from './keyValueStorage';
+import {mediaPicker} from './mediaPicker';
 import {networkMonitor} from './networkMonitor';
 import PdfDocumentView from './PdfDocumentView';
 import PdfPageView from './PdfPageView';
 import {printer} from './printer';
 import {shareSheet} from './shareSheet';
+import {videoCompressor} from './videoCompressor';
+import VideoPlayer from './VideoPlayer';
 
 export function createDeviceServices({
   firebaseOptions,
@@ -33,13 +38,18 @@ export function createDeviceServices({
     DatePicker,
     documentPicker,
     fileSystem,
+    fileTransfer,
     firebase,
+    imageResizer,
     incomingFiles: createIncomingFiles(crashReporter),
     keyValueStorage,
+    mediaPicker,
     networkMonitor,
     PdfDocumentView,
     PdfPageView,
     printer,
     shareSheet,
+    videoCompressor,
+    VideoPlayer,
   };
 }

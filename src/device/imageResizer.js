@@ -1,0 +1,66 @@
+import {Image} from 'react-native';
+import {
+  Image as ImageCompressor,
+  getImageMetaData,
+} from 'react-native-compressor';
+import {parse} from 'date-fns/parse';
+import {AppError} from 'services/errors';
+import {MAX_PHOTO_PIXELS} from 'services/media/limits';
+import {adoptCompressorOutput} from './adoptCompressorOutput';
+import {fileSystem} from './fileSystem';
+
+const JPEG_QUALITY = 0.8;
+
+function parseCaptureTime(exif) {
+  // iOS nests the tags by IFD; Android lists them flat.
+  const text = (exif['{Exif}'] ?? exif).DateTimeOriginal ?? '';
+  return parse(text, 'yyyy:MM:dd HH:mm:ss', Date.now()).getTime() || null;
+}
+
+async function resizeImage(sourcePath, {maxSize, extension}) {
+  const uri = fileSystem.getFileUri(sourcePath);
+  // iOS terminates the app when the compressor cannot decode its input, so these reads come first.
+  const {exif} = await getImageMetaData(uri);
+  const {width, height} = await Image.getSize(uri);
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new AppError(
+      'photoTooLarge',
+      `${width} x ${height} exceeds ${MAX_PHOTO_PIXELS} pixels`,
+    );
+  }
+  // The manual method also enlarges an image that is smaller than its limits.
+  const targetSize = Math.min(maxSize, Math.max(width, height));
+  const scale = targetSize / Math.max(width, height);
+  if (!(Math.min(width, height) * scale >= 1)) {
+    throw new RangeError(`${width} x ${height} scales to less than one pixel`);
+  }
+  const output = await ImageCompressor.compress(uri, {
+    compressionMethod: 'manual',
+    maxWidth: targetSize,
+    maxHeight: targetSize,
+    quality: JPEG_QUALITY,
+    output: extension,
+  });
+  const path = await adoptCompressorOutput(output, sourcePath);
+  return {
+    path,
+    ...(await Image.getSize(fileSystem.getFileUri(path))),
+    sourceSize: {width, height},
+    capturedAt: parseCaptureTime(exif),
+  };
+}
+
+export const imageResizer = {
+  /**
+   * Writes an upright copy, at most `maxSize` pixels long, into cache/. `extension` is 'jpg' or 'png'.
+   * Resolves `{path, width, height, sourceSize, capturedAt}`.
+   */
+  resizeImage: (sourcePath, options) =>
+    resizeImage(sourcePath, options).catch(cause => {
+      throw cause instanceof AppError
+        ? cause
+        : new AppError('unreadableMedia', `Cannot decode ${sourcePath}`, {
+            cause,
+          });
+    }),
+};
