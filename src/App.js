@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import PdfWorkerMount from 'components/PdfWorkerMount';
+import AppFrame from 'components/AppFrame';
 import {useAppLifecycle} from 'hooks/useAppLifecycle';
 import {ServicesContext} from 'hooks/useServices';
 import {createAppServices} from 'services/createAppServices';
@@ -11,7 +12,7 @@ import {createStore} from 'store/index';
 
 const AppContent = () => {
   useAppLifecycle();
-  return null;
+  return <AppFrame />;
 };
 
 const App = ({services: platformServices}) => {

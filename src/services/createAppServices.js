@@ -13,6 +13,7 @@ export function createAppServices(platformServices) {
     documentWriteQueue: createSerialQueue(),
     mediaDownloadQueue: createSerialQueue(),
     mediaWriteQueue: createSerialQueue(),
+    importQueue: createSerialQueue(),
     toolSetWriteQueue: createSerialQueue(),
   };
 }

@@ -4,7 +4,9 @@ import {
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
 import account, {accountClosed} from './account/slice';
+import documentPreferences from './documents/preferences';
 import documents from './documents/slice';
+import imports from './imports/slice';
 import media from './media/slice';
 import network from './network/slice';
 import notices from './notices/slice';
@@ -16,7 +18,9 @@ import viewer from './viewer/slice';
 
 const combinedReducer = combineReducers({
   account,
+  documentPreferences,
   documents,
+  imports,
   media,
   network,
   notices,

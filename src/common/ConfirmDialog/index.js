@@ -1,9 +1,8 @@
-import Banner from 'common/Banner';
 import Dialog from 'common/Dialog';
+import ErrorBanner from 'common/ErrorBanner';
 import Text from 'common/Text';
 import {useAsyncAction} from 'hooks/useAsyncAction';
 import {commonText} from 'localization/common';
-import {describeError} from 'localization/errors';
 
 /** Awaits `onConfirm`, then calls `onClose`. A rejection is shown in the dialog, which stays open. */
 export default function ConfirmDialog({
@@ -38,9 +37,7 @@ export default function ConfirmDialog({
       {...dialogProps}>
       <Text isSecondary>{message}</Text>
       {children}
-      {error && (
-        <Banner tone="error" text={describeError(error, errorMessages)} />
-      )}
+      <ErrorBanner error={error} messages={errorMessages} />
     </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import {loadDocumentPreferences} from 'store/documents/preferences';
 import {loadDocuments} from 'store/documents/thunks';
 import {loadMedia} from 'store/media/thunks';
 import {watchUploads} from 'store/media/watchUploads';
@@ -5,9 +6,11 @@ import {watchPdfFiles} from 'store/pdf/watchPdfFiles';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
 import {loadToolPreferences} from 'store/tools/thunks';
 import {loadToolSets} from 'store/toolSets/storage';
+import {watchAuthSession} from './watchAuthSession';
 
 /** Thunks that read an account's stored records. They finish before its first screen, so they never use the network. */
 export const ACCOUNT_LOADERS = [
+  loadDocumentPreferences,
   loadDocuments,
   loadMedia,
   loadToolPreferences,
@@ -16,6 +19,7 @@ export const ACCOUNT_LOADERS = [
 
 /** Thunks that start background work for the open account. Each returns a function that stops it. */
 export const ACCOUNT_WATCHERS = [
+  watchAuthSession,
   watchPdfFiles,
   watchUnsavedRecords,
   watchUploads,

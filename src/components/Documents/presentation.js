@@ -1,0 +1,35 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import Folder from 'lucide-react-native/icons/folder';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
+import {documentsText} from 'localization/documents';
+import {ROUTES} from 'navigation/routes';
+
+/**
+ * How each `document.kind` is shown and opened. `placeholderIcon` stands in for a missing
+ * thumbnail: a PDF has none only when it needs a password.
+ */
+export const DOCUMENT_KINDS = {
+  pdf: {
+    placeholderIcon: FileLock,
+    getSummary: documentsText.pdfSummary,
+    routeName: ROUTES.viewer,
+  },
+};
+
+export function openDocument(navigation, document) {
+  navigation.navigate(DOCUMENT_KINDS[document.kind].routeName, {
+    documentId: document.id,
+  });
+}
+
+/** Returns the Badge props that say where a document is kept. */
+export function getDocumentBadge(document, {isPhone}) {
+  return isPhone
+    ? {icon: Smartphone, label: documentsText.onThisPhone}
+    : {icon: Tablet, label: documentsText.onThisTablet};
+}
+
+export function getDirectoryAppearance(directory, {documentCount}) {
+  return {icon: Folder, subtitle: documentsText.documentCount(documentCount)};
+}

@@ -1,0 +1,78 @@
+import {formatCount} from './format';
+import {pdfErrors} from './pdf';
+
+const formatMarkupCount = count =>
+  count === 0 ? 'no markups' : formatCount(count, 'markup');
+
+export const documentsText = {
+  title: 'Documents',
+  search: 'Search documents',
+  newFolder: 'New folder',
+  importPdf: 'Import PDF',
+  importFirst: 'Choose a PDF',
+  empty: 'No documents yet — import a PDF or connect a storage account.',
+  emptyFolder: 'This folder is empty — import a PDF or move documents here.',
+  noMatches: query => `Nothing is named “${query}”.`,
+  noFilterMatches: 'No documents match this filter.',
+  showAll: 'Show all documents',
+  filters: {all: 'All', recent: 'Recent', markedUp: 'Marked up'},
+  sortBy: 'Sort by',
+  sortedBy: label => `Sort by: ${label}`,
+  sorts: {
+    openedAt: 'Last opened',
+    updatedAt: 'Last changed',
+    name: 'Name',
+    sizeBytes: 'Size',
+  },
+  onThisTablet: 'On this tablet',
+  onThisPhone: 'On this phone',
+  documentCount: count => formatCount(count, 'document'),
+  pdfSummary: ({pageCount, markupCount}) =>
+    `${formatCount(pageCount, 'sheet')} · ${formatMarkupCount(markupCount)}`,
+  open: name => `Open ${name}`,
+  openFolder: name => `Open folder ${name}`,
+  actionsFor: name => `Actions for ${name}`,
+  renameDocument: 'Rename document',
+  renameFolder: 'Rename folder',
+  move: 'Move to…',
+  moveTitle: name => `Move “${name}”`,
+  moveHere: 'Move here',
+  parentFolder: 'Parent folder',
+  noSubfolders: 'No folders in here.',
+  moved: (name, folder) => `Moved “${name}” to ${folder}`,
+  deleteTitle: name => `Delete “${name}”?`,
+  deleteDocumentMessage: markupCount =>
+    `The document${markupCount > 0 ? ` and its ${formatCount(markupCount, 'markup')}` : ''} will be removed from this device. This can’t be undone.`,
+  deleteFolderMessage: (documentCount, markupCount) =>
+    documentCount === 0
+      ? 'This folder has no documents.'
+      : `The folder and its ${formatCount(documentCount, 'document')}, with ${formatMarkupCount(markupCount)}, will be removed from this device. This can’t be undone.`,
+  deleted: name => `Deleted “${name}”`,
+
+  signInToOpen: name => `Sign in to open “${name}”.`,
+  importing: name => `Importing ${name}`,
+  waitingCount: count => `${count} more waiting`,
+  cancelImport: 'Cancel import',
+  moreFailures: count =>
+    `${formatCount(count, 'more file')} couldn’t be imported.`,
+  dismissAll: 'Dismiss all',
+  passwordTitle: 'Password needed',
+  passwordMessage: name =>
+    `“${name}” is protected. Enter its password to import it.`,
+  password: 'Password',
+  passwordMissing: 'Enter the password.',
+  unlock: 'Import',
+  skip: 'Skip this file',
+};
+
+export const importErrors = {
+  ...pdfErrors,
+  unreadableFile:
+    'This file couldn’t be read. If it is in cloud storage, download it first.',
+};
+
+export const documentsErrors = {
+  duplicateName: 'A folder with that name is already there.',
+  directoryCycle: 'A folder can’t be moved into itself.',
+  notFound: 'That item is no longer on this device.',
+};

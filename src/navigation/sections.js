@@ -1,0 +1,17 @@
+import Files from 'lucide-react-native/icons/files';
+import Documents from 'components/Documents';
+import {navigationText} from 'localization/navigation';
+import {ROUTES} from './routes';
+
+/** The destinations of the rail and the bottom bar, in display order. */
+export const SECTIONS = [
+  {
+    name: ROUTES.documents,
+    label: navigationText.documents,
+    icon: Files,
+    component: Documents,
+  },
+];
+
+/** Screens pushed from a section. One with `section` keeps the rail; any other fills the window. */
+export const DETAIL_SCREENS = [];

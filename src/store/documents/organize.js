@@ -1,0 +1,117 @@
+import {createId} from 'services/createId';
+import {AppError} from 'services/errors';
+import {selectUser} from 'store/account/selectors';
+import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
+import {documentUnloaded} from 'store/records/reducer';
+import {
+  getDirectoryPath,
+  selectChildDirectories,
+  selectDirectoryContents,
+} from './directoryTree';
+import {selectDirectoriesById, selectDirectory} from './selectors';
+import {directoryRemoved, documentRemoved} from './slice';
+import {saveDirectory, updateDocument} from './thunks';
+
+const normalizeName = name => name.normalize('NFC').toLowerCase();
+
+function assertDirectoryExists(state, directoryId) {
+  if (directoryId !== null && !selectDirectory(state, directoryId)) {
+    throw new AppError('notFound', `Directory ${directoryId} does not exist`);
+  }
+}
+
+const saveValidDirectory = directory => async (dispatch, getState) => {
+  const {id, parentId, name} = directory;
+  const state = getState();
+  assertDirectoryExists(state, parentId);
+  if (
+    getDirectoryPath(selectDirectoriesById(state), parentId).some(
+      ancestor => ancestor.id === id,
+    )
+  ) {
+    throw new AppError(
+      'directoryCycle',
+      `parentId ${parentId} is inside directory ${id}`,
+    );
+  }
+  if (
+    selectChildDirectories(state, parentId).some(
+      sibling =>
+        sibling.id !== id &&
+        normalizeName(sibling.name) === normalizeName(name),
+    )
+  ) {
+    throw new AppError(
+      'duplicateName',
+      `Directory ${parentId} already has a child with the name of ${id}`,
+    );
+  }
+  return dispatch(saveDirectory(directory));
+};
+
+export const createDirectory = ({parentId, name, remote = null}) =>
+  saveValidDirectory({
+    id: createId(),
+    parentId,
+    name,
+    createdAt: Date.now(),
+    remote,
+  });
+
+const updateDirectory = (directoryId, patch) => async (dispatch, getState) => {
+  assertDirectoryExists(getState(), directoryId);
+  return dispatch(
+    saveValidDirectory({...selectDirectory(getState(), directoryId), ...patch}),
+  );
+};
+
+export const renameDirectory = (directoryId, name) =>
+  updateDirectory(directoryId, {name});
+
+export const moveDirectory = (directoryId, parentId) =>
+  updateDirectory(directoryId, {parentId});
+
+export const renameDocument = (documentId, name) =>
+  updateDocument(documentId, {name});
+
+export const moveDocument =
+  (documentId, directoryId) => async (dispatch, getState) => {
+    assertDirectoryExists(getState(), directoryId);
+    return dispatch(updateDocument(documentId, {directoryId}));
+  };
+
+/** Removes the document's record first, so that an interruption never leaves a document without its files. */
+export const deleteDocument =
+  documentId =>
+  async (
+    dispatch,
+    getState,
+    {recordStorage, fileSystem, documentWriteQueue},
+  ) => {
+    const userId = selectUser(getState()).id;
+    await documentWriteQueue.runTask(async () => {
+      await recordStorage.remove([{collection: 'documents', id: documentId}]);
+      dispatch(documentRemoved(documentId));
+      dispatch(documentUnloaded({documentId}));
+    });
+    for (const kind of RECORD_KINDS) {
+      await recordStorage.removeCollection(getCollectionName(kind, documentId));
+    }
+    await fileSystem.remove(`accounts/${userId}/documents/${documentId}`);
+  };
+
+export const deleteDirectory =
+  directoryId =>
+  async (dispatch, getState, {recordStorage}) => {
+    const {directories, documents} = selectDirectoryContents(
+      getState(),
+      directoryId,
+    );
+    for (const {id} of documents) {
+      await dispatch(deleteDocument(id));
+    }
+    await recordStorage.remove(
+      directories.map(({id}) => ({collection: 'directories', id})),
+    );
+    directories.forEach(({id}) => dispatch(directoryRemoved(id)));
+  };
