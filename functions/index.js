@@ -3,3 +3,5 @@ import {initializeApp} from 'firebase-admin/app';
 initializeApp();
 
 export {serveMedia} from './media/serveMedia.js';
+export {handleCommand} from './commands/handleCommand.js';
+export {renderTiles} from './tiles/renderTiles.js';
