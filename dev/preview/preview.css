@@ -35,3 +35,14 @@ textarea {
 body {
   user-select: none;
 }
+
+/* A device keeps each image and Svg as a bitmap, which a transform only stretches. */
+[data-testid='sheet-page'],
+[data-testid='sheet-layer'] {
+  will-change: transform;
+}
+
+/* Native SVG text keeps repeated spaces. */
+text {
+  white-space: pre;
+}

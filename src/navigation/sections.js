@@ -1,5 +1,6 @@
 import Files from 'lucide-react-native/icons/files';
 import Documents from 'components/Documents';
+import Viewer from 'components/Viewer';
 import {navigationText} from 'localization/navigation';
 import {ROUTES} from './routes';
 
@@ -14,4 +15,7 @@ export const SECTIONS = [
 ];
 
 /** Screens pushed from a section. One with `section` keeps the rail; any other fills the window. */
-export const DETAIL_SCREENS = [];
+export const DETAIL_SCREENS = [
+  // A swipe from the edge draws or pans.
+  {name: ROUTES.viewer, component: Viewer, options: {gestureEnabled: false}},
+];

@@ -17,6 +17,7 @@ export const colors = {
   textInverse: '#FFFFFF',
   canvas: '#D9DDE3',
   selection: '#1668DC',
+  searchHit: '#FFC400',
   black: '#000000',
   backdrop: 'rgba(2, 21, 38, 0.55)',
   transparent: 'transparent',

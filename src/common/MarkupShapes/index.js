@@ -3,6 +3,7 @@ import {Path, Text} from 'react-native-svg';
 import {multiplyMatrices} from 'markup/geometry/matrix';
 import {fonts} from 'theme';
 import {formatMatrix} from './formatMatrix';
+import ImageShape from './ImageShape';
 
 const FLIP_Y_MATRIX = [1, 0, 0, -1, 0, 0];
 
@@ -38,12 +39,16 @@ function TextShape({primitive}) {
   );
 }
 
-const SHAPES = {path: memo(PathShape), text: memo(TextShape)};
+const SHAPES = {
+  path: memo(PathShape),
+  text: memo(TextShape),
+  image: memo(ImageShape),
+};
 
 /** Draws markup primitives inside an Svg. The parent's transform must map user space (y up) to the Svg. */
 export default function MarkupShapes({primitives}) {
   return primitives.map((primitive, index) => {
     const Shape = SHAPES[primitive.kind];
-    return <Shape key={primitive.key ?? index} primitive={primitive} />;
+    return <Shape key={index} primitive={primitive} />;
   });
 }

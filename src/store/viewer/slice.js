@@ -1,9 +1,12 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-const initialState = {
+export const DETAILS_PANEL = 'details';
+
+const documentState = {
   documentId: null,
   pageId: null,
   tool: null,
+  isMultiSelect: false,
   selectedIds: [],
   panel: null,
   isListOpen: false,
@@ -12,21 +15,45 @@ const initialState = {
   visibleMarkupIds: null,
 };
 
+// The clipboard and the stylus mode outlast the open document.
+const initialState = {...documentState, clipboard: null, isStylusMode: false};
+
+function clearSelection(state) {
+  state.selectedIds = [];
+  if (state.panel === DETAILS_PANEL) {
+    state.panel = null;
+  }
+}
+
 const viewerSlice = createSlice({
   name: 'viewer',
   initialState,
   reducers: {
-    viewerOpened: (state, {payload: {documentId, pageId}}) => ({
-      ...initialState,
+    viewerOpened: (state, {payload: {documentId, pageId, viewport}}) => ({
+      ...state,
+      ...documentState,
       documentId,
       pageId,
+      focusRequest: viewport ? {pageId, viewport} : null,
     }),
-    viewerClosed: () => initialState,
+    viewerClosed: state => ({...state, ...documentState}),
     toolChosen(state, {payload: tool}) {
+      if (tool && tool.id !== state.tool?.id) {
+        clearSelection(state);
+      }
       state.tool = tool;
+      state.isMultiSelect = false;
+    },
+    multiSelectChosen(state) {
+      state.tool = null;
+      state.isMultiSelect = true;
     },
     markupsSelected(state, {payload: markupIds}) {
-      state.selectedIds = markupIds;
+      if (markupIds.length === 0) {
+        clearSelection(state);
+      } else {
+        state.selectedIds = markupIds;
+      }
     },
     panelOpened(state, {payload: panelName}) {
       state.panel = panelName;
@@ -37,9 +64,19 @@ const viewerSlice = createSlice({
     listToggled(state) {
       state.isListOpen = !state.isListOpen;
     },
+    /** The payload is {pageId} and optionally user-space `bounds` or a `viewport` {x, y, zoom}. */
     focusRequested(state, {payload: focusRequest}) {
       state.pageId = focusRequest.pageId;
       state.focusRequest = focusRequest;
+    },
+    focusApplied(state) {
+      state.focusRequest = null;
+    },
+    clipboardChanged(state, {payload: clipboard}) {
+      state.clipboard = clipboard;
+    },
+    stylusModeChanged(state, {payload: isStylusMode}) {
+      state.isStylusMode = isStylusMode;
     },
     highlightsChanged(state, {payload: highlights}) {
       state.highlights = highlights;
@@ -54,11 +91,15 @@ export const {
   viewerOpened,
   viewerClosed,
   toolChosen,
+  multiSelectChosen,
   markupsSelected,
   panelOpened,
   panelClosed,
   listToggled,
   focusRequested,
+  focusApplied,
+  clipboardChanged,
+  stylusModeChanged,
   highlightsChanged,
   markupFilterChanged,
 } = viewerSlice.actions;

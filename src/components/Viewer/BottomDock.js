@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {viewerText} from 'localization/viewer';
+import {colors, radii, shadows} from 'theme';
+import {clampValue} from './camera/viewTransform';
+
+const INITIAL_FRACTION = 0.46;
+const MIN_FRACTION = 0.25;
+const MAX_FRACTION = 0.88;
+const ACCESSIBILITY_STEP = 0.15;
+const HANDLE_HEIGHT = 14;
+
+/** A panel below the sheet that the user resizes by its handle. */
+export default function BottomDock({
+  areaHeight,
+  isRounded,
+  bottomInset,
+  children,
+}) {
+  const [fraction, setFraction] = useState(INITIAL_FRACTION);
+  const resize = change =>
+    setFraction(current =>
+      clampValue(current + change, MIN_FRACTION, MAX_FRACTION),
+    );
+  const pan = usePanGesture({
+    runOnJS: true,
+    onUpdate: event => resize(-event.changeY / areaHeight),
+  });
+
+  return (
+    <View
+      style={[
+        styles.dock,
+        isRounded ? styles.rounded : styles.flat,
+        {height: fraction * areaHeight, paddingBottom: bottomInset},
+      ]}>
+      {children}
+      <GestureDetector gesture={pan}>
+        <View
+          role="slider"
+          accessible
+          aria-label={viewerText.resizeDock}
+          aria-valuenow={Math.round(fraction * 100)}
+          accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+          onAccessibilityAction={({nativeEvent: {actionName}}) =>
+            resize(
+              actionName === 'increment'
+                ? ACCESSIBILITY_STEP
+                : -ACCESSIBILITY_STEP,
+            )
+          }
+          hitSlop={{bottom: 20}}
+          style={styles.handle}>
+          <View style={styles.grip} />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    flexShrink: 1,
+    paddingTop: HANDLE_HEIGHT,
+    backgroundColor: colors.surface,
+  },
+  flat: {borderTopWidth: 1, borderColor: colors.border},
+  rounded: {
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
+    ...shadows.floating,
+  },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: 160,
+    height: 24,
+    alignItems: 'center',
+    paddingTop: 8,
+  },
+  grip: {
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.borderStrong,
+  },
+});

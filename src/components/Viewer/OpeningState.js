@@ -1,0 +1,93 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import FileWarning from 'lucide-react-native/icons/file-x';
+import {z} from 'zod';
+import EmptyState from 'common/EmptyState';
+import PromptDialog from 'common/PromptDialog';
+import {commonText} from 'localization/common';
+import {describeError} from 'localization/errors';
+import {viewerErrorText, viewerText} from 'localization/viewer';
+import {selectDocument} from 'store/documents/selectors';
+import {colors, spacing} from 'theme';
+
+const passwordSchema = z.string().min(1, commonText.required);
+
+function LockedState({documentId, onUnlock, onBack}) {
+  const name = useSelector(state => selectDocument(state, documentId).name);
+  const [isPromptOpen, setIsPromptOpen] = useState(true);
+  return (
+    <>
+      <EmptyState
+        icon={FileLock}
+        message={viewerErrorText.passwordRequired}
+        action={{
+          label: viewerText.enterPassword,
+          onPress: () => setIsPromptOpen(true),
+        }}
+        secondaryAction={{label: viewerText.backToDocuments, onPress: onBack}}
+        style={styles.message}
+      />
+      {isPromptOpen && (
+        <PromptDialog
+          title={viewerText.passwordTitle}
+          message={viewerText.passwordMessage(name)}
+          label={viewerText.passwordLabel}
+          submitLabel={viewerText.unlockDocument}
+          schema={passwordSchema}
+          fieldProps={{isPassword: true}}
+          errorMessages={viewerErrorText}
+          onSubmit={onUnlock}
+          onClose={() => setIsPromptOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** What the Viewer shows in place of the sheet until the document is open. */
+export default function OpeningState({documentId, opening, onBack}) {
+  switch (opening.status) {
+    case 'locked':
+      return (
+        <LockedState
+          documentId={documentId}
+          onUnlock={opening.unlock}
+          onBack={onBack}
+        />
+      );
+    case 'failed':
+      return (
+        <EmptyState
+          icon={FileWarning}
+          tone="error"
+          title={viewerText.openFailedTitle}
+          message={describeError(opening.error, viewerErrorText)}
+          action={{label: commonText.retry, onPress: opening.retry}}
+          secondaryAction={{label: viewerText.backToDocuments, onPress: onBack}}
+          style={styles.message}
+        />
+      );
+    default:
+      return (
+        <View
+          role="progressbar"
+          aria-label={viewerText.loadingSheet}
+          style={styles.loading}>
+          <View style={styles.paper} />
+        </View>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  message: {backgroundColor: colors.background},
+  loading: {flex: 1, justifyContent: 'center', padding: spacing.md},
+  paper: {
+    width: '100%',
+    maxHeight: '100%',
+    aspectRatio: 1.5,
+    backgroundColor: colors.surface,
+  },
+});

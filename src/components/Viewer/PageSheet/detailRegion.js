@@ -1,0 +1,26 @@
+import {convertScreenToDisplay} from '../camera/viewTransform';
+
+/** Returns what to render for one image pixel per screen pixel, or null when `pageImage` already has that many. */
+export function planDetailRequest(
+  {transform, size, pageSize},
+  pageImage,
+  pixelRatio,
+) {
+  const scale = transform.scale * pixelRatio;
+  if (pageSize.width * scale <= pageImage.pixelWidth) {
+    return null;
+  }
+  const region = [
+    ...convertScreenToDisplay(transform, 0, 0),
+    ...convertScreenToDisplay(transform, size.width, size.height),
+  ];
+  return {region, scale};
+}
+
+/** Moves an image by under half a pixel onto the screen's pixel grid, where it is not resampled. */
+export function alignToPixels(image, scale) {
+  const left = Math.round(image.region[0] * scale);
+  const top = Math.round(image.region[1] * scale);
+  const pixels = [left, top, left + image.pixelWidth, top + image.pixelHeight];
+  return {...image, region: pixels.map(value => value / scale)};
+}

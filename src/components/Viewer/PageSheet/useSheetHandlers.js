@@ -1,0 +1,30 @@
+import {useDispatch} from 'react-redux';
+import {useLayout} from 'hooks/useLayout';
+import {updateMarkups} from 'store/records/thunks';
+import {stylusModeChanged} from 'store/viewer/slice';
+import {finishPlacement, placeMarkup, selectOnSheet} from 'store/viewer/thunks';
+import {useEditDispatch} from '../useEditDispatch';
+
+/** Connects the Sheet's handlers to the store. */
+export function useSheetHandlers({documentId, page, tool, behavior}) {
+  const dispatch = useDispatch();
+  const dispatchEdit = useEditDispatch();
+  const layoutOptions = {hasRoomForDetails: !useLayout().isPhone};
+  const target = {documentId, page, tool};
+
+  return {
+    canStart: () => !behavior?.canStart || dispatch(behavior.canStart(target)),
+    onCreate: (fields, points) =>
+      dispatchEdit(
+        behavior?.complete?.({...target, ...layoutOptions, fields, points}) ??
+          placeMarkup(documentId, fields, layoutOptions),
+        behavior?.errorMessages,
+      ),
+    onChange: (patches, options) =>
+      dispatchEdit(updateMarkups(documentId, patches, options)),
+    onSelect: ids => dispatch(selectOnSheet(ids, layoutOptions)),
+    onTextPlaced: id =>
+      dispatch(finishPlacement(documentId, id, {hasRoomForDetails: false})),
+    onStylusDetected: () => dispatch(stylusModeChanged(true)),
+  };
+}

@@ -1,0 +1,57 @@
+import {useDispatch, useSelector} from 'react-redux';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import X from 'lucide-react-native/icons/x';
+import Button from 'common/Button';
+import IconButton from 'common/IconButton';
+import {viewerText} from 'localization/viewer';
+import {convertToUser} from 'markup/pageSpace';
+import {selectDocumentAccess} from 'store/documents/access';
+import {pasteMarkups} from 'store/viewer/editThunks';
+import {clipboardChanged} from 'store/viewer/slice';
+import {colors} from 'theme';
+import {clampValue, convertToViewport} from './camera/viewTransform';
+import CornerBar from './CornerBar';
+import {useSheet} from './Sheet/SheetContext';
+import {useEditDispatch} from './useEditDispatch';
+
+export default function PasteBar({documentId}) {
+  const dispatch = useDispatch();
+  const dispatchEdit = useEditDispatch();
+  const {page, pageSize, transform, visibleSize} = useSheet().camera;
+  const canPaste = useSelector(
+    state =>
+      state.viewer.clipboard !== null &&
+      state.viewer.tool === null &&
+      selectDocumentAccess(state, documentId).canMarkup,
+  );
+
+  function pasteAtCenter() {
+    const {x, y} = convertToViewport(transform, pageSize, visibleSize);
+    const center = convertToUser(
+      page,
+      clampValue(x, 0, pageSize.width),
+      clampValue(y, 0, pageSize.height),
+    );
+    dispatchEdit(pasteMarkups(documentId, center));
+  }
+
+  return (
+    canPaste && (
+      <CornerBar label={viewerText.paste}>
+        <Button
+          variant="ghost"
+          icon={ClipboardPaste}
+          label={viewerText.paste}
+          onPress={pasteAtCenter}
+        />
+        <IconButton
+          icon={X}
+          size={18}
+          color={colors.textSecondary}
+          label={viewerText.clearClipboard}
+          onPress={() => dispatch(clipboardChanged(null))}
+        />
+      </CornerBar>
+    )
+  );
+}

@@ -1,0 +1,8 @@
+import {createContext, useContext} from 'react';
+
+export const SheetContext = createContext(null);
+
+/** Gives a child of Sheet `{camera, draft, draftMarkups, context}`. */
+export function useSheet() {
+  return useContext(SheetContext);
+}

@@ -1,0 +1,120 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useLatestCallback} from 'hooks/useLatestCallback';
+import {convertToDisplay, convertToUser} from 'markup/pageSpace';
+import {isTextTool} from 'markup/tools';
+import {planDoubleTap} from '../camera/navigation';
+import {
+  convertDisplayToScreen,
+  convertScreenToDisplay,
+} from '../camera/viewTransform';
+import {reduceEdit} from '../editing/editReducer';
+import {useTextEditing} from './useTextEditing';
+
+const STARTING_EVENTS = new Set(['tap', 'dragStart']);
+
+function createPatch([id, markup]) {
+  return markup
+    ? {
+        id,
+        geometry: markup.geometry,
+        style: markup.style,
+        properties: markup.properties,
+      }
+    : {id, deleted: true};
+}
+
+/** Runs the edit reducer on the sheet's events and carries out its effects. */
+export function useSheetEditing({camera, environment, isEditable, handlers}) {
+  const {page, pageSize, visibleSize, live} = camera;
+  const [draft, setDraft] = useState(null);
+  // Several events can arrive before React renders.
+  const draftRef = useRef(null);
+  const text = useTextEditing(handlers);
+
+  const storeDraft = useCallback(next => {
+    draftRef.current = next;
+    setDraft(next);
+  }, []);
+
+  function zoomAt(point, transform) {
+    const screenPoint = convertDisplayToScreen(
+      transform,
+      ...convertToDisplay(page, ...point),
+    );
+    live.isUserDriven.set(true);
+    live.settleAt(planDoubleTap(transform, screenPoint, pageSize, visibleSize));
+  }
+
+  function applyEffect(effect, transform) {
+    switch (effect.type) {
+      case 'create':
+        return isTextTool(environment.tool)
+          ? text.begin(effect.fields)
+          : handlers.onCreate(effect.fields, effect.points);
+      case 'replace':
+        return handlers.onChange(Array.from(effect.replacements, createPatch));
+      case 'select':
+        return handlers.onSelect(effect.ids);
+      case 'editText':
+        return text.begin(effect.markup);
+      case 'zoom':
+        return zoomAt(effect.point, transform);
+      case 'tapPage':
+        return handlers.onTapPage?.(effect.point);
+    }
+  }
+
+  function dispatchEvent(event, transform = camera.transform) {
+    const context = {...environment.context, zoom: transform.scale};
+    const result = reduceEdit(draftRef.current, event, {
+      ...environment,
+      context,
+    });
+    storeDraft(result.draft);
+    if (result.effect) {
+      applyEffect(result.effect, transform);
+    }
+  }
+
+  const handleGestureEvent = useLatestCallback((event, transform) => {
+    if (event.type === 'stylusDetected') {
+      handlers.onStylusDetected?.();
+      return;
+    }
+    const isStarting = STARTING_EVENTS.has(event.type) && !draftRef.current;
+    if (isStarting) {
+      handlers.onTouch?.();
+    }
+    if (text.markup) {
+      text.finish();
+      return;
+    }
+    if (isStarting && environment.tool && handlers.canStart?.() === false) {
+      return;
+    }
+    const point = convertToUser(
+      page,
+      ...convertScreenToDisplay(transform, event.x, event.y),
+    );
+    dispatchEvent({...event, point}, transform);
+  });
+
+  // Another tool, a lost permission or another page ends whatever is in progress.
+  const endText = useLatestCallback(text.end);
+  const toolId = environment.tool?.id;
+  useEffect(
+    () => () => {
+      storeDraft(null);
+      endText();
+    },
+    [toolId, isEditable, storeDraft, endText],
+  );
+
+  return {
+    draft,
+    text,
+    handleGestureEvent,
+    dispatchEvent,
+    discardDraft: () => storeDraft(null),
+  };
+}

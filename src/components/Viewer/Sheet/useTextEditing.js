@@ -1,0 +1,79 @@
+import {useRef, useState} from 'react';
+import {createId} from 'services/createId';
+
+// These types draw nothing but their text, so an empty one is not kept.
+const TEXT_ONLY_TYPES = new Set(['text', 'callout']);
+
+function isBlank({type, comment}) {
+  return TEXT_ONLY_TYPES.has(type) && comment.trim() === '';
+}
+
+/** Edits one markup's text on the sheet. Each keystroke is saved, and all of them are one undo step. */
+export function useTextEditing({onChange, onTextPlaced}) {
+  const [markup, setMarkup] = useState(null);
+  const sessionRef = useRef(null);
+
+  function saveMarkup(next) {
+    const session = sessionRef.current;
+    const patch = session.isStored
+      ? {id: next.id, comment: next.comment}
+      : next;
+    session.isStored = true;
+    onChange([patch], {coalesceKey: session.coalesceKey});
+  }
+
+  function begin(target) {
+    const isNew = target.id === undefined;
+    const next = isNew ? {...target, id: createId()} : target;
+    sessionRef.current = {
+      markup: next,
+      isNew,
+      isStored: !isNew,
+      coalesceKey: createId(),
+    };
+    setMarkup(next);
+    if (isNew && !isBlank(next)) {
+      saveMarkup(next);
+    }
+  }
+
+  function changeText(comment) {
+    const session = sessionRef.current;
+    if (session) {
+      session.markup = {...session.markup, comment};
+      setMarkup(session.markup);
+      saveMarkup(session.markup);
+    }
+  }
+
+  function discard() {
+    sessionRef.current = null;
+    setMarkup(null);
+  }
+
+  /** Returns the id of a markup that this session placed and kept, or null. */
+  function end() {
+    const session = sessionRef.current;
+    if (!session) {
+      return null;
+    }
+    discard();
+    const {id} = session.markup;
+    if (!isBlank(session.markup)) {
+      return session.isNew ? id : null;
+    }
+    if (session.isStored) {
+      onChange([{id, deleted: true}], {coalesceKey: session.coalesceKey});
+    }
+    return null;
+  }
+
+  function finish() {
+    const placedId = end();
+    if (placedId) {
+      onTextPlaced(placedId);
+    }
+  }
+
+  return {markup, begin, changeText, finish, end};
+}

@@ -1,0 +1,72 @@
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {PixelRatio} from 'react-native';
+import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {getDisplaySize} from 'markup/pageSpace';
+import {
+  convertFromViewport,
+  convertToViewport,
+  isSameTransform,
+  snapToPixels,
+} from './viewTransform';
+
+const DEFAULT_DURATION_MS = 260;
+
+/**
+ * Holds one page's transform. `live.current` changes on the UI thread during a gesture or an animation;
+ * `transform` is React state and follows when the motion settles.
+ * `size` is the whole surface, and `visibleSize` the part of it, from the top left, that no panel covers.
+ */
+export function useCamera({page, size, visibleSize, getInitialTransform}) {
+  const pixelRatio = PixelRatio.get();
+  const pageSize = useMemo(() => getDisplaySize(page), [page]);
+  const [transform, setTransform] = useState(() =>
+    snapToPixels(getInitialTransform(pageSize), pixelRatio),
+  );
+  const current = useSharedValue(transform);
+  const isUserDriven = useSharedValue(false);
+
+  const storeTransform = useCallback(next => {
+    setTransform(previous =>
+      isSameTransform(previous, next) ? previous : next,
+    );
+  }, []);
+
+  const live = useMemo(() => {
+    const settleAt = (target, duration = DEFAULT_DURATION_MS) => {
+      'worklet';
+      const next = snapToPixels(target, pixelRatio);
+      if (duration === 0) {
+        current.set(next);
+        scheduleOnRN(storeTransform, next);
+        return;
+      }
+      const config = {duration, easing: Easing.out(Easing.cubic)};
+      current.set(
+        withTiming(next, config, isFinished => {
+          'worklet';
+          if (isFinished) {
+            scheduleOnRN(storeTransform, next);
+          }
+        }),
+      );
+    };
+    return {current, isUserDriven, settleAt};
+  }, [current, isUserDriven, pixelRatio, storeTransform]);
+
+  // Rotating the device keeps the same part of the page in the centre.
+  const previousSizeRef = useRef(size);
+  useEffect(() => {
+    const previousSize = previousSizeRef.current;
+    previousSizeRef.current = size;
+    if (previousSize.width !== size.width) {
+      const viewport = convertToViewport(current.get(), pageSize, previousSize);
+      live.settleAt(convertFromViewport(viewport, pageSize, size), 0);
+    }
+  }, [size, pageSize, current, live]);
+
+  return useMemo(
+    () => ({page, pageSize, size, visibleSize, transform, live}),
+    [page, pageSize, size, visibleSize, transform, live],
+  );
+}

@@ -1,0 +1,43 @@
+import {createMarkupFields, getToolGesture} from 'markup/tools';
+import {reduceDrawing} from './drawing';
+import {reduceErasing} from './erasing';
+import {reduceSelecting} from './selecting';
+
+const DRAG_CONTINUATIONS = new Set(['dragMove', 'dragEnd', 'dragCancel']);
+
+export function isDragging(draft) {
+  return draft !== null && (draft.kind !== 'drawing' || draft.isDragging);
+}
+
+/**
+ * Returns the next draft and at most one effect. It is pure, and all points are in user space.
+ *
+ * event: {type: 'tap' | 'dragStart' | 'dragMove' | 'dragEnd' | 'dragCancel' | 'finish' | 'removeVertex',
+ *   point, isDoubleTap}
+ * environment: {tool, isMultiSelect, markups, foreignAnnotations, selection, canEdit(markup),
+ *   snapPoint(point, previousPoint), context: {page, calibration, zoom}}
+ * effect: {type: 'create', fields, points} | {type: 'replace', replacements: Map<id, markup | null>} |
+ *   {type: 'select', ids} | {type: 'editText', markup} | {type: 'zoom' | 'tapPage', point}
+ */
+export function reduceEdit(draft, event, environment) {
+  // The draft is discarded in mid-drag when the tool or the permission goes.
+  if (DRAG_CONTINUATIONS.has(event.type) && !isDragging(draft)) {
+    return {draft};
+  }
+  const {tool} = environment;
+  if (!tool) {
+    return reduceSelecting(draft, event, environment);
+  }
+  return getToolGesture(tool) === 'erase'
+    ? reduceErasing(draft, event, environment)
+    : reduceDrawing(draft, event, environment);
+}
+
+/** Returns the markups that the draft layer draws in place of, or in addition to, the stored ones. */
+export function getDraftMarkups(draft, {tool, context}) {
+  if (draft?.kind === 'drawing') {
+    const fields = createMarkupFields(tool, draft.points, context);
+    return fields ? [fields] : [];
+  }
+  return [...(draft?.replacements?.values() ?? [])].filter(Boolean);
+}

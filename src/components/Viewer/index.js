@@ -1,0 +1,86 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useLayout} from 'hooks/useLayout';
+import {usePdfWorkerStatus} from 'hooks/usePdfWorkerStatus';
+import {selectDocumentAccess} from 'store/documents/access';
+import {selectStructure} from 'store/records/selectors';
+import {colors} from 'theme';
+import FallbackView from './FallbackView';
+import Header from './Header';
+import OpeningState from './OpeningState';
+import ToolRail from './ToolRail';
+import {useToolRail} from './ToolRail/useToolRail';
+import {useOpenDocument} from './useOpenDocument';
+import Workspace from './Workspace';
+
+function getHeaderMode(status, canMarkup) {
+  if (status === 'ready') {
+    return canMarkup ? 'editing' : 'viewOnly';
+  }
+  return status === 'opening' ? 'opening' : null;
+}
+
+function DocumentViewer({documentId, onBack}) {
+  const {isPhone} = useLayout();
+  const opening = useOpenDocument(documentId);
+  const rail = useToolRail(documentId);
+  // Signing out empties the store before this screen unmounts.
+  const isLoaded = useSelector(state =>
+    Boolean(selectStructure(state, documentId)),
+  );
+  const isReady = opening.status === 'ready' && isLoaded;
+  const hasWorker = usePdfWorkerStatus() !== 'unavailable';
+  const hasWorkspace = isReady && hasWorker;
+  const canMarkup = useSelector(
+    state => hasWorkspace && selectDocumentAccess(state, documentId).canMarkup,
+  );
+
+  return (
+    <View style={styles.screen}>
+      {!isPhone && (
+        <ToolRail rail={rail} canMarkup={canMarkup} onBack={onBack} />
+      )}
+      <View style={styles.main}>
+        <Header
+          documentId={documentId}
+          mode={getHeaderMode(opening.status, canMarkup)}
+          hasActions={hasWorkspace}
+          onBack={onBack}
+        />
+        {!isReady && (
+          <OpeningState
+            documentId={documentId}
+            opening={opening}
+            onBack={onBack}
+          />
+        )}
+        {isReady && !hasWorker && <FallbackView documentId={documentId} />}
+        {hasWorkspace && (
+          <Workspace
+            documentId={documentId}
+            rail={rail}
+            canMarkup={canMarkup}
+          />
+        )}
+        {isPhone && <ToolRail isHorizontal rail={rail} canMarkup={canMarkup} />}
+      </View>
+    </View>
+  );
+}
+
+/** The route's parameters are `{documentId}`; changing them switches the document in place. */
+export default function Viewer({route, navigation}) {
+  const {documentId} = route.params;
+  return (
+    <DocumentViewer
+      key={documentId}
+      documentId={documentId}
+      onBack={navigation.goBack}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.canvas},
+  main: {flex: 1},
+});

@@ -1,0 +1,65 @@
+import {calculateBounds, getBoundsCorners} from 'markup/geometry/bounds';
+import {getPrimitives, getSelectionOutline} from 'markup/markupTypes';
+import {getToolGesture} from 'markup/tools';
+import {getDraftMarkups} from '../editing/editReducer';
+import {getSelectionHandles} from '../editing/selection';
+
+function getOutline(markup) {
+  return markup.isForeign
+    ? getBoundsCorners(markup.bounds)
+    : getSelectionOutline(markup);
+}
+
+function listPlacedPoints({points, isDragging}, tool) {
+  const gesture = getToolGesture(tool);
+  const showsPoints = gesture === 'vertices' || !isDragging;
+  return Array.from(
+    {length: showsPoints ? points.length / 2 : 0},
+    (_, index) => ({
+      kind: 'point',
+      x: points[index * 2],
+      y: points[index * 2 + 1],
+    }),
+  );
+}
+
+function listHandles(draft, environment) {
+  switch (draft?.kind) {
+    case 'drawing':
+      return listPlacedPoints(draft, environment.tool);
+    case 'erasing':
+      return [{kind: 'eraser', x: draft.point[0], y: draft.point[1]}];
+    case undefined:
+      return environment.tool ? [] : getSelectionHandles(environment);
+    default:
+      return [];
+  }
+}
+
+function listOutlines(draft, {selection}) {
+  if (draft?.kind === 'marquee') {
+    const bounds = calculateBounds([...draft.start, ...draft.point]);
+    return [getBoundsCorners(bounds)];
+  }
+  return draft ? [] : selection.map(getOutline);
+}
+
+/** Returns what the draft layer draws, in user space. `textMarkup` is the markup being typed in. */
+export function buildDraftScene(draft, textMarkup, environment) {
+  const {context} = environment;
+  if (textMarkup) {
+    // The text field draws the characters.
+    const primitives = getPrimitives(textMarkup, context).filter(
+      ({kind}) => kind !== 'text',
+    );
+    return {primitives, outlines: [], handles: []};
+  }
+  return {
+    primitives: getDraftMarkups(draft, environment).flatMap(markup =>
+      getPrimitives(markup, context),
+    ),
+    outlines: listOutlines(draft, environment),
+    handles: listHandles(draft, environment),
+    isMarquee: draft?.kind === 'marquee',
+  };
+}

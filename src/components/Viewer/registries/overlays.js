@@ -1,0 +1,10 @@
+import PageNavigator from '../PageNavigator';
+import PasteBar from '../PasteBar';
+import ReadOnlyNotice from '../ReadOnlyNotice';
+import StylusBar from '../StylusBar';
+
+/** Components that position themselves over the uncovered part of the sheet. Each receives `{documentId}`. */
+export const OVERLAYS = {PageNavigator, ReadOnlyNotice, StylusBar};
+
+/** The same, but mounted for each page inside Sheet, so that they can call `useSheet`. */
+export const SHEET_OVERLAYS = {PasteBar};

@@ -1,0 +1,5 @@
+/** Icon buttons of the selection toolbar, shown while the user may mark up. Each receives `{documentId, selection}`. */
+export const LEADING_SELECTION_ACTIONS = {};
+
+/** The same, between Duplicate and Delete. */
+export const TRAILING_SELECTION_ACTIONS = {};
