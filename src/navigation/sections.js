@@ -1,5 +1,7 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Files from 'lucide-react-native/icons/files';
 import Documents from 'components/Documents';
+import ToolCollection from 'components/ToolCollection';
 import Viewer from 'components/Viewer';
 import {navigationText} from 'localization/navigation';
 import {ROUTES} from './routes';
@@ -11,6 +13,12 @@ export const SECTIONS = [
     label: navigationText.documents,
     icon: Files,
     component: Documents,
+  },
+  {
+    name: ROUTES.tools,
+    label: navigationText.tools,
+    icon: BriefcaseBusiness,
+    component: ToolCollection,
   },
 ];
 

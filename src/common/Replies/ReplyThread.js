@@ -5,6 +5,7 @@ import SectionLabel from 'common/SectionLabel';
 import Text from 'common/Text';
 import {formatDateTime} from 'localization/format';
 import {reviewText} from 'localization/review';
+import {getDefaultProfileColor, getInitials} from 'services/firebase/profile';
 import {selectUser} from 'store/account/selectors';
 import {selectReplies} from 'store/review/selectors';
 import {spacing} from 'theme';
@@ -12,7 +13,13 @@ import {spacing} from 'theme';
 function Reply({reply}) {
   const user = useSelector(selectUser);
   const name = reply.authorName || reviewText.unknownAuthor;
-  const author = reply.authorId === user.id ? user : {initials: [...name][0]};
+  const author =
+    reply.authorId === user.id
+      ? user
+      : {
+          initials: getInitials(name),
+          color: getDefaultProfileColor(reply.authorId ?? name),
+        };
   return (
     <View role="listitem" style={styles.reply}>
       <Avatar initials={author.initials} color={author.color} />

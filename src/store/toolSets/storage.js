@@ -1,4 +1,5 @@
 import {AppError} from 'services/errors';
+import {createStarterSets} from './defaultSets';
 import {MAX_SET_COUNT, MAX_TOOL_COUNT, MAX_TOOLS_PER_SET} from './limits';
 import {selectSavedTools, selectToolSets} from './selectors';
 import {toolSetsChanged} from './slice';
@@ -19,7 +20,12 @@ export const loadToolSets =
       ...set,
       tools: toolIds.map(id => toolsById.get(id)),
     }));
-    dispatch(toolSetsChanged({sets: sets ?? [], isStored: Boolean(index)}));
+    dispatch(
+      toolSetsChanged({
+        sets: sets ?? createStarterSets(),
+        isStored: Boolean(index),
+      }),
+    );
   };
 
 function assertWithinLimits(sets, toolCount) {

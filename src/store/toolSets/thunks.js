@@ -1,4 +1,6 @@
 import {createId} from 'services/createId';
+import {selectActiveTool} from 'store/tools/selectors';
+import {toolChosen} from 'store/viewer/slice';
 import {MAX_NAME_LENGTH} from './limits';
 import {selectSavedTool, selectToolSet, selectToolSets} from './selectors';
 import {updateToolSets} from './storage';
@@ -93,14 +95,17 @@ export const addTool =
   };
 
 /** Replaces the tool with the same id. It keeps its index unless `toolSet` is another set. */
-export const updateTool = (toolSet, tool) => (dispatch, getState) => {
+export const updateTool = (toolSet, tool) => async (dispatch, getState) => {
   const previous = findTool(getState(), tool.id);
   const index = previous.toolSet.id === toolSet.id ? previous.index : undefined;
-  return dispatch(
+  await dispatch(
     updateToolSets(sets =>
       insertTool(omitTool(sets, tool.id), toolSet, tool, index),
     ),
   );
+  if (selectActiveTool(getState())?.id === tool.id) {
+    dispatch(toolChosen(tool));
+  }
 };
 
 export const moveTool = (toolId, setId, index) => (dispatch, getState) => {

@@ -1,0 +1,64 @@
+import {StyleSheet} from 'react-native';
+import MarkupPreview from 'common/MarkupPreview';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {colors, radii, spacing} from 'theme';
+
+const PREVIEW_HEIGHT = 44;
+
+/** A tool's picture over its name. `picture` replaces the preview, for a tile that is an action. */
+export default function ToolTile({
+  tool,
+  label = tool.label,
+  picture,
+  width,
+  isSelected,
+  style,
+  ...touchableProps
+}) {
+  const isWide = tool?.template.type === 'stamp';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      style={[styles.tile, {width}, isSelected && styles.selected, style]}
+      {...touchableProps}>
+      {picture ?? (
+        <MarkupPreview
+          tool={tool}
+          width={isWide ? width - spacing.lg : PREVIEW_HEIGHT + spacing.md}
+          height={PREVIEW_HEIGHT}
+        />
+      )}
+      <Text
+        variant="rail"
+        align="center"
+        numberOfLines={2}
+        style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 90,
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentWash,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
+  label: {lineHeight: 15},
+});
