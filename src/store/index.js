@@ -8,6 +8,7 @@ import documentPreferences from './documents/preferences';
 import documents from './documents/slice';
 import imports from './imports/slice';
 import media from './media/slice';
+import markupsList from './markupsList/slice';
 import network from './network/slice';
 import notices from './notices/slice';
 import records from './records/reducer';
@@ -22,6 +23,7 @@ const combinedReducer = combineReducers({
   documents,
   imports,
   media,
+  markupsList,
   network,
   notices,
   records,

@@ -1,0 +1,67 @@
+import {createTextMatcher, foldText, sortByKey} from 'localization/collation';
+import {BUILT_IN_COLUMNS} from './columns';
+
+const getColumn = id => BUILT_IN_COLUMNS.find(column => column.id === id);
+
+/** The columns that rows can be filtered by. `getValue(row)` is what the preferences store. */
+export const FACETS = [
+  {...getColumn('status'), getValue: row => row.status.value},
+  {...getColumn('author'), getValue: row => row.authorName},
+  {...getColumn('type'), getValue: row => row.markup.type},
+  {...getColumn('page'), getValue: row => row.page.id},
+];
+
+const searchTextByRow = new WeakMap();
+
+function getSearchText(row) {
+  if (!searchTextByRow.has(row)) {
+    const texts = [
+      row.title,
+      row.markup.comment,
+      row.authorName,
+      row.page.label,
+      row.measurementText,
+      ...Object.values(row.customValues),
+      ...row.replies.map(reply => reply.text),
+    ];
+    searchTextByRow.set(row, foldText(texts.join(' ')));
+  }
+  return searchTextByRow.get(row);
+}
+
+/** `facetValues` maps a facet's id to the values that pass; a facet without values passes every row. */
+export function filterRows(rows, {facetValues, pageId, query}) {
+  let matchingRows = pageId ? rows.filter(row => row.page.id === pageId) : rows;
+  for (const {id, getValue} of FACETS) {
+    if (facetValues[id]?.length > 0) {
+      const values = new Set(facetValues[id]);
+      matchingRows = matchingRows.filter(row => values.has(getValue(row)));
+    }
+  }
+  if (query.trim() === '') {
+    return matchingRows;
+  }
+  const matchesQuery = createTextMatcher(query);
+  return matchingRows.filter(row => matchesQuery(getSearchText(row)));
+}
+
+/** Returns `[{value, label, count, sortKey}]` for each value of `facet` among `rows`. */
+export function listFacetOptions(rows, facet) {
+  const optionsByValue = new Map();
+  for (const row of rows) {
+    const value = facet.getValue(row);
+    if (!optionsByValue.has(value)) {
+      optionsByValue.set(value, {
+        value,
+        label: facet.getText(row),
+        count: 0,
+        sortKey: facet.getSortKey(row),
+      });
+    }
+    optionsByValue.get(value).count += 1;
+  }
+  return sortByKey(
+    Array.from(optionsByValue.values()),
+    option => option.sortKey,
+  );
+}
