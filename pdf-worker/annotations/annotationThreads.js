@@ -1,6 +1,11 @@
 import {PDFDict, PDFRef} from 'pdf-lib';
-import {getDictionary, getEntry, getText} from '../pdfLib/readObjects';
-import {getPlainText, getRawElements} from './pdfValues';
+import {
+  getDictionary,
+  getEntry,
+  getRawElements,
+  getText,
+} from '../pdfLib/readObjects';
+import {getPlainText} from './pdfValues';
 
 const NON_MARKUP_SUBTYPES = new Set([
   'Link',

@@ -2,7 +2,6 @@
 import {
   decodePDFRawStream,
   parseDate,
-  PDFArray,
   PDFHexString,
   PDFRawStream,
   PDFString,
@@ -17,12 +16,6 @@ const MIN_COMPRESSED_LENGTH = 1024;
 export function getStream(dictionary, key) {
   const value = getEntry(dictionary, key);
   return value instanceof PDFRawStream ? value : undefined;
-}
-
-/** Returns the array's elements as they are stored: references stay references. */
-export function getRawElements(dictionary, key) {
-  const value = getEntry(dictionary, key);
-  return value instanceof PDFArray ? value.asArray() : [];
 }
 
 /** Returns the string with its line breaks as \n, or '' when it is missing. */

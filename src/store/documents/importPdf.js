@@ -2,39 +2,42 @@ import {createId} from 'services/createId';
 import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
 import {analyzePdfFile} from 'store/pdf/analyzePdfFile';
+import {listStorageEntries} from 'store/records/collections';
+import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
 const createDocument =
   ({id, file, directoryId, ...options}) =>
-  async (dispatch, getState, {fileSystem, pdfPasswords}) => {
-    const {fields, password} = await dispatch(
-      analyzePdfFile({...options, documentId: id, path: file.path}),
-    );
-    const now = Date.now();
-    const document = {
-      id,
-      kind: 'pdf',
-      directoryId,
-      name: file.name,
-      markupCount: 0,
-      lastPunchNumber: 0,
-      createdAt: now,
-      updatedAt: now,
-      openedAt: null,
-      lastViewport: null,
-      remote: null,
-      ...fields,
-    };
-    try {
-      await dispatch(saveDocument(document));
-    } catch (error) {
-      await fileSystem.moveFile(fields.filePath, file.path);
-      throw error;
+  async (dispatch, getState, {pdfPasswords}) => {
+    function saveRevision({fields, records}) {
+      const now = Date.now();
+      const document = {
+        id,
+        kind: 'pdf',
+        directoryId,
+        name: file.name,
+        createdAt: now,
+        updatedAt: now,
+        openedAt: null,
+        lastViewport: null,
+        remote: null,
+        ...fields,
+      };
+      return dispatch(saveDocument(document, listStorageEntries(id, records)));
     }
+
+    const {password} = await dispatch(
+      analyzePdfFile({
+        ...options,
+        documentId: id,
+        path: file.path,
+        saveRevision,
+      }),
+    );
     if (password) {
       pdfPasswords.set(id, password);
     }
-    return document;
+    return selectDocument(getState(), id);
   };
 
 /**

@@ -1,4 +1,5 @@
 import {AppError, throwIfAborted} from 'services/errors';
+import {restoreRecords} from 'store/export/restoreRecords';
 import {
   createDocumentPath,
   readStructure,
@@ -8,13 +9,37 @@ import {
 
 export const MAX_PDF_BYTES = 300 * 1000 * 1000;
 
+/** Reads the structure, after moving Keelmark's own annotations out of the file and into records. */
+const readContent =
+  ({source, knownPages, strippedPath, signal}) =>
+  async dispatch => {
+    const structure = await dispatch(
+      readStructure(source, knownPages, {signal}),
+    );
+    const restored = await dispatch(
+      restoreRecords({source, structure, outputPath: strippedPath, signal}),
+    );
+    if (!restored) {
+      return {source, structure, records: {markups: []}, lastPunchNumber: 0};
+    }
+    const strippedSource = {...source, path: strippedPath};
+    return {
+      ...restored,
+      source: strippedSource,
+      structure: await dispatch(
+        readStructure(strippedSource, structure.pages, {signal}),
+      ),
+    };
+  };
+
 /**
  * Turns the PDF at `path` into a revision of a document, without writing the document's record.
- * Resolves `{fields, structure, password}` for `saveDocument` or `commitRevision`. `pageIds` is optional.
- * On success the file has been moved; on failure it is still at `path`.
+ * Resolves `{fields, structure, records, password}` for `saveDocument` or `commitRevision`; `records`, by kind,
+ * are the Keelmark markups that the file held. `pageIds` is optional, and so is `saveRevision`, which receives
+ * the same result. On success the file has been moved; on a failure, `saveRevision`'s too, it is still at `path`.
  */
 export const analyzePdfFile =
-  ({documentId, path, password, pageIds, signal, onProgress}) =>
+  ({documentId, path, password, pageIds, signal, onProgress, saveRevision}) =>
   async (dispatch, getState, {fileSystem, pdfWorker}) => {
     throwIfAborted(signal);
     const sizeBytes = await fileSystem.getSize(path);
@@ -28,29 +53,40 @@ export const analyzePdfFile =
     // On iOS the worker can read only durable storage directly.
     const originalPath = dispatch(createDocumentPath(documentId, 'pdf'));
     const repairedPath = dispatch(createDocumentPath(documentId, 'pdf'));
+    const strippedPath = dispatch(createDocumentPath(documentId, 'pdf'));
     await fileSystem.moveFile(path, originalPath);
     try {
       onProgress?.(0.1);
-      const source = await pdfWorker.request(
+      const validSource = await pdfWorker.request(
         'validateFile',
         {source: {path: originalPath, password}, repairedPath},
         {signal},
       );
       onProgress?.(0.6);
       const knownPages = pageIds?.map(id => ({id}));
-      const structure = await dispatch(
-        readStructure(source, knownPages, {signal}),
+      const {source, structure, records, lastPunchNumber} = await dispatch(
+        readContent({source: validSource, knownPages, strippedPath, signal}),
       );
       onProgress?.(0.7);
-      const fields = await dispatch(
-        writeRevision({documentId, source, structure, signal}),
+      const fields = {
+        ...(await dispatch(
+          writeRevision({documentId, source, structure, signal}),
+        )),
+        markupCount: records.markups.length + structure.annotations.length,
+        lastPunchNumber,
+      };
+      const revision = {fields, structure, records, password: source.password};
+      await saveRevision?.(revision);
+      await dispatch(
+        removeFiles(
+          [originalPath, repairedPath].filter(
+            unusedPath => unusedPath !== source.path,
+          ),
+        ),
       );
-      if (source.path !== originalPath) {
-        await fileSystem.remove(originalPath);
-      }
-      return {fields, structure, password: source.password};
+      return revision;
     } catch (error) {
-      await dispatch(removeFiles([repairedPath]));
+      await dispatch(removeFiles([repairedPath, strippedPath]));
       await fileSystem.moveFile(originalPath, path);
       throw error;
     }

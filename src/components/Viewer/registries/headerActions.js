@@ -1,3 +1,5 @@
+import ShareButton from 'components/Share/ShareButton';
+
 /** Components shown before Undo, such as a session's attendees. Each receives `{documentId}`. */
 export const HEADER_STATUS_ITEMS = {};
 
@@ -5,4 +7,4 @@ export const HEADER_STATUS_ITEMS = {};
 export const HEADER_ACTIONS = {};
 
 /** Labelled buttons at the end of the header. Each receives `{documentId}`. */
-export const HEADER_PRIMARY_ACTIONS = {};
+export const HEADER_PRIMARY_ACTIONS = {share: ShareButton};

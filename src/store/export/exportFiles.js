@@ -1,0 +1,56 @@
+import {createId} from 'services/createId';
+import {AppError, throwIfAborted} from 'services/errors';
+import {selectDocumentAccess} from 'store/documents/access';
+import {fetchMedia} from 'store/media/fetchMedia';
+
+export const PDF_MIME_TYPE = 'application/pdf';
+
+export function createExportPath(extension) {
+  return `cache/exports/${createId()}.${extension}`;
+}
+
+/** `capability` is a key of `selectDocumentAccess`. */
+export const assertAccess =
+  (documentId, capability) => (dispatch, getState) => {
+    if (!selectDocumentAccess(getState(), documentId)[capability]) {
+      throw new AppError(
+        'permissionDenied',
+        `Document ${documentId} does not grant ${capability}`,
+      );
+    }
+  };
+
+/** Resolves the result of `writeFile()`, and removes `path` if that fails or is cancelled. */
+export const writeCompleteFile =
+  (path, writeFile) =>
+  async (dispatch, getState, {fileSystem}) => {
+    try {
+      return await writeFile();
+    } catch (error) {
+      await fileSystem.remove(path);
+      throw error;
+    }
+  };
+
+/** Resolves the media records by id, after downloading those that this device lacks. */
+export const fetchExportMedia =
+  (documentId, mediaIds, signal) => async dispatch => {
+    const mediaById = {};
+    for (const id of new Set(mediaIds)) {
+      throwIfAborted(signal);
+      try {
+        mediaById[id] = await dispatch(fetchMedia(id, {documentId}));
+      } catch (cause) {
+        throw cause.code === 'storageFull'
+          ? cause
+          : new AppError('mediaUnavailable', `Cannot fetch media ${id}`, {
+              cause,
+            });
+      }
+    }
+    return mediaById;
+  };
+
+export function listImageIds(markups) {
+  return markups.map(markup => markup.properties?.mediaId).filter(Boolean);
+}
