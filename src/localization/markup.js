@@ -45,3 +45,29 @@ export const markupText = {
   },
   formatRadius: radius => `R ${radius}`,
 };
+
+const SVG_FEATURE_NAMES = {
+  gradient: 'a gradient',
+  pattern: 'a pattern fill',
+  image: 'a photo',
+  mask: 'a mask',
+  clip: 'a clipping path',
+  filter: 'a shadow or blur',
+  marker: 'arrowhead markers',
+  color: 'a color that Keelmark can’t read',
+  selector: 'advanced style rules',
+};
+
+export const symbolErrorText = {
+  notSvg: 'That file isn’t a readable SVG. Export it again as plain SVG.',
+  svgTooLarge: 'That SVG is larger than 1 MB. Simplify it and try again.',
+  unsafeSvg:
+    'That SVG has a script or a link to another file, which a symbol can’t have. Export it again as plain SVG.',
+  unsupportedSvg: ({feature}) =>
+    `That SVG uses ${SVG_FEATURE_NAMES[feature] ?? `“${feature}”`}. Symbols are made of solid shapes and text: flatten it to paths and export it again.`,
+  emptySymbol: 'There is nothing visible to make a symbol from.',
+  symbolTooComplex:
+    'That has too much detail for a symbol. Use fewer shapes and try again.',
+  imageInSymbol:
+    'A symbol can’t include an image. Leave the image out of the selection.',
+};

@@ -30,14 +30,20 @@ export function createStampTool({title, color, id = `stamp:${title}`}) {
   });
 }
 
-/** `symbol` and `size` come from `createSymbolFromMarkups`, or `symbol` from `parseSvgSymbol`. */
-export function createCustomSymbolTool({id, label, symbol, size = 54}) {
+/** `symbol`, `color` and `size` come from `createSymbolFromMarkups` or `parseSvgSymbol`. */
+export function createCustomSymbolTool({
+  id,
+  label,
+  symbol,
+  color = red,
+  size = 54,
+}) {
   return createTool({
     id,
     type: 'symbol',
     label,
     subject: label,
-    style: {size},
+    style: {color, size},
     properties: {symbol},
   });
 }

@@ -1,0 +1,233 @@
+import {
+  calculateBounds,
+  expandBounds,
+  getBoundsSize,
+  isPointInBounds,
+} from '../../geometry/bounds';
+import {getMatrixScale, multiplyMatrices} from '../../geometry/matrix';
+import {flattenPath, transformPath} from '../../geometry/path';
+import {calculateSignedArea, getVertices} from '../../geometry/polyline';
+import {createPathPrimitive} from '../../primitives';
+import {SymbolError} from '../SymbolError';
+import {drawSvgText} from './drawSvgText';
+import {listElements, TEXT_NODE} from './parseSvgTree';
+import {
+  createElementPath,
+  getViewBoxMatrix,
+  parseTransform,
+} from './svgGeometry';
+import {
+  createUnsupportedError,
+  getDeclaredStyle,
+  inheritStyle,
+  INITIAL_STYLE,
+  parseNumberList,
+  parseOpacity,
+  parseStyleSheet,
+  parseSvgLength,
+  resolvePaint,
+} from './svgStyles';
+
+/** Primitives have y up and SVG has y down; this matrix is its own inverse. */
+export const SVG_TO_USER_MATRIX = [1, 0, 0, -1, 0, 0];
+
+// These limits also stop `use` elements that refer to themselves or multiply each other.
+const MAX_ELEMENT_COUNT = 5000;
+const MAX_DEPTH = 40;
+const MAX_COORDINATE_COUNT = 100_000;
+// Content may exceed a rectangular clip by this fraction of the clip's size.
+const CLIP_TOLERANCE = 0.02;
+
+const GROUP_ELEMENTS = ['svg', 'g', 'a', 'switch'];
+const EFFECT_PROPERTIES = [
+  'mask',
+  'filter',
+  'marker',
+  'marker-start',
+  'marker-mid',
+  'marker-end',
+];
+
+function drawShape(element, {matrix, style, opacity}, svg) {
+  const path = createElementPath(element, svg.viewport);
+  if (!path || style.visibility !== 'visible') {
+    return [];
+  }
+  svg.coordinateCount += path.coordinates.length;
+  const scale = getMatrixScale(matrix);
+  const strokeWidth = parseSvgLength(style['stroke-width']) * scale;
+  const stroke = resolvePaint(style, 'stroke');
+  const fill = resolvePaint(style, 'fill');
+  const dash = parseNumberList(style['stroke-dasharray']);
+  const paint = {
+    stroke: strokeWidth > 0 ? stroke.color : null,
+    strokeWidth: stroke.color ? strokeWidth : 0,
+    strokeOpacity: stroke.opacity * opacity,
+    dash: dash.some(Boolean) ? dash.map(length => length * scale) : null,
+    fill: element.name === 'line' ? null : fill.color,
+    fillOpacity: fill.opacity * opacity,
+    fillRule: style['fill-rule'] === 'evenodd' ? 'evenodd' : 'nonzero',
+  };
+  return paint.stroke || paint.fill
+    ? [createPathPrimitive(transformPath(matrix, path), paint)]
+    : [];
+}
+
+function drawChildren(element, state, svg) {
+  return element.children
+    .filter(child => child.name !== TEXT_NODE)
+    .flatMap(child => drawElement(child, state, svg));
+}
+
+function findReferencedElement(reference, svg) {
+  const id = reference?.match(/#([^'")\s]+)/)?.[1];
+  if (!svg.elementsById.has(id)) {
+    throw new SymbolError('notSvg', `Reference ${reference} has no target`);
+  }
+  return svg.elementsById.get(id);
+}
+
+function enterViewport(attributes, state, svg) {
+  const offset = [
+    1,
+    0,
+    0,
+    1,
+    parseSvgLength(attributes.x),
+    parseSvgLength(attributes.y),
+  ];
+  const matrix = [
+    getViewBoxMatrix(attributes, svg.viewport),
+    offset,
+    state.matrix,
+  ].reduce(multiplyMatrices);
+  return {...state, matrix};
+}
+
+function drawUse({attributes}, state, svg) {
+  const target = findReferencedElement(
+    attributes.href ?? attributes['xlink:href'],
+    svg,
+  );
+  if (target.name !== 'symbol') {
+    return drawElement(target, enterViewport(attributes, state, svg), svg);
+  }
+  const {viewBox} = target.attributes;
+  const symbolState = enterViewport({...attributes, viewBox}, state, svg);
+  return drawElement({...target, name: 'g'}, symbolState, svg);
+}
+
+function drawContent(element, state, svg) {
+  if (element.name === 'svg' && state.depth > 1) {
+    return drawChildren(
+      element,
+      enterViewport(element.attributes, state, svg),
+      svg,
+    );
+  }
+  if (GROUP_ELEMENTS.includes(element.name)) {
+    return drawChildren(element, state, svg);
+  }
+  if (element.name === 'use') {
+    return drawUse(element, state, svg);
+  }
+  return element.name === 'text'
+    ? drawSvgText(element, state, svg.rules)
+    : drawShape(element, state, svg);
+}
+
+/** Figma and Illustrator clip to the artboard. A rectangle that hides nothing can be left out. */
+function assertClipHidesNothing(reference, primitives, state, svg) {
+  const clipElement = {...findReferencedElement(reference, svg), name: 'g'};
+  const clipState = {...state, style: INITIAL_STYLE};
+  const clipPaths = drawElement(clipElement, clipState, svg).flatMap(
+    ({path}) => (path ? flattenPath(path) : []),
+  );
+  const [outline = []] = clipPaths;
+  const bounds = calculateBounds(outline);
+  const {width, height} = getBoundsSize(bounds);
+  const isRectangle =
+    clipPaths.length === 1 &&
+    Math.abs(calculateSignedArea(outline)) >=
+      width * height * (1 - CLIP_TOLERANCE);
+  const visibleBounds = expandBounds(
+    bounds,
+    Math.max(width, height) * CLIP_TOLERANCE,
+  );
+  const isContentInside = primitives
+    .flatMap(({path}) => (path ? flattenPath(path) : []))
+    .flatMap(getVertices)
+    .every(([x, y]) => isPointInBounds(visibleBounds, x, y));
+  if (!isRectangle || !isContentInside) {
+    throw createUnsupportedError('clip');
+  }
+}
+
+function drawElement(element, parentState, svg) {
+  svg.elementCount += 1;
+  if (
+    svg.elementCount > MAX_ELEMENT_COUNT ||
+    svg.coordinateCount > MAX_COORDINATE_COUNT ||
+    parentState.depth > MAX_DEPTH
+  ) {
+    throw new SymbolError(
+      'symbolTooComplex',
+      `SVG has ${svg.elementCount} elements and ${svg.coordinateCount} coordinates at depth ${parentState.depth}`,
+    );
+  }
+  const declaredStyle = getDeclaredStyle(element, svg.rules);
+  if (declaredStyle.display === 'none') {
+    return [];
+  }
+  const hasReference = property => declaredStyle[property]?.includes('url(');
+  const effect = EFFECT_PROPERTIES.find(hasReference);
+  if (effect) {
+    throw createUnsupportedError(effect.split('-')[0]);
+  }
+  const state = {
+    depth: parentState.depth + 1,
+    matrix: multiplyMatrices(
+      parseTransform(element.attributes.transform),
+      parentState.matrix,
+    ),
+    opacity: parentState.opacity * parseOpacity(declaredStyle.opacity),
+    style: inheritStyle(parentState.style, declaredStyle),
+  };
+  const primitives = drawContent(element, state, svg);
+  if (hasReference('clip-path')) {
+    assertClipHidesNothing(declaredStyle['clip-path'], primitives, state, svg);
+  }
+  return primitives;
+}
+
+/** Returns the path and text primitives of an SVG tree. */
+export function drawSvg(root) {
+  const elements = listElements(root);
+  const css = elements
+    .filter(({name}) => name === 'style')
+    .flatMap(({children}) => children.map(({text}) => text))
+    .join('');
+  const {viewBox, width, height} = root.attributes;
+  const [, , boxWidth, boxHeight] = parseNumberList(viewBox);
+  const svg = {
+    rules: parseStyleSheet(css),
+    elementsById: new Map(
+      elements
+        .filter(({attributes}) => attributes.id)
+        .map(element => [element.attributes.id, element]),
+    ),
+    viewport: {
+      width: boxWidth ?? parseSvgLength(width, 100),
+      height: boxHeight ?? parseSvgLength(height, 100),
+    },
+    elementCount: 0,
+    coordinateCount: 0,
+  };
+  const state = {
+    depth: 0,
+    matrix: SVG_TO_USER_MATRIX,
+    opacity: 1,
+    style: INITIAL_STYLE,
+  };
+  return drawElement(root, state, svg);
+}
