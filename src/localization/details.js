@@ -1,7 +1,6 @@
 import {formatCount} from './format';
 
 export const detailsText = {
-  title: 'Details',
   tabs: 'Markup properties',
   detailsTab: 'Details',
   styleTab: 'Style',
@@ -9,9 +8,8 @@ export const detailsText = {
   comment: 'Comment',
   commentPlaceholder: 'Describe the issue',
   noComment: 'No comment.',
-  nothingSelected: 'Tap a markup on the sheet to see its details.',
   selectionTitle: count => formatCount(count, 'markup'),
-  selectionHint: 'Changes apply to all of them',
+  mixedSubjects: 'Several subjects',
   partlyEditable: (editableCount, count) =>
     `Changes apply to ${editableCount} of ${count}. The rest are locked or belong to someone else.`,
   noneEditable: 'These markups are locked or belong to someone else.',
@@ -21,7 +19,6 @@ export const detailsText = {
     'This markup was made in another app and stays as it is. You can reply and change its status.',
   locked: 'This markup is locked.',
   unlock: 'Unlock',
-  arrange: 'Orientation',
   rotate: 'Rotate 90°',
   flip: 'Flip',
 };

@@ -16,8 +16,11 @@ export const reviewText = {
   mixedStatus: 'Mixed',
   statusSetBy: (authorName, time) => joinWithTime(`Set by ${authorName}`, time),
   unknownAuthor: 'Unknown author',
-  byline: ({authorName, createdAt}) =>
-    joinWithTime(authorName || reviewText.unknownAuthor, createdAt),
+  byline: ({authorName, importedAuthorName, createdAt}) =>
+    joinWithTime(
+      importedAuthorName || authorName || reviewText.unknownAuthor,
+      createdAt,
+    ),
   replies: 'Replies',
   noReplies: 'No replies yet.',
   writeReply: 'Write a reply',

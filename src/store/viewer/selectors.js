@@ -1,5 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getMarkupBounds} from 'markup/markupTypes';
+import {selectUser} from 'store/account/selectors';
+import {selectDocumentAccess} from 'store/documents/access';
 import {
   selectAttachmentsByMarkup,
   selectFieldValue,
@@ -61,6 +63,15 @@ export function selectSelection(state, documentId) {
   return state.viewer.selectedIds
     .map(id => selectMarkup(state, documentId, id))
     .filter(markup => markup?.pageId === pageId);
+}
+
+/** The part of the selection that the user may edit. Compare it with `shallowEqual`. */
+export function selectEditableSelection(state, documentId) {
+  const {canMarkup} = selectDocumentAccess(state, documentId);
+  return selectSelection(state, documentId).filter(
+    markup =>
+      canMarkup && markup.authorId === selectUser(state).id && !markup.isLocked,
+  );
 }
 
 const selectStatusByMarkup = createSelector(

@@ -1,10 +1,16 @@
+import ToolOptionsBar from 'components/ToolOptions';
 import PageNavigator from '../PageNavigator';
 import PasteBar from '../PasteBar';
 import ReadOnlyNotice from '../ReadOnlyNotice';
 import StylusBar from '../StylusBar';
 
 /** Components that position themselves over the uncovered part of the sheet. Each receives `{documentId}`. */
-export const OVERLAYS = {PageNavigator, ReadOnlyNotice, StylusBar};
+export const OVERLAYS = {
+  PageNavigator,
+  ReadOnlyNotice,
+  StylusBar,
+  ToolOptionsBar,
+};
 
 /** The same, but mounted for each page inside Sheet, so that they can call `useSheet`. */
 export const SHEET_OVERLAYS = {PasteBar};

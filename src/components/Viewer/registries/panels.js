@@ -1,5 +1,15 @@
+import DetailsPanel from 'components/Details';
+import StampsPanel from 'components/Symbols/StampsPanel';
+import SymbolsPanel from 'components/Symbols/SymbolsPanel';
+import MyToolsPanel from 'components/ToolCollection/MyToolsPanel';
+
 /** Components by the name given to `panelOpened`. Each receives `{documentId}` and fills its container. */
-export const PANELS = {};
+export const PANELS = {
+  details: DetailsPanel,
+  symbols: SymbolsPanel,
+  stamps: StampsPanel,
+  myTools: MyToolsPanel,
+};
 
 /** The component that docks below the sheet while `isListOpen`, with the same props. It sets its own height. */
 export const ListPanel = null;

@@ -1,4 +1,5 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Circle from 'lucide-react-native/icons/circle';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Cloudy from 'lucide-react-native/icons/cloudy';
@@ -9,9 +10,11 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import MousePointer from 'lucide-react-native/icons/mouse-pointer-2';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pentagon from 'lucide-react-native/icons/pentagon';
+import Shapes from 'lucide-react-native/icons/shapes';
 import Slash from 'lucide-react-native/icons/slash';
 import Square from 'lucide-react-native/icons/square';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
+import Stamp from 'lucide-react-native/icons/stamp';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Type from 'lucide-react-native/icons/type';
 import Waypoints from 'lucide-react-native/icons/waypoints';
@@ -103,7 +106,16 @@ export const RAIL_ENTRIES = [
       createVariant('polygon', Pentagon),
     ],
   },
+  {
+    label: railText.symbols,
+    icon: Shapes,
+    panel: 'symbols',
+    toolTypes: ['symbol'],
+  },
+  {label: railText.stamp, icon: Stamp, panel: 'stamps', toolTypes: ['stamp']},
 ];
 
 /** Entries that stay at the end of the rail when the others scroll. The first one is highlighted for saved tools. */
-export const PINNED_RAIL_ENTRIES = [];
+export const PINNED_RAIL_ENTRIES = [
+  {label: railText.myTools, icon: BriefcaseBusiness, panel: 'myTools'},
+];

@@ -1,0 +1,63 @@
+import {StyleSheet, View} from 'react-native';
+import ReplyThread from 'common/Replies/ReplyThread';
+import SectionLabel from 'common/SectionLabel';
+import StatusPicker from 'common/Status/StatusPicker';
+import SymbolFields from 'common/SymbolFields';
+import Text from 'common/Text';
+import TextField from 'common/TextField';
+import {detailsText} from 'localization/details';
+import {MAX_COMMENT_LENGTH, MAX_SUBJECT_LENGTH} from 'markup/schemas';
+import {spacing} from 'theme';
+import {useTypedEdit} from './useTypedEdit';
+
+export default function DetailsTab({documentId, markup, isEditable}) {
+  const editField = useTypedEdit(documentId, [markup]);
+  // A punch item's code rarely changes, but a tag or a callout is placed in order to be filled in.
+  const isPunchItem = markup.properties?.punchNumber !== undefined;
+  const symbolFields = isEditable && (
+    <SymbolFields
+      item={markup}
+      onChange={properties => editField('properties', properties)}
+    />
+  );
+
+  return (
+    <>
+      {!isPunchItem && symbolFields}
+      {isEditable ? (
+        <TextField
+          multiline
+          label={detailsText.comment}
+          placeholder={detailsText.commentPlaceholder}
+          maxLength={MAX_COMMENT_LENGTH}
+          value={markup.comment}
+          onChangeText={text => editField('comment', text)}
+          inputStyle={styles.comment}
+        />
+      ) : (
+        <View style={styles.section}>
+          <SectionLabel>{detailsText.comment}</SectionLabel>
+          <Text selectable isSecondary={!markup.comment}>
+            {markup.comment || detailsText.noComment}
+          </Text>
+        </View>
+      )}
+      <StatusPicker documentId={documentId} markupIds={[markup.id]} />
+      {isEditable && (
+        <TextField
+          label={detailsText.subject}
+          maxLength={MAX_SUBJECT_LENGTH}
+          value={markup.subject}
+          onChangeText={text => editField('subject', text)}
+        />
+      )}
+      {isPunchItem && symbolFields}
+      <ReplyThread documentId={documentId} markupId={markup.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.xs},
+  comment: {maxHeight: 220},
+});

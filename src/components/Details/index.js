@@ -1,0 +1,118 @@
+import Layers from 'lucide-react-native/icons/layers';
+import {useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import IconTile from 'common/IconTile';
+import MarkupPreview from 'common/MarkupPreview';
+import Panel from 'common/Panel';
+import ReplyComposer from 'common/Replies/ReplyComposer';
+import SegmentedControl from 'common/SegmentedControl';
+import {detailsText} from 'localization/details';
+import {getMarkupTitle, reviewText} from 'localization/review';
+import {selectEditableSelection, selectSelection} from 'store/viewer/selectors';
+import {panelClosed} from 'store/viewer/slice';
+import {spacing} from 'theme';
+import AccessNotice from './AccessNotice';
+import DetailsTab from './DetailsTab';
+import SelectionTab from './SelectionTab';
+import StyleTab from './StyleTab';
+
+const TABS = [
+  {value: 'details', label: detailsText.detailsTab},
+  {value: 'style', label: detailsText.styleTab},
+];
+
+function getHeading(selection) {
+  const [markup] = selection;
+  return selection.length === 1
+    ? {
+        title: getMarkupTitle(markup),
+        subtitle: reviewText.byline(markup),
+        leading: <MarkupPreview markup={markup} size={42} />,
+      }
+    : {
+        title: detailsText.selectionTitle(selection.length),
+        leading: <IconTile icon={Layers} tone="neutral" size={42} />,
+      };
+}
+
+/** The properties of the selected markups. */
+export default function DetailsPanel({documentId}) {
+  const dispatch = useDispatch();
+  const selection = useSelector(
+    state => selectSelection(state, documentId),
+    shallowEqual,
+  );
+  const editable = useSelector(
+    state => selectEditableSelection(state, documentId),
+    shallowEqual,
+  );
+  const [chosenTab, setChosenTab] = useState('details');
+  const scrollRef = useRef(null);
+
+  const tab = editable.length > 0 ? chosenTab : 'details';
+  const markup = selection.length === 1 ? selection[0] : null;
+
+  function renderTab() {
+    if (tab === 'style') {
+      return <StyleTab documentId={documentId} markups={editable} />;
+    }
+    return markup ? (
+      <DetailsTab
+        documentId={documentId}
+        markup={markup}
+        isEditable={editable.length > 0}
+      />
+    ) : (
+      <SelectionTab
+        documentId={documentId}
+        selection={selection}
+        editable={editable}
+      />
+    );
+  }
+
+  return (
+    <Panel
+      {...getHeading(selection)}
+      isScrollable={false}
+      onClose={() => dispatch(panelClosed())}
+      header={
+        editable.length > 0 && (
+          <SegmentedControl
+            label={detailsText.tabs}
+            options={TABS}
+            value={tab}
+            onChange={setChosenTab}
+          />
+        )
+      }
+      footer={
+        markup &&
+        tab === 'details' && (
+          <ReplyComposer
+            documentId={documentId}
+            markupId={markup.id}
+            onSent={() => scrollRef.current?.scrollToEnd()}
+          />
+        )
+      }>
+      <ScrollView
+        key={`${tab} ${markup?.id}`}
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <AccessNotice
+          documentId={documentId}
+          selection={selection}
+          editableCount={editable.length}
+        />
+        {renderTab()}
+      </ScrollView>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.lg, paddingHorizontal: 20, paddingBottom: spacing.lg},
+});
