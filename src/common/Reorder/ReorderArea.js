@@ -54,6 +54,7 @@ const ReorderArea = ({axis = 'horizontal', onMove, style, children}) => {
         {drag && (
           <Animated.View
             aria-hidden
+            testID="dragged-item"
             style={[
               styles.draggedCopy,
               {

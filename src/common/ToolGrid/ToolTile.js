@@ -13,6 +13,7 @@ export default function ToolTile({
   picture,
   width,
   isSelected,
+  isLabelHidden = false,
   style,
   ...touchableProps
 }) {
@@ -21,7 +22,13 @@ export default function ToolTile({
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      style={[styles.tile, {width}, isSelected && styles.selected, style]}
+      style={[
+        styles.tile,
+        {width},
+        isLabelHidden && styles.pictureOnly,
+        isSelected && styles.selected,
+        style,
+      ]}
       {...touchableProps}>
       {picture ?? (
         <MarkupPreview
@@ -30,13 +37,15 @@ export default function ToolTile({
           height={PREVIEW_HEIGHT}
         />
       )}
-      <Text
-        variant="rail"
-        align="center"
-        numberOfLines={2}
-        style={styles.label}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text
+          variant="rail"
+          align="center"
+          numberOfLines={2}
+          style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -55,6 +64,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  pictureOnly: {minHeight: 0, paddingTop: spacing.sm},
   selected: {
     borderColor: colors.accent,
     backgroundColor: colors.accentWash,

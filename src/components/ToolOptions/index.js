@@ -8,6 +8,7 @@ import Icon from 'common/Icon';
 import IconButton from 'common/IconButton';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
+import FloatingBar from 'components/Viewer/Sheet/FloatingBar';
 import {useLayout} from 'hooks/useLayout';
 import {toolsText} from 'localization/tools';
 import {getStyleOptions} from 'markup/markupTypes';
@@ -19,7 +20,7 @@ import {
   selectIsToolKept,
 } from 'store/tools/selectors';
 import {toggleToolKept} from 'store/tools/thunks';
-import {colors, radii, shadows, sizes, spacing} from 'theme';
+import {colors, radii, sizes, spacing} from 'theme';
 import QuickColors from './QuickColors';
 import ToolStyleDialog from './ToolStyleDialog';
 
@@ -50,60 +51,62 @@ export default function ToolOptionsBar({documentId}) {
   };
 
   return (
-    <View role="toolbar" aria-label={toolsText.toolOptions} style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}>
-        {hasColors && (
-          <>
-            <QuickColors
-              key={tool.id}
-              color={style.color}
-              count={isPhone ? 3 : 5}
-            />
-            <View style={styles.divider} />
-          </>
-        )}
-        <Touchable
-          aria-label={toolsText.moreStyle}
-          onPress={() => setIsStyleOpen(true)}
-          style={styles.item}>
-          <Text variant="caption">
-            {toolsText.sizeSummary[sizeOption]}{' '}
-            {Number(style[sizeOption].toFixed(2))}
-          </Text>
-          <Icon icon={ChevronDown} size={14} color={colors.textSecondary} />
-        </Touchable>
-        <View style={styles.divider} />
-        {isPunchTool(tool) && (
-          <>
-            <Text variant="caption" style={styles.number}>
-              {toolsText.nextNumber}{' '}
-              <Text variant="caption" weight="semibold">
-                {nextNumber}
-              </Text>
+    <View style={styles.frame}>
+      <FloatingBar label={toolsText.toolOptions} style={styles.bar}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.content}>
+          {hasColors && (
+            <>
+              <QuickColors
+                key={tool.id}
+                color={style.color}
+                count={isPhone ? 3 : 5}
+              />
+              <View style={styles.divider} />
+            </>
+          )}
+          <Touchable
+            aria-label={toolsText.moreStyle}
+            onPress={() => setIsStyleOpen(true)}
+            style={styles.item}>
+            <Text variant="caption">
+              {toolsText.sizeSummary[sizeOption]}{' '}
+              {Number(style[sizeOption].toFixed(2))}
             </Text>
-            <View style={styles.divider} />
-          </>
-        )}
-        {isPhone ? (
-          <IconButton
-            role="checkbox"
-            aria-checked={isKept}
-            size={18}
-            isActive={isKept}
-            {...keepProps}
-          />
-        ) : (
-          <Chip
-            role="checkbox"
-            isSelected={isKept}
-            style={styles.keep}
-            {...keepProps}
-          />
-        )}
-      </ScrollView>
+            <Icon icon={ChevronDown} size={14} color={colors.textSecondary} />
+          </Touchable>
+          <View style={styles.divider} />
+          {isPunchTool(tool) && (
+            <>
+              <Text variant="caption" style={styles.number}>
+                {toolsText.nextNumber}{' '}
+                <Text variant="caption" weight="semibold">
+                  {nextNumber}
+                </Text>
+              </Text>
+              <View style={styles.divider} />
+            </>
+          )}
+          {isPhone ? (
+            <IconButton
+              role="checkbox"
+              aria-checked={isKept}
+              size={18}
+              isActive={isKept}
+              {...keepProps}
+            />
+          ) : (
+            <Chip
+              role="checkbox"
+              isSelected={isKept}
+              style={styles.keep}
+              {...keepProps}
+            />
+          )}
+        </ScrollView>
+      </FloatingBar>
       {isStyleOpen && (
         <ToolStyleDialog tool={tool} onClose={() => setIsStyleOpen(false)} />
       )}
@@ -112,13 +115,15 @@ export default function ToolOptionsBar({documentId}) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    maxWidth: '100%',
-    alignSelf: 'center',
-    borderRadius: radii.dialog,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
+  frame: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
+  bar: {maxWidth: '100%', paddingHorizontal: 0, borderRadius: radii.dialog},
   content: {alignItems: 'center', padding: spacing.xs},
   divider: {
     width: 1,
