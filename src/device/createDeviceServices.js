@@ -14,6 +14,7 @@ import {mediaPicker} from './mediaPicker';
 import {networkMonitor} from './networkMonitor';
 import PdfDocumentView from './PdfDocumentView';
 import PdfPageView from './PdfPageView';
+import PdfWorkerHost from './PdfWorkerHost';
 import {printer} from './printer';
 import {shareSheet} from './shareSheet';
 import {videoCompressor} from './videoCompressor';
@@ -47,6 +48,7 @@ export function createDeviceServices({
     networkMonitor,
     PdfDocumentView,
     PdfPageView,
+    PdfWorkerHost,
     printer,
     shareSheet,
     videoCompressor,
