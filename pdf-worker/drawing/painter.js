@@ -14,7 +14,7 @@ import {createTextShaper} from './textShaper';
 const ROUND_CAPS_AND_JOINS = '1 J 1 j';
 
 // The fallback fonts have one weight, so bold text strokes their outlines.
-const SYNTHETIC_BOLD_STROKE_EM = 0.035;
+const SYNTHETIC_BOLD_STROKE_EM = 0.025;
 
 /** Adds `ref` to a resource dictionary and returns its name. */
 export function addResource(resources, category, ref) {

@@ -43,7 +43,7 @@ export function createAnnotationWriter(pdfPage, modifiedObjects) {
         Type: 'Annot',
         P: pdfPage.ref,
         NM: createText(record.id),
-        T: createText(record.authorName),
+        T: createText(record.importedAuthorName ?? record.authorName),
         CreationDate: createDate(record.createdAt),
         M: createDate(record.modifiedAt),
         ...entries,

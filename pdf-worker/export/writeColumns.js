@@ -13,7 +13,7 @@ import {createText} from '../annotations/pdfValues';
 const SUBTYPES_BY_KIND = {text: 'Text', number: 'Number', choice: 'Choice'};
 
 function createColumnDictionary(context, {targetId, value}, index, stored) {
-  if (!value) {
+  if (value.isDeleted) {
     return context.obj({Subtype: 'Text', Deleted: true, DisplayOrder: -1});
   }
   const dictionary = stored?.clone() ?? context.obj({DisplayOrder: index});

@@ -152,7 +152,10 @@ function collectPage(result, pageNode, pageId) {
 /** A column that another program has renamed or removed since is taken from the file instead. */
 function isColumnChangeCurrent({targetId, value}, columnEntries) {
   const entry = columnEntries.find(({id}) => id === targetId);
-  return !value || (entry && readColumnDefinition(entry).name === value.name);
+  return (
+    value.isDeleted ||
+    (entry && readColumnDefinition(entry).name === value.name)
+  );
 }
 
 /**

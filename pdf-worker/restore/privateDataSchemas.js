@@ -42,7 +42,8 @@ const customChangesSchema = z.array(
   ),
 );
 
-const columnSchema = z.looseObject({
+const columnSchema = z.object({
+  isDeleted: z.boolean().optional(),
   name: z.string(),
   kind: z.enum(['text', 'number', 'choice']),
   choices: z.array(z.string()),
@@ -90,9 +91,7 @@ export const viewportDataSchema = createDataSchema({
 });
 
 export const catalogDataSchema = createDataSchema({
-  columnChanges: z.array(
-    createChangeSchema(z.literal('column'), columnSchema.nullable()),
-  ),
+  columnChanges: z.array(createChangeSchema(z.literal('column'), columnSchema)),
   lastPunchNumber: z.int().nonnegative(),
 });
 

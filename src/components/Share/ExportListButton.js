@@ -1,16 +1,19 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import FileText from 'lucide-react-native/icons/file-text';
-import Button from 'common/Button';
+import Chip from 'common/Chip';
 import IconButton from 'common/IconButton';
-import {useLayout} from 'hooks/useLayout';
 import {exportText} from 'localization/export';
 import {selectDocumentAccess} from 'store/documents/access';
 import ReportDialog from './ReportDialog';
 
-/** `rows` are the Markups List's filtered rows, each with an `id`; `columns` is `[{label, getText(row)}]`. */
-export default function ExportListButton({documentId, rows, columns}) {
-  const {isLandscape} = useLayout();
+/** `rows` and `columns` are those that the Markups List shows. */
+export default function ExportListButton({
+  documentId,
+  rows,
+  columns,
+  isCompact,
+}) {
   const {canSave} = useSelector(state =>
     selectDocumentAccess(state, documentId),
   );
@@ -27,11 +30,7 @@ export default function ExportListButton({documentId, rows, columns}) {
   };
   return (
     <>
-      {isLandscape ? (
-        <Button variant="secondary" {...buttonProps} />
-      ) : (
-        <IconButton isOutlined {...buttonProps} />
-      )}
+      {isCompact ? <IconButton {...buttonProps} /> : <Chip {...buttonProps} />}
       {isOpen && (
         <ReportDialog
           documentId={documentId}

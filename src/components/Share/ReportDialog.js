@@ -66,12 +66,12 @@ export default function ReportDialog({documentId, rows, columns, onClose}) {
   const values = useWatch({control});
 
   function createFile({format, title, paperSize}, taskOptions) {
-    const markupIds = rows.map(row => row.id);
     return dispatch(
       format === 'csv'
         ? createCsvExport(documentId, {rows, columns})
         : createReportExport(documentId, {
-            markupIds,
+            rows,
+            columns,
             title,
             paperSize,
             ...taskOptions,

@@ -1,19 +1,12 @@
 import {reportText} from 'localization/export';
 import {formatDate} from 'localization/format';
-import {getMarkupTitle, reviewText} from 'localization/review';
-import {measureMarkup} from 'markup/measurement/measure';
+import {reviewText} from 'localization/review';
 import {selectUser} from 'store/account/selectors';
 import {selectDocument} from 'store/documents/selectors';
 import {selectAttachments} from 'store/media/selectors';
-import {
-  selectFieldValue,
-  selectMarkup,
-  selectPages,
-} from 'store/records/selectors';
-import {selectReplies, selectStatus} from 'store/review/selectors';
 
 /** Dates are absolute: "Today" would be wrong by the time the report is read. */
-function formatByline({authorName, createdAt}) {
+function formatByline(authorName, createdAt) {
   return [
     authorName || reviewText.unknownAuthor,
     createdAt && formatDate(createdAt),
@@ -23,33 +16,24 @@ function formatByline({authorName, createdAt}) {
 }
 
 /** A punch item keeps the number that it shows on the sheet. Other items then get a prefix, so that no number repeats. */
-function listItemNumbers(markups) {
-  const getPunchNumber = markup => markup.properties?.punchNumber;
-  const prefix = markups.some(getPunchNumber) ? reportText.markupPrefix : '';
+function listItemNumbers(rows) {
+  const getPunchNumber = row => row.markup.properties?.punchNumber;
+  const prefix = rows.some(getPunchNumber) ? reportText.markupPrefix : '';
   let count = 0;
-  return markups.map(markup =>
-    String(getPunchNumber(markup) ?? `${prefix}${++count}`),
-  );
+  return rows.map(row => String(getPunchNumber(row) ?? `${prefix}${++count}`));
 }
 
-function listDetails(state, documentId, markup) {
-  const calibration = selectFieldValue(
-    state,
-    documentId,
-    markup.pageId,
-    'calibration',
-  );
+/** Only visible custom columns are listed: a hidden one may hold what the client is not meant to see. */
+function listDetails(row, columns, attachments) {
   const otherFiles = [
-    ...(markup.files ?? []),
-    ...selectAttachments(state, documentId, markup.id).filter(
-      ({kind}) => kind !== 'photo',
-    ),
+    ...(row.markup.files ?? []),
+    ...attachments.filter(({kind}) => kind !== 'photo'),
   ];
   const details = [
-    [
-      reportText.measurement,
-      !markup.isForeign && measureMarkup(markup, calibration)?.text,
-    ],
+    [reportText.measurement, row.measurementText],
+    ...columns
+      .filter(column => column.definition)
+      .map(column => [column.label, column.getText(row)]),
     [reportText.otherAttachments, otherFiles.map(({name}) => name).join(', ')],
   ];
   return details
@@ -57,52 +41,54 @@ function listDetails(state, documentId, markup) {
     .map(([label, value]) => `${label}: ${value}`);
 }
 
-function buildItem(state, documentId, markup, number) {
+function buildItem(row, number, columns, attachments) {
+  const {markup} = row;
   return {
     markup,
     number,
-    subject: getMarkupTitle(markup),
-    status: selectStatus(state, documentId, markup.id).value,
-    byline: formatByline(markup),
+    subject: row.title,
+    status: row.status.value,
+    byline: formatByline(row.authorName, markup.createdAt),
     comment: markup.comment.trim(),
-    details: listDetails(state, documentId, markup),
-    replies: selectReplies(state, documentId, markup.id).map(reply => ({
-      byline: formatByline(reply),
+    details: listDetails(row, columns, attachments),
+    replies: row.replies.map(reply => ({
+      byline: formatByline(reply.authorName, reply.createdAt),
       text: reply.text,
     })),
-    photos: selectAttachments(state, documentId, markup.id).filter(
-      ({kind}) => kind === 'photo',
-    ),
+    photos: attachments.filter(({kind}) => kind === 'photo'),
   };
 }
 
-/** Returns what the worker lays out as a report: `items` in the order of `markupIds`, and the `sheets` that they are on. */
-export function buildReport(state, documentId, {markupIds, title, paperSize}) {
-  const markups = markupIds
-    .map(id => selectMarkup(state, documentId, id))
-    .filter(Boolean);
-  const numbers = listItemNumbers(markups);
-  const pageIds = new Set(markups.map(markup => markup.pageId));
+function listSheets(rows) {
+  const sheetsByIndex = new Map(
+    rows.map(({page, pageIndex, calibration}) => [
+      pageIndex,
+      {page, pageIndex, calibration},
+    ]),
+  );
+  return [...sheetsByIndex.values()].sort(
+    (first, second) => first.pageIndex - second.pageIndex,
+  );
+}
+
+/** Returns what the worker lays out as a report: one item per Markups List row, and the sheets that they are on. */
+export function buildReport(state, documentId, options) {
+  const {rows, columns, title, paperSize} = options;
+  const numbers = listItemNumbers(rows);
   return {
     title,
     paperSize,
     documentName: selectDocument(state, documentId).name,
     authorName: selectUser(state).displayName,
     date: formatDate(Date.now()),
-    sheets: selectPages(state, documentId)
-      .map((page, pageIndex) => ({
-        page,
-        pageIndex,
-        calibration: selectFieldValue(
-          state,
-          documentId,
-          page.id,
-          'calibration',
-        ),
-      }))
-      .filter(({page}) => pageIds.has(page.id)),
-    items: markups.map((markup, index) =>
-      buildItem(state, documentId, markup, numbers[index]),
+    sheets: listSheets(rows),
+    items: rows.map((row, index) =>
+      buildItem(
+        row,
+        numbers[index],
+        columns,
+        selectAttachments(state, documentId, row.id),
+      ),
     ),
   };
 }

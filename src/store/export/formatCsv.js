@@ -1,3 +1,4 @@
+import {format} from 'date-fns/format';
 import {unparse} from 'papaparse';
 
 // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
@@ -6,11 +7,19 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Papa Parse's default pattern misses text with a line break, and would turn a negative number into text.
 const FORMULA_START = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 
-/** `columns` is `[{label, getText(row)}]`. */
+/** The list shows "Today 9:41". Excel reads the ISO order as a date in every locale. */
+function getCellText(column, row) {
+  const {createdAt} = row.markup;
+  return column.id === 'date' && createdAt
+    ? format(createdAt, 'yyyy-MM-dd HH:mm')
+    : column.getText(row);
+}
+
+/** `rows` and `columns` are those of store/markupsList. */
 export function formatCsv(rows, columns) {
   const table = [
     columns.map(column => column.label),
-    ...rows.map(row => columns.map(column => column.getText(row))),
+    ...rows.map(row => columns.map(column => getCellText(column, row))),
   ];
   return `${BYTE_ORDER_MARK}${unparse(table, {escapeFormulae: FORMULA_START})}\r\n`;
 }

@@ -77,7 +77,7 @@ const writeReport =
     }
   };
 
-/** Resolves a file for `deliverExport`. `options` is `{markupIds, title, paperSize, signal, onProgress}`. */
+/** Resolves a file for `deliverExport`. `options` is `{rows, columns, title, paperSize, signal, onProgress}`. */
 export const createReportExport =
   (documentId, options) => async (dispatch, getState) => {
     // A report is a saved file that holds printable images of the sheets.
@@ -99,7 +99,7 @@ export const createReportExport =
     };
   };
 
-/** Resolves a file for `deliverExport`. `columns` is `[{label, getText(row)}]`. */
+/** Resolves a file for `deliverExport`. `rows` and `columns` are the Markups List's. */
 export const createCsvExport =
   (documentId, {rows, columns}) =>
   async (dispatch, getState, {fileSystem}) => {

@@ -15,15 +15,18 @@ function listPageIds(state, documentId, pageIds) {
   return pageIds ?? selectPages(state, documentId).map(page => page.id);
 }
 
-/** A null value is an undone change, except where it deletes a column of the stored PDF. */
-function isChangeExported(change, targetIds, {customColumns}) {
-  if (change.field !== 'column') {
-    return change.value !== null && targetIds.has(change.targetId);
+/** A null value is an undone change. A column's deletion matters only if the stored PDF has that column. */
+function isChangeExported(
+  {targetId, field, value},
+  targetIds,
+  {customColumns},
+) {
+  if (value === null) {
+    return false;
   }
-  return (
-    change.value !== null ||
-    customColumns.some(column => column.id === change.targetId)
-  );
+  return field === 'column'
+    ? !value.isDeleted || customColumns.some(({id}) => id === targetId)
+    : targetIds.has(targetId);
 }
 
 /**
