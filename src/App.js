@@ -15,9 +15,13 @@ const AppContent = () => {
   return <AppFrame />;
 };
 
-const App = ({services: platformServices}) => {
+const App = ({services: platformServices, onStoreCreated}) => {
   const [services] = useState(() => createAppServices(platformServices));
-  const [store] = useState(() => createStore(services));
+  const [store] = useState(() => {
+    const newStore = createStore(services);
+    onStoreCreated?.(newStore);
+    return newStore;
+  });
 
   return (
     <GestureHandlerRootView style={styles.root}>

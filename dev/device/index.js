@@ -9,6 +9,7 @@ import {
   getEmulatorAddresses,
   getPorts,
 } from '../backend/ports';
+import {seedTestAccounts} from '../seed';
 import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
 
 registerApp(
@@ -21,4 +22,5 @@ registerApp(
     },
     crashReporter: consoleCrashReporter,
   }),
+  {onStoreCreated: seedTestAccounts},
 );

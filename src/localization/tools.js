@@ -1,4 +1,5 @@
 import {formatCount, formatFileSize} from './format';
+import {symbolErrorText} from './markup';
 
 export const toolsText = {
   myTools: 'My tools',
@@ -75,6 +76,7 @@ export const toolsText = {
 };
 
 export const toolsErrorText = {
+  ...symbolErrorText,
   invalidToolSet: 'Not a valid tool set',
   newerToolSet:
     'This tool set was made by a newer version of Keelmark. Update the app to import it.',

@@ -1,10 +1,13 @@
 import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Shapes from 'lucide-react-native/icons/shapes';
 import {StyleSheet, View} from 'react-native';
 import Button from 'common/Button';
 import StyleEditor from 'common/StyleEditor';
+import {useSaveMarkups} from 'components/ToolCollection/useSaveMarkups';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
 import {detailsText} from 'localization/details';
+import {toolsText} from 'localization/tools';
 import {
   flipSymbol,
   restyleMarkups,
@@ -18,6 +21,7 @@ const ROTATABLE_TYPES = ['symbol', 'stamp', 'image', 'text'];
 export default function StyleTab({documentId, markups}) {
   const dispatchEdit = useEditDispatch();
   const markup = markups.length === 1 ? markups[0] : null;
+  const {saveAsSymbol, dialog} = useSaveMarkups(documentId, markups);
 
   return (
     <>
@@ -47,6 +51,15 @@ export default function StyleTab({documentId, markups}) {
           )}
         </View>
       )}
+      {markup?.type !== 'image' && (
+        <Button
+          variant="secondary"
+          icon={Shapes}
+          label={toolsText.saveAsSymbol}
+          onPress={saveAsSymbol}
+        />
+      )}
+      {dialog}
     </>
   );
 }

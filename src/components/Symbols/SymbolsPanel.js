@@ -18,6 +18,7 @@ import {SYMBOL_SETS} from 'markup/symbols/catalog';
 import {MY_SYMBOLS_SET} from 'store/toolSets/defaultSets';
 import {panelClosed} from 'store/viewer/slice';
 import {spacing} from 'theme';
+import ImportSvgButton from './ImportSvgButton';
 import {useSymbolSections} from './useSymbolSections';
 
 const BUILT_IN_SETS = SYMBOL_SETS.filter(set => set.id !== 'stamps');
@@ -61,18 +62,21 @@ export default function SymbolsPanel() {
       isScrollable={false}
       onClose={() => dispatch(panelClosed())}
       actions={
-        <Menu
-          items={filterItems}
-          renderTrigger={openMenu => (
-            <IconButton
-              icon={ListFilter}
-              size={20}
-              label={toolsText.showSet}
-              isActive={setId !== null}
-              onPress={openMenu}
-            />
-          )}
-        />
+        <>
+          <ImportSvgButton onSaved={tool => getTileProps(tool).onPress()} />
+          <Menu
+            items={filterItems}
+            renderTrigger={openMenu => (
+              <IconButton
+                icon={ListFilter}
+                size={20}
+                label={toolsText.showSet}
+                isActive={setId !== null}
+                onPress={openMenu}
+              />
+            )}
+          />
+        </>
       }
       header={
         <SearchField

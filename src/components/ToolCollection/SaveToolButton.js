@@ -1,45 +1,26 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
-import {useState} from 'react';
-import {useSelector} from 'react-redux';
 import IconButton from 'common/IconButton';
 import {toolsText} from 'localization/tools';
-import {markupText} from 'localization/markup';
-import {createTemplate} from 'markup/tools';
-import {MY_TOOLS_SET} from 'store/toolSets/defaultSets';
-import {MAX_NAME_LENGTH} from 'store/toolSets/limits';
-import {selectCurrentPage} from 'store/viewer/selectors';
-import ToolEditorDialog from './ToolEditorDialog';
+import {useSaveMarkups} from './useSaveMarkups';
 
+/** Saves one selected markup as a tool, and several as a symbol. */
 export default function SaveToolButton({documentId, selection}) {
-  const page = useSelector(state => selectCurrentPage(state, documentId));
-  const [tool, setTool] = useState(null);
-  const [markup] = selection;
-
-  function openEditor() {
-    const label =
-      markup.subject.slice(0, MAX_NAME_LENGTH) ||
-      markupText.typeNames[markup.type];
-    setTool({label, template: createTemplate(markup, page)});
-  }
+  const markups = selection.filter(markup => !markup.isForeign);
+  const {saveAsTool, saveAsSymbol, dialog} = useSaveMarkups(
+    documentId,
+    markups,
+  );
+  const isSingle = markups.length === 1;
 
   return (
-    selection.length === 1 && (
-      <>
-        <IconButton
-          icon={BriefcaseBusiness}
-          size={20}
-          label={toolsText.saveAsTool}
-          onPress={openEditor}
-        />
-        {tool && (
-          <ToolEditorDialog
-            title={toolsText.saveAsTool}
-            tool={tool}
-            toolSet={MY_TOOLS_SET}
-            onClose={() => setTool(null)}
-          />
-        )}
-      </>
-    )
+    <>
+      <IconButton
+        icon={BriefcaseBusiness}
+        size={20}
+        label={isSingle ? toolsText.saveAsTool : toolsText.saveAsSymbol}
+        onPress={isSingle ? saveAsTool : saveAsSymbol}
+      />
+      {dialog}
+    </>
   );
 }
