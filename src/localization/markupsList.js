@@ -4,7 +4,6 @@ export const listText = {
   title: 'Markups',
   region: 'Markups list',
   close: 'Close markups list',
-  resize: 'Markups list height',
   empty: 'No markups yet. Pick a tool and mark up the sheet.',
   emptyReadOnly: 'This document has no markups.',
   noMatches: 'No markups match the filters.',
@@ -65,5 +64,5 @@ export const listText = {
   cellOf: (column, title) => `${column} of ${title}`,
   emptyCell: 'Add',
   noChoice: 'No value',
-  notANumber: 'Enter a number, such as 12.5.',
+  notANumber: text => `“${text}” isn’t a number. Enter one such as 12.5.`,
 };

@@ -11,6 +11,7 @@ export default function MenuItem({item, onPress}) {
     label,
     description,
     icon,
+    count,
     isChecked,
     isSelected,
     isDestructive,
@@ -44,6 +45,11 @@ export default function MenuItem({item, onPress}) {
           </Text>
         ) : null}
       </View>
+      {count !== undefined && (
+        <Text variant="caption" isSecondary>
+          {count}
+        </Text>
+      )}
       {isSelected && <Icon icon={Check} size={18} color={colors.accentText} />}
     </Touchable>
   );

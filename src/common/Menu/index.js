@@ -7,7 +7,7 @@ import MenuPopover from './MenuPopover';
 
 /**
  * A menu anchored to its trigger: `renderTrigger(openMenu)`, or else an ellipsis button named `label`.
- * An item is `{label, onPress, icon, description, isSelected, isDestructive, isDisabled, hasDivider}`.
+ * An item is `{label, onPress, icon, description, count, isSelected, isDestructive, isDisabled, hasDivider}`.
  * Its `onPress` runs after the menu has closed, except that an item with `isChecked` keeps it open.
  */
 export default function Menu({label, renderTrigger, style, ...popoverProps}) {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {viewerText} from 'localization/viewer';
@@ -11,21 +11,39 @@ const MAX_FRACTION = 0.88;
 const ACCESSIBILITY_STEP = 0.15;
 const HANDLE_HEIGHT = 14;
 
-/** A panel below the sheet that the user resizes by its handle. */
+/** A panel below the sheet that the user resizes by its handle. `onResized` receives its share of `areaHeight`. */
 export default function BottomDock({
   areaHeight,
   isRounded,
   bottomInset,
+  initialFraction = INITIAL_FRACTION,
+  onResized,
   children,
 }) {
-  const [fraction, setFraction] = useState(INITIAL_FRACTION);
-  const resize = change =>
-    setFraction(current =>
-      clampValue(current + change, MIN_FRACTION, MAX_FRACTION),
+  const [fraction, setFraction] = useState(initialFraction);
+  // Several gesture updates can arrive between two renders.
+  const fractionRef = useRef(initialFraction);
+
+  function resize(change) {
+    fractionRef.current = clampValue(
+      fractionRef.current + change,
+      MIN_FRACTION,
+      MAX_FRACTION,
     );
+    setFraction(fractionRef.current);
+  }
+
+  function handleAccessibilityAction({nativeEvent: {actionName}}) {
+    resize(
+      actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP,
+    );
+    onResized?.(fractionRef.current);
+  }
+
   const pan = usePanGesture({
     runOnJS: true,
     onUpdate: event => resize(-event.changeY / areaHeight),
+    onDeactivate: () => onResized?.(fractionRef.current),
   });
 
   return (
@@ -43,13 +61,7 @@ export default function BottomDock({
           aria-label={viewerText.resizeDock}
           aria-valuenow={Math.round(fraction * 100)}
           accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-          onAccessibilityAction={({nativeEvent: {actionName}}) =>
-            resize(
-              actionName === 'increment'
-                ? ACCESSIBILITY_STEP
-                : -ACCESSIBILITY_STEP,
-            )
-          }
+          onAccessibilityAction={handleAccessibilityAction}
           hitSlop={{bottom: 20}}
           style={styles.handle}>
           <View style={styles.grip} />

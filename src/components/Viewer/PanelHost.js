@@ -1,13 +1,14 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
+import MarkupsList from 'components/MarkupsList';
 import {useBackHandler} from 'hooks/useBackHandler';
 import {useLayout} from 'hooks/useLayout';
 import {selectSelection} from 'store/viewer/selectors';
 import {DETAILS_PANEL, listToggled, panelClosed} from 'store/viewer/slice';
 import {colors, sizes} from 'theme';
 import BottomDock from './BottomDock';
-import {ListPanel, PANELS} from './registries/panels';
+import {PANELS} from './registries/panels';
 
 const MIN_SHEET_HEIGHT = 96;
 
@@ -44,6 +45,7 @@ export default function PanelHost({
   const DockedPanel = isLandscape ? null : Panel;
   const showsList = isListOpen && !DockedPanel;
   const bottomInset = isPhone ? 0 : insets.bottom;
+  const dockProps = {areaHeight, isRounded: isPhone, bottomInset};
 
   return (
     <KeyboardAvoidingView
@@ -60,12 +62,9 @@ export default function PanelHost({
           ]}>
           {children}
         </View>
-        {showsList && ListPanel && <ListPanel documentId={documentId} />}
+        {showsList && <MarkupsList documentId={documentId} {...dockProps} />}
         {DockedPanel && (
-          <BottomDock
-            areaHeight={areaHeight}
-            isRounded={isPhone}
-            bottomInset={bottomInset}>
+          <BottomDock {...dockProps}>
             <DockedPanel documentId={documentId} />
           </BottomDock>
         )}

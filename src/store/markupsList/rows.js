@@ -13,6 +13,7 @@ import {
 import {listReplies, resolveStatus} from 'store/review/selectors';
 import {CUSTOM_FIELD_PREFIX} from './customColumns';
 
+const MAX_SUMMARY_LENGTH = 200;
 const NO_CHANGES = Object.freeze({});
 
 const selectChangesByTarget = createSelector(
@@ -58,6 +59,7 @@ function createRow(
   markup,
   {sheet, calibration, changes, replies, attachments},
 ) {
+  const measurementText = getMeasurementText(markup, calibration);
   return {
     id: markup.id,
     markup,
@@ -70,7 +72,10 @@ function createRow(
       markup.authorName ||
       reviewText.unknownAuthor,
     status: resolveStatus(markup, changes.status),
-    measurementText: getMeasurementText(markup, calibration),
+    measurementText,
+    summary:
+      markup.comment.slice(0, MAX_SUMMARY_LENGTH).replace(/[\r\n]+/g, ' ') ||
+      measurementText,
     replies: listReplies(markup, replies),
     attachmentCount: (markup.files?.length ?? 0) + (attachments?.length ?? 0),
     customValues: resolveCustomValues(markup, changes),

@@ -10,6 +10,3 @@ export const PANELS = {
   stamps: StampsPanel,
   myTools: MyToolsPanel,
 };
-
-/** The component that docks below the sheet while `isListOpen`, with the same props. It sets its own height. */
-export const ListPanel = null;

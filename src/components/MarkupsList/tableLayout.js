@@ -1,0 +1,34 @@
+import {sizes, spacing} from 'theme';
+
+export const LEADING_WIDTH = 20;
+export const CHECKBOX_WIDTH = sizes.touchTarget + spacing.md;
+export const TRAILING_WIDTH = sizes.touchTarget + spacing.sm;
+
+const DEFAULT_WIDTH = 132;
+const WIDTHS = {
+  type: 60,
+  subject: 124,
+  comment: 160,
+  author: 104,
+  date: 132,
+  status: 100,
+  page: 64,
+  attachments: 112,
+  replies: 84,
+};
+const GROWTH_WEIGHTS = {subject: 1, comment: 7, author: 1};
+
+const sum = values => values.reduce((total, value) => total + value, 0);
+
+/** Returns each column's width. Text columns share what is left of `availableWidth`; if nothing is, the table scrolls. */
+export function calculateColumnWidths(columns, availableWidth, fontScale) {
+  const widths = columns.map(
+    ({id}) => (WIDTHS[id] ?? DEFAULT_WIDTH) * fontScale,
+  );
+  const weights = columns.map(({id}) => GROWTH_WEIGHTS[id] ?? 0.2);
+  const widthPerWeight =
+    Math.max(0, availableWidth - sum(widths)) / sum(weights);
+  return widths.map((width, index) =>
+    Math.floor(width + weights[index] * widthPerWeight),
+  );
+}
