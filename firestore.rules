@@ -85,7 +85,8 @@ service cloud.firestore {
         function canWriteRecord(record, contentKeys) {
           return isUser(record.authorId)
             && hasOnlyKeys(contentKeys.concat(
-              ['authorId', 'authorName', 'createdAt', 'modifiedAt', 'deleted', 'lockId', 'operationId', 'updatedAt']))
+              ['authorId', 'authorName', 'importedAuthorName', 'createdAt',
+                'modifiedAt', 'deleted', 'lockId', 'operationId', 'updatedAt']))
             && isText(record.authorName, 1, 300)
             && isText(record.operationId, 1, 128)
             && record.createdAt is number
@@ -102,31 +103,24 @@ service cloud.firestore {
           return record.deleted == true && canWriteRecord(record, []);
         }
 
-        function hasMediaLimit(record) {
-          return record.mediaIds is list && record.mediaIds.size() <= 8
-            && record.media is list && record.media.size() <= 8;
-        }
-
         function isValidMarkup(record) {
           return canWriteRecord(record, ['pageId', 'type', 'geometry', 'style', 'properties', 'subject',
-              'comment', 'zIndex', 'isLocked', 'media', 'mediaIds'])
+              'comment', 'zIndex', 'isLocked', 'mediaId'])
             && isText(record.pageId, 1, 128)
             && isText(record.type, 1, 40)
             && record.geometry is list && record.geometry.size() <= 20000
             && record.style is map
             && record.properties is map
             && isText(record.subject, 0, 300)
-            && isText(record.comment, 0, 4000)
-            && hasMediaLimit(record);
+            && isText(record.comment, 0, 4000);
         }
 
         function isValidAttachment(record) {
-          return canWriteRecord(record, ['markupId', 'mediaId', 'kind', 'caption', 'order', 'capturedAt',
-              'drawing', 'media', 'mediaIds'])
+          return canWriteRecord(record, ['markupId', 'mediaId', 'kind', 'name', 'mimeType', 'sizeBytes', 'width',
+              'height', 'durationSeconds', 'capturedAt', 'caption', 'order', 'drawings'])
             && isText(record.markupId, 1, 200)
             && record.kind in ['photo', 'video', 'file']
-            && isText(record.caption, 0, 500)
-            && hasMediaLimit(record);
+            && isText(record.caption, 0, 500);
         }
 
         match /markups/{markupId} {

@@ -60,7 +60,7 @@ async function canReadRecordMedia({manifest, userId, grant}) {
   // Otherwise anyone could read an object by naming its id in a record of their own.
   const isSharedByOwner =
     record.get('authorId') === manifest.ownerId &&
-    record.get('mediaIds')?.includes(manifest.id);
+    record.get('mediaId') === manifest.id;
   if (!isSharedByOwner) {
     return false;
   }
@@ -100,7 +100,7 @@ export async function isMediaReferenced({manifest, transaction}) {
       firestore
         .collectionGroup(kind)
         .where('authorId', '==', manifest.ownerId)
-        .where('mediaIds', 'array-contains', manifest.id),
+        .where('mediaId', '==', manifest.id),
     ),
   ];
   const results = await Promise.all(

@@ -2,6 +2,11 @@ export const commonErrorText = {
   storageFull:
     'This device is out of storage. Free up some space and try again.',
   offline: 'Offline — reconnect to continue',
+  unreachable:
+    'Keelmark’s server can’t be reached. Check your connection and try again.',
+  sessionExpired: 'Your sign-in has expired. Sign in again from Account.',
+  hasUnsentWork:
+    'A project file here is checked out or has unsent changes. Check it in first.',
   cancelled: 'Cancelled.',
   permissionDenied: 'You don’t have permission to do that.',
   recordTooLarge: 'That is too large to save. Split it into smaller parts.',

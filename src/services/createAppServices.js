@@ -1,5 +1,5 @@
 import {createRecordStorage} from './createRecordStorage';
-import {createSerialQueue} from './createSerialQueue';
+import {createSerialQueue, createSerialQueues} from './createSerialQueue';
 import {createMediaStore} from './media/createMediaStore';
 import {createPdfServices} from './pdfFiles/createPdfServices';
 
@@ -13,6 +13,7 @@ export function createAppServices(platformServices) {
     documentWriteQueue: createSerialQueue(),
     mediaDownloadQueue: createSerialQueue(),
     mediaWriteQueue: createSerialQueue(),
+    projectSyncQueues: createSerialQueues(),
     importQueue: createSerialQueue(),
     toolSetWriteQueue: createSerialQueue(),
   };

@@ -9,3 +9,17 @@ export function createSerialQueue() {
     },
   };
 }
+
+/** One serial queue per key. */
+export function createSerialQueues() {
+  const queues = new Map();
+
+  return {
+    getQueue(key) {
+      if (!queues.has(key)) {
+        queues.set(key, createSerialQueue());
+      }
+      return queues.get(key);
+    },
+  };
+}

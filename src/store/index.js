@@ -11,6 +11,7 @@ import media from './media/slice';
 import markupsList from './markupsList/slice';
 import network from './network/slice';
 import notices from './notices/slice';
+import projects from './projects/slice';
 import records from './records/reducer';
 import review from './review/slice';
 import tools from './tools/slice';
@@ -26,6 +27,7 @@ const combinedReducer = combineReducers({
   markupsList,
   network,
   notices,
+  projects,
   records,
   review,
   tools,

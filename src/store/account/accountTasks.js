@@ -1,8 +1,14 @@
+import {watchFirestoreNetwork} from 'store/cloud/watchConnection';
 import {loadDocumentPreferences} from 'store/documents/preferences';
 import {loadDocuments} from 'store/documents/thunks';
 import {loadMedia} from 'store/media/thunks';
 import {watchUploads} from 'store/media/watchUploads';
 import {watchPdfFiles} from 'store/pdf/watchPdfFiles';
+import {watchProjects} from 'store/projects/watchProjects';
+import {
+  watchOpenProjectDocument,
+  watchProjectSync,
+} from 'store/projectSync/watchProjectSync';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
 import {loadToolPreferences} from 'store/tools/thunks';
 import {loadToolSets} from 'store/toolSets/storage';
@@ -21,6 +27,10 @@ export const ACCOUNT_LOADERS = [
 export const ACCOUNT_WATCHERS = [
   watchAuthSession,
   watchPdfFiles,
+  watchFirestoreNetwork,
+  watchOpenProjectDocument,
+  watchProjects,
+  watchProjectSync,
   watchUnsavedRecords,
   watchUploads,
 ];

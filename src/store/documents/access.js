@@ -1,6 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {accessText} from 'localization/access';
+import {getProjectStatus} from 'store/projectSync/status';
+import {isProjectDocument} from 'store/records/pendingRecords';
 import {selectStructure} from 'store/records/selectors';
+import {selectDocument} from './selectors';
 
 const NO_ACCESS = {
   canMarkup: false,
@@ -10,19 +13,70 @@ const NO_ACCESS = {
   readOnlyReason: null,
 };
 
+/** Returns the sentence that says why a project document cannot be marked up, or null. */
+function getProjectReadOnlyReason(document) {
+  const {checkout, session, isGuest} = document.remote;
+  if (checkout) {
+    return checkout.state === 'active'
+      ? null
+      : accessText.checkoutStates[checkout.state];
+  }
+  if (session?.isActive) {
+    return session.permissions.markup ? null : accessText.markupNotPermitted;
+  }
+  if (isGuest) {
+    return accessText.sessionEnded;
+  }
+  const {name, holderName} = getProjectStatus(document);
+  return accessText.lockStates[name]?.(holderName) ?? accessText.notCheckedOut;
+}
+
+/** A session's permissions bind a member while it runs, and a guest for as long as they keep the file. */
+function isOutputAllowed(document, permissionName) {
+  if (!document?.filePath) {
+    return false;
+  }
+  const {session, isGuest} = document.remote ?? {};
+  return session && (session.isActive || isGuest)
+    ? session.permissions[permissionName]
+    : true;
+}
+
 /** What the user may do with a loaded document. `readOnlyReason` is null or the sentence that explains `canMarkup: false`. */
 export const selectDocumentAccess = createSelector(
-  (state, documentId) => selectStructure(state, documentId)?.permissions,
-  permissions =>
-    permissions
-      ? {
-          canMarkup: permissions.canAnnotate,
-          canEditPages: permissions.canModify,
-          canSave: true,
-          canPrint: permissions.canPrint,
-          readOnlyReason: permissions.canAnnotate
-            ? null
-            : accessText.annotationsForbidden,
-        }
-      : NO_ACCESS,
+  [
+    (state, documentId) => selectStructure(state, documentId)?.permissions,
+    (state, documentId) => {
+      const document = selectDocument(state, documentId);
+      return isProjectDocument(document)
+        ? getProjectReadOnlyReason(document)
+        : null;
+    },
+    (state, documentId) => {
+      const document = selectDocument(state, documentId);
+      return (
+        !isProjectDocument(document) ||
+        document.remote.checkout?.state === 'active'
+      );
+    },
+    (state, documentId) =>
+      isOutputAllowed(selectDocument(state, documentId), 'save'),
+    (state, documentId) =>
+      isOutputAllowed(selectDocument(state, documentId), 'print'),
+  ],
+  (permissions, projectReason, ownsPages, maySave, mayPrint) => {
+    if (!permissions) {
+      return NO_ACCESS;
+    }
+    const readOnlyReason = permissions.canAnnotate
+      ? projectReason
+      : accessText.annotationsForbidden;
+    return {
+      canMarkup: readOnlyReason === null,
+      canEditPages: permissions.canModify && ownsPages,
+      canSave: maySave,
+      canPrint: permissions.canPrint && mayPrint,
+      readOnlyReason,
+    };
+  },
 );

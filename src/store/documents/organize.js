@@ -2,6 +2,7 @@ import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {selectUser} from 'store/account/selectors';
 import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
+import {isProjectDocument} from 'store/records/pendingRecords';
 import {documentUnloaded} from 'store/records/reducer';
 import {
   getDirectoryPath,
@@ -100,6 +101,19 @@ export const deleteDocument =
     await fileSystem.remove(`accounts/${userId}/documents/${documentId}`);
   };
 
+export const hasProjectWork = document =>
+  isProjectDocument(document) &&
+  (Boolean(document.remote.checkout) || document.pendingCount > 0);
+
+function assertHasNoProjectWork(document) {
+  if (hasProjectWork(document)) {
+    throw new AppError(
+      'hasUnsentWork',
+      `Document ${document.id} is checked out or has pending records`,
+    );
+  }
+}
+
 export const deleteDirectory =
   directoryId =>
   async (dispatch, getState, {recordStorage}) => {
@@ -107,6 +121,7 @@ export const deleteDirectory =
       getState(),
       directoryId,
     );
+    documents.forEach(assertHasNoProjectWork);
     for (const {id} of documents) {
       await dispatch(deleteDocument(id));
     }

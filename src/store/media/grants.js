@@ -1,30 +1,26 @@
+import {getRecordMediaId} from 'services/projects/cloudRecords';
 import {selectDocument} from 'store/documents/selectors';
+import {isProjectDocument, listEntries} from 'store/records/pendingRecords';
 import {selectContent} from 'store/records/selectors';
 
-function findRecordId(recordsById, isMatch) {
-  return Array.from(recordsById?.values() ?? []).find(isMatch)?.id;
-}
-
-/**
- * Returns the `grant` that names the project record through which the user may read `mediaId`:
- * `{projectId, fileId}` with `attachmentId` or `markupId`. Returns undefined outside a project.
- */
+/** Returns the `grant` that names the project record through which the user may read `mediaId`, or undefined. */
 export function selectMediaGrant(state, documentId, mediaId) {
-  const {projectId, fileId} = selectDocument(state, documentId)?.remote ?? {};
-  if (!projectId) {
+  const document = selectDocument(state, documentId);
+  const content = selectContent(state, documentId);
+  if (!isProjectDocument(document) || !content) {
     return undefined;
   }
-  const content = selectContent(state, documentId);
-  const attachmentId = findRecordId(
-    content?.attachments,
-    attachment => attachment.mediaId === mediaId,
+  const {projectId, fileId} = document.remote;
+  const [entry] = listEntries(
+    content,
+    record => getRecordMediaId(record) === mediaId,
   );
-  if (attachmentId) {
-    return {projectId, fileId, attachmentId};
-  }
-  const markupId = findRecordId(
-    content?.markups,
-    markup => markup.properties?.mediaId === mediaId,
+  return (
+    entry && {
+      projectId,
+      fileId,
+      recordKind: entry.kind,
+      recordId: entry.record.id,
+    }
   );
-  return markupId && {projectId, fileId, markupId};
 }

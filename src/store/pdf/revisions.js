@@ -87,7 +87,7 @@ export const writeRevision =
 
 /** Makes `fields` current in one transaction with `relatedEntries`, then removes the files that they replace. */
 export const commitRevision =
-  ({documentId, fields, structure, relatedEntries}) =>
+  ({documentId, fields, getExtraFields, structure, relatedEntries}) =>
   async (dispatch, getState, {crashReporter}) => {
     let previousPaths;
     const document = await dispatch(
@@ -95,7 +95,11 @@ export const commitRevision =
         documentId,
         previous => {
           previousPaths = listRevisionPaths(previous);
-          return {...fields, updatedAt: Date.now()};
+          return {
+            ...fields,
+            ...getExtraFields?.(previous),
+            updatedAt: Date.now(),
+          };
         },
         relatedEntries,
       ),

@@ -1,5 +1,6 @@
 import {AppError} from 'services/errors';
 import {selectDocument} from 'store/documents/selectors';
+import {subscribeToSelector} from 'store/listeners';
 import {selectPages} from 'store/records/selectors';
 
 /** Returns `{path, password}`, which the worker's handlers take as `source`. */
@@ -10,9 +11,31 @@ export const getPdfSource =
     password: pdfPasswords.get(documentId),
   });
 
+/** A project sheet opens with the server's tiles, and has no `filePath` until its PDF arrives. */
+export const selectIsAwaitingPdf = (state, documentId) =>
+  selectDocument(state, documentId)?.filePath === null;
+
+const waitForPdf = documentId => (dispatch, getState) =>
+  new Promise(resolve => {
+    if (!selectIsAwaitingPdf(getState(), documentId)) {
+      resolve();
+      return;
+    }
+    const unsubscribe = dispatch(
+      subscribeToSelector(
+        state => selectIsAwaitingPdf(state, documentId),
+        () => {
+          unsubscribe();
+          resolve();
+        },
+      ),
+    );
+  });
+
 /** Runs `task({source, page, pageIndex})`, and again if an edit replaced the file while the task was queued. */
 export const runPageTask =
   (documentId, pageId, task) => async (dispatch, getState) => {
+    await dispatch(waitForPdf(documentId));
     const pages = selectPages(getState(), documentId);
     const pageIndex = pages.findIndex(page => page.id === pageId);
     if (pageIndex === -1) {

@@ -10,6 +10,7 @@ export const recordsEdited = createAction('records/recordsEdited');
 export const recordsReceived = createAction('records/recordsReceived');
 export const recordsSaved = createAction('records/recordsSaved');
 export const saveFailed = createAction('records/saveFailed');
+export const punchNumberReserved = createAction('records/punchNumberReserved');
 export const historyCleared = createAction('records/historyCleared');
 
 const EMPTY_HISTORY = {undoSteps: [], redoSteps: []};
@@ -71,6 +72,10 @@ const CONTENT_REDUCERS = {
     hasSaveFailed: false,
   }),
   [saveFailed.type]: content => ({...content, hasSaveFailed: true}),
+  [punchNumberReserved.type]: (content, {punchNumber}) => ({
+    ...content,
+    lastPunchNumber: Math.max(content.lastPunchNumber, punchNumber),
+  }),
   [historyCleared.type]: content => ({...content, history: EMPTY_HISTORY}),
 };
 

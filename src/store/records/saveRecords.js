@@ -1,6 +1,8 @@
+import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {listStorageEntries} from './collections';
 import {unloadIdleDocument} from './loadDocument';
+import {isPending, isProjectDocument, listEntries} from './pendingRecords';
 import {recordsSaved, saveFailed} from './reducer';
 import {
   selectContent,
@@ -12,11 +14,14 @@ import {
 const RETRY_INTERVAL_MS = 5000;
 
 export function summarizeContent(state, documentId) {
+  const content = selectContent(state, documentId);
+  const isShared = isProjectDocument(selectDocument(state, documentId));
   return {
     markupCount:
       selectMarkups(state, documentId).length +
       selectForeignAnnotations(state, documentId).length,
-    lastPunchNumber: selectContent(state, documentId).lastPunchNumber,
+    lastPunchNumber: content.lastPunchNumber,
+    pendingCount: isShared ? listEntries(content, isPending).length : 0,
   };
 }
 

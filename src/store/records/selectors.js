@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getFieldKey} from './collections';
+import {isPending} from './pendingRecords';
 
 const EMPTY_LIST = [];
 const EMPTY_MAP = new Map();
@@ -58,10 +59,15 @@ export function selectMarkup(state, documentId, markupId) {
   return selectForeignAnnotationsById(state, documentId).get(markupId);
 }
 
-const isLaterChange = (change, other) =>
-  change.modifiedAt === other.modifiedAt
+function isLaterChange(change, other) {
+  // The server will stamp an unsent change later than any that it already has.
+  if (isPending(change) !== isPending(other)) {
+    return isPending(change);
+  }
+  return change.modifiedAt === other.modifiedAt
     ? change.id > other.id
     : change.modifiedAt > other.modifiedAt;
+}
 
 /** The effective change of each field, by `getFieldKey(targetId, field)`. */
 export const selectLatestChanges = createSelector(

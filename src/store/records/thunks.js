@@ -4,6 +4,7 @@ import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
 import {createAuthorship, createStep} from './createStep';
 import {invertStep, pushStep} from './history';
+import {markPendingIfShared} from './pendingRecords';
 import {recordsEdited} from './reducer';
 import {autosaveRecords} from './saveRecords';
 import {selectContent, selectFieldChange} from './selectors';
@@ -42,7 +43,7 @@ const applyStep =
   async (dispatch, getState) => {
     const state = getState();
     const now = Date.now();
-    const recordsByKind = {
+    const recordsByKind = markPendingIfShared(state, documentId, {
       markups: step.markups.map(transition => transition.after),
       attachments: step.attachments.map(transition => transition.after),
       changes: step.fields.map(transition =>
@@ -53,7 +54,7 @@ const applyStep =
         id: createId(),
         ...createAuthorship(selectUser(state), now),
       })),
-    };
+    });
     dispatch(recordsEdited({documentId, recordsByKind, history}));
     await dispatch(autosaveRecords());
     return recordsByKind;

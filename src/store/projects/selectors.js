@@ -1,0 +1,54 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getNaturalSortKey, sortByKey} from 'localization/collation';
+
+const sortByName = items =>
+  sortByKey(items, item => getNaturalSortKey(item.name), false);
+
+export const selectProjectsState = state => state.projects;
+
+/** Null until the server has answered. */
+export const selectProjects = createSelector(
+  state => state.projects.projects,
+  projects => projects && sortByName(projects),
+);
+
+export const selectProject = (state, projectId) =>
+  state.projects.projects?.find(project => project.id === projectId);
+
+/** Null until the server has answered. */
+export const selectProjectFiles = createSelector(
+  (state, projectId) => state.projects.filesByProjectId[projectId],
+  filesById => (filesById ? sortByName(Object.values(filesById)) : null),
+);
+
+export const selectProfile = (state, userId) =>
+  state.projects.profilesById[userId];
+
+export const selectTransferProgress = (state, documentId) =>
+  state.projects.transfers[documentId];
+
+/** The file's revision as the listeners know it, or 0. */
+export const selectServerRevision = (state, {projectId, fileId}) =>
+  state.projects.filesByProjectId[projectId]?.[fileId]?.revision ?? 0;
+
+export const isInDirectory = (file, directoryNames) =>
+  directoryNames.every((name, index) => file.directoryNames[index] === name);
+
+/** Returns `{directories: [{name, fileCount}], files}` directly inside `directoryNames`. */
+export function listDirectory(allFiles, directoryNames) {
+  const files = allFiles.filter(file => isInDirectory(file, directoryNames));
+  const childNames = files
+    .map(file => file.directoryNames[directoryNames.length])
+    .filter(name => name !== undefined);
+  return {
+    directories: sortByName(
+      [...new Set(childNames)].map(name => ({
+        name,
+        fileCount: childNames.filter(childName => childName === name).length,
+      })),
+    ),
+    files: files.filter(
+      file => file.directoryNames.length === directoryNames.length,
+    ),
+  };
+}
