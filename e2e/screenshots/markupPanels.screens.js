@@ -1,0 +1,123 @@
+const {createSampleDrawings} = require('../../dev/sampleDrawings');
+const {openSection, signIn} = require('../support/account');
+const {expect, test} = require('../support/fixtures');
+const {
+  chooseSetAction,
+  dragItemBefore,
+  getButton,
+  getSwatch,
+  pickTextFile,
+} = require('../support/tools');
+const {
+  chooseTool,
+  dragOnSheet,
+  openInViewer,
+  tapSheet,
+} = require('../support/viewer');
+
+test('markup panels', async ({page, account, capture}) => {
+  await openInViewer(
+    page,
+    account,
+    await createSampleDrawings({sheetNumbers: ['A101']}),
+  );
+
+  await chooseTool(page, 'Symbols');
+  await expect(getButton(page, 'Drywall')).toBeVisible();
+  await capture('symbols');
+  await getButton(page, 'Drywall').click();
+  await capture('symbols-tool-options');
+
+  await tapSheet(page, [700, 330]);
+  await page
+    .getByRole('textbox', {name: 'Comment'})
+    .fill(
+      'Corner bead cracked beside the window. Patch, sand and prime before final paint.',
+    );
+  await page.getByRole('radio', {name: 'Accepted'}).click();
+  await page
+    .getByRole('textbox', {name: 'Write a reply'})
+    .fill('Crew is on this floor tomorrow.');
+  await getButton(page, 'Send reply').click();
+  await expect(page.getByRole('listitem')).toBeVisible();
+  await capture('details');
+  await getButton(page, 'Close').click();
+
+  await chooseTool(page, 'Stamp');
+  await expect(getButton(page, 'APPROVED')).toBeVisible();
+  await capture('stamps');
+  await getButton(page, 'New stamp').click();
+  await page.getByRole('textbox', {name: 'Stamp text'}).fill('Hold for RFI');
+  await capture('stamps-new');
+  await getButton(page, 'Cancel').click();
+
+  await chooseTool(page, 'My tools');
+  await expect(getButton(page, 'Patch wall')).toBeVisible();
+  await capture('my-tools');
+
+  await chooseTool(page, 'Arrow', 'Arrow');
+  await getButton(page, 'More style options').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('tool-style');
+  await getButton(page, 'Done').click();
+
+  await chooseTool(page, 'Cloud', 'Cloud');
+  await dragOnSheet(page, [
+    [300, 300],
+    [600, 480],
+  ]);
+  await expect(getButton(page, 'Duplicate')).toBeVisible();
+  if (await getButton(page, 'Details').isVisible()) {
+    await getButton(page, 'Details').click();
+  }
+  await page.getByRole('tab', {name: 'Style'}).click();
+  await getSwatch(page, 'Fill', 'Red').click();
+  await capture('style');
+  await getSwatch(page, 'Colour', 'Any colour').click();
+  await page.getByRole('img', {name: 'Colour spectrum'}).click();
+  await capture('style-any-colour');
+
+  await getButton(page, 'More actions').click();
+  await page.getByRole('menuitem', {name: 'Lock'}).click();
+  await expect(page.getByText('This markup is locked.')).toBeVisible();
+  await capture('details-locked');
+});
+
+test('tool collection', async ({page, account, capture}) => {
+  await signIn(page, account);
+  await openSection(page, 'Tools');
+  await expect(getButton(page, 'Patch wall')).toBeVisible();
+  await capture('tools');
+
+  await dragItemBefore(
+    page,
+    getButton(page, 'Repair floor'),
+    getButton(page, 'Touch up paint'),
+    () => capture('tools-dragging'),
+  );
+
+  await getButton(page, 'Question').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('tools-editor');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'New tool in Punch walk').click();
+  await expect(getButton(page, 'Ellipse')).toBeVisible();
+  await capture('tools-new');
+  await getButton(page, 'Close').click();
+
+  for (const name of ['Punch walk', 'Design review']) {
+    await chooseSetAction(page, name, 'Delete set');
+    await capture('tools-delete-set');
+    await getButton(page, 'Delete').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await pickTextFile(
+    page,
+    () => getButton(page, 'Import set').click(),
+    'Notes.json',
+    'plain text',
+  );
+  await expect(page.getByText('Not a valid tool set')).toBeVisible();
+  await capture('tools-empty');
+});
