@@ -4,6 +4,7 @@ import {validateFile} from './inspect/validateFile';
 import {extractPage} from './pages/extractPage';
 import {closeDocument} from './pdfium/documentCache';
 import {initialize} from './pdfium/loadPdfium';
+import {flattenPhoto} from './render/flattenPhoto';
 import {renderImage, writeImage} from './render/renderImage';
 import {createReport} from './report/createReport';
 import {restoreRecords} from './restore/restoreRecords';
@@ -14,6 +15,7 @@ export const handlers = {
   createReport,
   exportPdf,
   extractPage,
+  flattenPhoto,
   initialize,
   inspect,
   renderImage,

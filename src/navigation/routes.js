@@ -9,6 +9,7 @@ export const ROUTES = {
   connections: 'Connections',
   account: 'Account',
   viewer: 'Viewer',
+  mediaViewer: 'MediaViewer',
 };
 
 /** Documents stays at the bottom of the stack, so that Android's back button returns to it. */

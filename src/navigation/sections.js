@@ -1,6 +1,7 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Files from 'lucide-react-native/icons/files';
 import Documents from 'components/Documents';
+import MediaDocumentScreen from 'components/Media/MediaDocumentScreen';
 import ToolCollection from 'components/ToolCollection';
 import Viewer from 'components/Viewer';
 import {navigationText} from 'localization/navigation';
@@ -26,4 +27,9 @@ export const SECTIONS = [
 export const DETAIL_SCREENS = [
   // A swipe from the edge draws or pans.
   {name: ROUTES.viewer, component: Viewer, options: {gestureEnabled: false}},
+  {
+    name: ROUTES.mediaViewer,
+    component: MediaDocumentScreen,
+    options: {gestureEnabled: false},
+  },
 ];

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useDispatch, useSelector} from 'react-redux';
+import Banner from 'common/Banner';
 import Button from 'common/Button';
 import Card from 'common/Card';
 import ConfirmDialog from 'common/ConfirmDialog';
@@ -9,12 +10,15 @@ import Text from 'common/Text';
 import {accountText} from 'localization/account';
 import {documentsText} from 'localization/documents';
 import {formatFileSize} from 'localization/format';
+import {mediaText} from 'localization/media';
 import {signOut} from 'store/account/thunks';
 import {selectDocuments} from 'store/documents/selectors';
+import {selectPendingUploadCount} from 'store/media/selectors';
 
 export default function DeviceCard() {
   const dispatch = useDispatch();
   const documents = useSelector(selectDocuments);
+  const pendingUploadCount = useSelector(selectPendingUploadCount);
   const [isConfirming, setIsConfirming] = useState(false);
   const sizeBytes = documents.reduce(
     (total, document) => total + (document.sizeBytes ?? 0),
@@ -42,8 +46,14 @@ export default function DeviceCard() {
           message={accountText.signOutMessage}
           confirmLabel={accountText.signOut}
           onConfirm={() => dispatch(signOut())}
-          onClose={() => setIsConfirming(false)}
-        />
+          onClose={() => setIsConfirming(false)}>
+          {pendingUploadCount > 0 && (
+            <Banner
+              tone="warning"
+              text={mediaText.pendingAtSignOut(pendingUploadCount)}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ReplyThread from 'common/Replies/ReplyThread';
 import SectionLabel from 'common/SectionLabel';
@@ -5,6 +6,7 @@ import StatusPicker from 'common/Status/StatusPicker';
 import SymbolFields from 'common/SymbolFields';
 import Text from 'common/Text';
 import TextField from 'common/TextField';
+import AttachmentStrip from 'components/Media/AttachmentStrip';
 import {detailsText} from 'localization/details';
 import {MAX_COMMENT_LENGTH, MAX_SUBJECT_LENGTH} from 'markup/schemas';
 import {spacing} from 'theme';
@@ -12,6 +14,7 @@ import {useTypedEdit} from './useTypedEdit';
 
 export default function DetailsTab({documentId, markup, isEditable}) {
   const editField = useTypedEdit(documentId, [markup]);
+  const commentRef = useRef(null);
   // A punch item's code rarely changes, but a tag or a callout is placed in order to be filled in.
   const isPunchItem = markup.properties?.punchNumber !== undefined;
   const symbolFields = isEditable && (
@@ -21,11 +24,19 @@ export default function DetailsTab({documentId, markup, isEditable}) {
     />
   );
 
+  // A punch walk repeats symbol, photo, comment.
+  function focusEmptyComment() {
+    if (isPunchItem && markup.comment === '') {
+      commentRef.current?.focus();
+    }
+  }
+
   return (
     <>
       {!isPunchItem && symbolFields}
       {isEditable ? (
         <TextField
+          ref={commentRef}
           multiline
           label={detailsText.comment}
           placeholder={detailsText.commentPlaceholder}
@@ -42,6 +53,11 @@ export default function DetailsTab({documentId, markup, isEditable}) {
           </Text>
         </View>
       )}
+      <AttachmentStrip
+        documentId={documentId}
+        markup={markup}
+        onFirstPhoto={focusEmptyComment}
+      />
       <StatusPicker documentId={documentId} markupIds={[markup.id]} />
       {isEditable && (
         <TextField

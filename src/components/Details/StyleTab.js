@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from 'common/Button';
 import StyleEditor from 'common/StyleEditor';
 import {useSaveMarkups} from 'components/ToolCollection/useSaveMarkups';
+import CropButton from 'components/Media/CropButton';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
 import {detailsText} from 'localization/details';
 import {toolsText} from 'localization/tools';
@@ -40,6 +41,13 @@ export default function StyleTab({documentId, markups}) {
             onPress={() => dispatchEdit(rotateClockwise(documentId, markup))}
             style={styles.button}
           />
+          {markup.type === 'image' && (
+            <CropButton
+              documentId={documentId}
+              markup={markup}
+              style={styles.button}
+            />
+          )}
           {markup.type === 'symbol' && (
             <Button
               variant="secondary"

@@ -6,6 +6,8 @@ import Screen from 'common/Screen';
 import SearchField from 'common/SearchField';
 import {showErrorToast} from 'common/Toast';
 import SessionBanner from 'components/Account/SessionBanner';
+import AddMediaButton from 'components/Media/AddMediaButton';
+import UploadBanner from 'components/Media/UploadBanner';
 import {useBackHandler} from 'hooks/useBackHandler';
 import {useLayout} from 'hooks/useLayout';
 import {documentsText} from 'localization/documents';
@@ -96,6 +98,7 @@ export default function Documents({navigation, route}) {
       actions={
         <>
           {isLandscape && searchField}
+          <AddMediaButton directoryId={directoryId} />
           <HeaderActions
             onNewDirectory={startNewDirectory}
             onImport={startImport}
@@ -105,6 +108,7 @@ export default function Documents({navigation, route}) {
       header={
         <>
           <SessionBanner />
+          <UploadBanner />
           {!isLandscape && searchField}
           {hasEntries && (
             <FilterBar

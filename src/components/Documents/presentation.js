@@ -3,6 +3,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
 import {documentsText} from 'localization/documents';
+import {mediaText} from 'localization/media';
 import {ROUTES} from 'navigation/routes';
 
 /**
@@ -15,6 +16,8 @@ export const DOCUMENT_KINDS = {
     getSummary: documentsText.pdfSummary,
     routeName: ROUTES.viewer,
   },
+  photo: {getSummary: mediaText.photoSummary, routeName: ROUTES.mediaViewer},
+  video: {getSummary: mediaText.videoSummary, routeName: ROUTES.mediaViewer},
 };
 
 export function openDocument(navigation, document) {

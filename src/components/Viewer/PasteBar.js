@@ -4,12 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import {viewerText} from 'localization/viewer';
-import {convertToUser} from 'markup/pageSpace';
 import {selectDocumentAccess} from 'store/documents/access';
 import {pasteMarkups} from 'store/viewer/editThunks';
 import {clipboardChanged} from 'store/viewer/slice';
 import {colors} from 'theme';
-import {clampValue, convertToViewport} from './camera/viewTransform';
+import {getVisibleCenter} from './camera/getVisibleCenter';
 import CornerBar from './CornerBar';
 import {useSheet} from './Sheet/SheetContext';
 import {useEditDispatch} from './useEditDispatch';
@@ -17,7 +16,7 @@ import {useEditDispatch} from './useEditDispatch';
 export default function PasteBar({documentId}) {
   const dispatch = useDispatch();
   const dispatchEdit = useEditDispatch();
-  const {page, pageSize, transform, visibleSize} = useSheet().camera;
+  const {camera} = useSheet();
   const canPaste = useSelector(
     state =>
       state.viewer.clipboard !== null &&
@@ -26,13 +25,7 @@ export default function PasteBar({documentId}) {
   );
 
   function pasteAtCenter() {
-    const {x, y} = convertToViewport(transform, pageSize, visibleSize);
-    const center = convertToUser(
-      page,
-      clampValue(x, 0, pageSize.width),
-      clampValue(y, 0, pageSize.height),
-    );
-    dispatchEdit(pasteMarkups(documentId, center));
+    dispatchEdit(pasteMarkups(documentId, getVisibleCenter(camera)));
   }
 
   return (

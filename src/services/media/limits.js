@@ -5,4 +5,4 @@ export const MAX_CAPTION_LENGTH = 500;
 
 /** Longer side in pixels. */
 export const PHOTO_SIZE = 2560;
-export const THUMBNAIL_SIZE = 400;
+export const THUMBNAIL_SIZE = 480;

@@ -2,6 +2,7 @@ import {watchFirestoreNetwork} from 'store/cloud/watchConnection';
 import {loadDocumentPreferences} from 'store/documents/preferences';
 import {loadDocuments} from 'store/documents/thunks';
 import {loadMedia} from 'store/media/thunks';
+import {watchMediaFiles} from 'store/media/watchMediaFiles';
 import {watchUploads} from 'store/media/watchUploads';
 import {watchPdfFiles} from 'store/pdf/watchPdfFiles';
 import {watchProjects} from 'store/projects/watchProjects';
@@ -26,6 +27,7 @@ export const ACCOUNT_LOADERS = [
 /** Thunks that start background work for the open account. Each returns a function that stops it. */
 export const ACCOUNT_WATCHERS = [
   watchAuthSession,
+  watchMediaFiles,
   watchPdfFiles,
   watchFirestoreNetwork,
   watchOpenProjectDocument,

@@ -9,6 +9,7 @@ export const selectMedia = (state, mediaId) => selectMediaById(state)[mediaId];
 export const selectAllMedia = createSelector(selectMediaById, Object.values);
 export const selectRemovalsById = state => state.media.removalsById;
 export const selectPinnedIds = state => state.media.pinnedIds;
+export const selectSourceRequest = state => state.media.sourceRequest;
 
 export const selectMediaDirectory = state =>
   `accounts/${selectUser(state).id}/media`;
@@ -26,6 +27,10 @@ export const selectPendingUploadCount = createSelector(
 
 export const selectFailedUploadIds = createSelector(selectAllMedia, records =>
   records.filter(media => media.uploadState === 'failed').map(({id}) => id),
+);
+
+export const selectIsQuotaExceeded = createSelector(selectAllMedia, records =>
+  records.some(media => media.errorCode === 'quotaExceeded'),
 );
 
 export const selectAttachments = (state, documentId, markupId) =>

@@ -4,6 +4,8 @@ import {createSlice} from '@reduxjs/toolkit';
  * `mediaById` and `removalsById` (objects still to delete from the server) mirror storage.
  * `pinnedIds` protects media that its caller has yet to reference. `activeTask` is null or
  * `{mediaId, stage: 'compressing' | 'uploading', progress}`. `importCounts` is by markup id.
+ * `sourceRequest` is null or `{source, target}`: a picker to open for an attachment target or, without
+ * one, for an image markup.
  */
 const mediaSlice = createSlice({
   name: 'media',
@@ -13,6 +15,7 @@ const mediaSlice = createSlice({
     pinnedIds: {},
     activeTask: null,
     importCounts: {},
+    sourceRequest: null,
   },
   reducers: {
     mediaLoaded(state, {payload: {records, removals}}) {
@@ -42,6 +45,9 @@ const mediaSlice = createSlice({
     activeTaskChanged(state, {payload: task}) {
       state.activeTask = task;
     },
+    sourceRequested(state, {payload: request}) {
+      state.sourceRequest = request;
+    },
     importCountChanged({importCounts}, {payload: {markupId, difference}}) {
       importCounts[markupId] = (importCounts[markupId] ?? 0) + difference;
     },
@@ -58,5 +64,6 @@ export const {
   removalFinished,
   activeTaskChanged,
   importCountChanged,
+  sourceRequested,
 } = mediaSlice.actions;
 export default mediaSlice.reducer;

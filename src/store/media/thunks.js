@@ -8,7 +8,7 @@ import {mediaLoaded, mediaPinned, mediaSaved} from './slice';
 export const MEDIA_COLLECTION = 'media';
 export const REMOVALS_COLLECTION = 'mediaRemovals';
 
-const ALL_KINDS = ['photo', 'video', 'file'];
+export const ALL_KINDS = ['photo', 'video', 'file'];
 // A compression that terminates the app is tried once more, not at every launch.
 const MAX_COMPRESSION_ATTEMPTS = 2;
 

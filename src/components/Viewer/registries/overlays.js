@@ -1,3 +1,4 @@
+import SheetMediaHost from 'components/Media/SheetMediaHost';
 import ToolOptionsBar from 'components/ToolOptions';
 import PageNavigator from '../PageNavigator';
 import PasteBar from '../PasteBar';
@@ -13,4 +14,4 @@ export const OVERLAYS = {
 };
 
 /** The same, but mounted for each page inside Sheet, so that they can call `useSheet`. */
-export const SHEET_OVERLAYS = {PasteBar};
+export const SHEET_OVERLAYS = {PasteBar, SheetMediaHost};

@@ -1,3 +1,5 @@
+import {MEDIA_TOOL_BEHAVIOR} from 'components/Media/mediaTools';
+
 /**
  * What a tool adds to plain drawing, by tool id or else by markup type. Every member is optional.
  * - `canStart({documentId, page, tool})` is a synchronous thunk; returning false vetoes the drawing.
@@ -6,4 +8,4 @@
  * - `hasMagnifier` enlarges the point under the finger.
  * The last two also apply to the handles of a selected markup of that type.
  */
-export const TOOL_BEHAVIORS = {};
+export const TOOL_BEHAVIORS = {media: MEDIA_TOOL_BEHAVIOR};

@@ -1,0 +1,96 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import SectionLabel from 'common/SectionLabel';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {mediaText} from 'localization/media';
+import {selectUser} from 'store/account/selectors';
+import {selectDocumentAccess} from 'store/documents/access';
+import {selectAttachments} from 'store/media/selectors';
+import {colors, radii, spacing} from 'theme';
+import AddTile from './AddTile';
+import AttachmentsSheet from './AttachmentsSheet';
+import AttachmentTile from './AttachmentTile';
+import UploadBanner from './UploadBanner';
+import {useAttachmentSources} from './useAttachmentSources';
+import {useFirstPhotoListener} from './useFirstPhotoListener';
+
+const MAX_TILE_COUNT = 6;
+
+/** The "Photos and videos" section of a markup's details. `onFirstPhoto` is called when its first photo is taken. */
+export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
+  const attachments = useSelector(state =>
+    selectAttachments(state, documentId, markup.id),
+  );
+  const {canMarkup} = useSelector(state =>
+    selectDocumentAccess(state, documentId),
+  );
+  const sources = useAttachmentSources(documentId, markup.id);
+  const [openIndex, setOpenIndex] = useState(null);
+  const user = useSelector(selectUser);
+  useFirstPhotoListener(attachments, user.id, () => {
+    if (openIndex === null) {
+      onFirstPhoto();
+    }
+  });
+  const count = attachments.length;
+  const capacity = canMarkup ? MAX_TILE_COUNT - 1 : MAX_TILE_COUNT;
+  const shownCount = count > capacity ? capacity - 1 : count;
+
+  if (!canMarkup && count === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionLabel>{mediaText.sectionTitle}</SectionLabel>
+      <View style={styles.tiles}>
+        {canMarkup && (
+          <AddTile markupId={markup.id} sources={sources} style={styles.tile} />
+        )}
+        {attachments.slice(0, shownCount).map((attachment, index) => (
+          <AttachmentTile
+            key={attachment.id}
+            attachment={attachment}
+            documentId={documentId}
+            label={mediaText.itemLabel(attachment.kind, index, count)}
+            onPress={() => setOpenIndex(index)}
+            style={styles.tile}
+          />
+        ))}
+        {shownCount < count && (
+          <Touchable
+            aria-label={mediaText.showAll(count)}
+            onPress={() => setOpenIndex(shownCount)}
+            style={[styles.tile, styles.more]}>
+            <Text variant="subheading">
+              {mediaText.moreCount(count - shownCount)}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      <UploadBanner />
+      {sources.dialog}
+      {openIndex !== null && (
+        <AttachmentsSheet
+          documentId={documentId}
+          markup={markup}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: 6},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  tile: {width: 91, height: 84},
+  more: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+import IconButton from 'common/IconButton';
+import {colors, radii} from 'theme';
+
+/** A round button that floats over a photo; `style` positions it. */
+export default function OverlayButton({style, ...buttonProps}) {
+  return (
+    <IconButton
+      color={colors.textInverse}
+      style={[styles.button, style]}
+      {...buttonProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    borderRadius: radii.round,
+    backgroundColor: colors.backdrop,
+  },
+});

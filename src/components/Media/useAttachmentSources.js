@@ -1,0 +1,11 @@
+import {useDispatch} from 'react-redux';
+import {addAttachments} from 'store/media/captures';
+import {useMediaSources} from './useMediaSources';
+
+/** `useMediaSources` for one markup. */
+export function useAttachmentSources(documentId, markupId) {
+  const dispatch = useDispatch();
+  return useMediaSources({
+    onItems: items => dispatch(addAttachments({documentId, markupId}, items)),
+  });
+}

@@ -1,0 +1,105 @@
+import {useEffect} from 'react';
+import {
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import {clamp, useSharedValue, withTiming} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+
+const MAX_SCALE = 6;
+const DOUBLE_TAP_SCALE = 2.5;
+const SWIPE_FRACTION = 0.2;
+const FLING_SECONDS = 0.15;
+const DRAG_THRESHOLD = 12;
+const NO_ZOOM = {scale: 1, x: 0, y: 0};
+
+/** Returns the zoom after scaling by `factor` about `[x, y]`, kept so that the frame stays covered. */
+function changeZoom(zoom, frame, {factor = 1, x = 0, y = 0, dx = 0, dy = 0}) {
+  'worklet';
+  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
+  const ratio = scale / zoom.scale;
+  const limitX = (frame.width * (scale - 1)) / 2;
+  const limitY = (frame.height * (scale - 1)) / 2;
+  const focalX = x - frame.width / 2;
+  const focalY = y - frame.height / 2;
+  return {
+    scale,
+    x: clamp(focalX + (zoom.x - focalX) * ratio + dx, -limitX, limitX),
+    y: clamp(focalY + (zoom.y - focalY) * ratio + dy, -limitY, limitY),
+  };
+}
+
+/**
+ * Swipe, pinch and double tap, on the UI thread. `position` is the fractional slide index and `zoom`
+ * is `{scale, x, y}` of the current slide.
+ */
+export function useCarouselGestures({
+  index,
+  count,
+  frame,
+  canSwipe,
+  canZoom,
+  onIndexChange,
+}) {
+  const position = useSharedValue(index);
+  const zoom = useSharedValue(NO_ZOOM);
+
+  useEffect(() => {
+    position.set(withTiming(index));
+    zoom.set(NO_ZOOM);
+  }, [index, position, zoom]);
+
+  const pan = usePanGesture({
+    enabled: canSwipe,
+    averageTouches: true,
+    // Without zoom the carousel is in a scrolling sheet, which keeps vertical drags.
+    ...(!canZoom && {activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD]}),
+    onUpdate: ({changeX: dx, changeY: dy, numberOfPointers}) => {
+      'worklet';
+      if (zoom.get().scale > 1) {
+        zoom.set(changeZoom(zoom.get(), frame, {dx, dy}));
+      } else if (numberOfPointers === 1) {
+        const next = position.get() - dx / frame.width;
+        position.set(clamp(next, -SWIPE_FRACTION, count - 1 + SWIPE_FRACTION));
+      }
+    },
+    onDeactivate: ({velocityX, canceled}) => {
+      'worklet';
+      const offset = position.get() - index;
+      const travel = offset - (velocityX * FLING_SECONDS) / frame.width;
+      const isSwipe =
+        !canceled && offset !== 0 && Math.abs(travel) > SWIPE_FRACTION;
+      const nextIndex = isSwipe
+        ? clamp(index + Math.sign(travel), 0, count - 1)
+        : index;
+      position.set(withTiming(nextIndex));
+      if (nextIndex !== index) {
+        scheduleOnRN(onIndexChange, nextIndex);
+      }
+    },
+  });
+
+  const pinch = usePinchGesture({
+    enabled: canZoom,
+    onUpdate: ({scaleChange: factor, focalX: x, focalY: y}) => {
+      'worklet';
+      zoom.set(changeZoom(zoom.get(), frame, {factor, x, y}));
+    },
+  });
+
+  const doubleTap = useTapGesture({
+    enabled: canZoom,
+    numberOfTaps: 2,
+    maxDistance: DRAG_THRESHOLD,
+    onActivate: ({x, y}) => {
+      'worklet';
+      const factor = zoom.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE;
+      zoom.set(withTiming(changeZoom(zoom.get(), frame, {factor, x, y})));
+    },
+  });
+
+  const gesture = useSimultaneousGestures(pan, pinch, doubleTap);
+  return {gesture, position, zoom};
+}

@@ -1,0 +1,42 @@
+import {createId} from 'services/createId';
+import {saveDocument} from 'store/documents/thunks';
+import {mediaUnpinned} from './slice';
+import {importItems} from './sources';
+
+export const DOCUMENT_MEDIA_KINDS = ['photo', 'video'];
+
+const MAX_NAME_LENGTH = 120;
+
+function createMediaDocument(media, directoryId) {
+  const {kind, thumbnailPath, sizeBytes, durationSeconds, capturedAt} = media;
+  const name = media.name.trim().replace(/(.)\.[a-z]\w{1,4}$/i, '$1');
+  const now = Date.now();
+  return {
+    id: createId(),
+    kind,
+    directoryId,
+    name: Array.from(name).slice(0, MAX_NAME_LENGTH).join(''),
+    mediaId: media.id,
+    thumbnailPath,
+    sizeBytes,
+    durationSeconds,
+    capturedAt,
+    markupCount: 0,
+    createdAt: now,
+    updatedAt: now,
+    openedAt: null,
+    remote: null,
+  };
+}
+
+/** Adds picked photos and videos to Documents, and resolves the refusals. */
+export const addMediaDocuments = (items, directoryId) => dispatch =>
+  dispatch(
+    importItems(items, {
+      kinds: DOCUMENT_MEDIA_KINDS,
+      async onMedia(media) {
+        await dispatch(saveDocument(createMediaDocument(media, directoryId)));
+        dispatch(mediaUnpinned([media.id]));
+      },
+    }),
+  );

@@ -1,0 +1,52 @@
+import {addListener, isAnyOf} from '@reduxjs/toolkit';
+import {AppError} from 'services/errors';
+import {documentRemoved} from 'store/documents/slice';
+import {subscribeToSelector} from 'store/listeners';
+import {documentUnloaded} from 'store/records/reducer';
+import {selectToolSets} from 'store/toolSets/selectors';
+import {recoverCaptures} from './captures';
+import {freeUnusedMedia} from './freeUnusedMedia';
+
+// Longer than a toast offers Undo, and keeps the work away from launch.
+export const FREE_DELAY_MS = 20_000;
+
+/** Finishes interrupted captures, and frees unused media after whatever can release some. */
+export const watchMediaFiles =
+  () =>
+  (dispatch, getState, {crashReporter}) => {
+    let timer;
+
+    // An AppError means that storage is full or the account closed; the next run repeats the work.
+    function runInBackground(thunk) {
+      dispatch(thunk).catch(error => {
+        if (!(error instanceof AppError)) {
+          crashReporter.notify(error);
+        }
+      });
+    }
+
+    function scheduleFreeing() {
+      clearTimeout(timer);
+      timer = setTimeout(
+        () => runInBackground(freeUnusedMedia()),
+        FREE_DELAY_MS,
+      );
+    }
+
+    const unsubscribeFunctions = [
+      dispatch(subscribeToSelector(selectToolSets, scheduleFreeing)),
+      dispatch(
+        addListener({
+          matcher: isAnyOf(documentRemoved, documentUnloaded),
+          effect: scheduleFreeing,
+        }),
+      ),
+    ];
+    runInBackground(recoverCaptures());
+    scheduleFreeing();
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    };
+  };
