@@ -5,6 +5,7 @@ import ConfirmDialog from 'common/ConfirmDialog';
 import {viewerText} from 'localization/viewer';
 import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
+import {selectContent} from 'store/records/selectors';
 import {
   selectCurrentCalibration,
   selectSelection,
@@ -54,6 +55,9 @@ function PageSheet({documentId, page, size, visibleSize, onTouch}) {
     state => canMarkup && state.viewer.isMultiSelect,
   );
   const isStylusMode = useSelector(state => state.viewer.isStylusMode);
+  const undoneStep = useSelector(state =>
+    selectContent(state, documentId)?.history.redoSteps.at(-1),
+  );
   const canEdit = useCallback(
     markup => canMarkup && markup.authorId === userId && !markup.isLocked,
     [canMarkup, userId],
@@ -81,6 +85,7 @@ function PageSheet({documentId, page, size, visibleSize, onTouch}) {
       tool={tool}
       behavior={behavior}
       isEditable={canMarkup}
+      undoneStep={undoneStep}
       isMultiSelect={isMultiSelect}
       isStylusMode={isStylusMode}
       canEdit={canEdit}

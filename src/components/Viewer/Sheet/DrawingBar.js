@@ -11,7 +11,7 @@ import {viewerText} from 'localization/viewer';
 import {getToolGesture} from 'markup/tools';
 import {spacing} from 'theme';
 import {canFinishDrawing} from '../editing/drawing';
-import FloatingBar from './FloatingBar';
+import CornerBar from './CornerBar';
 
 /** Controls a shape that is being placed point by point. */
 export default function DrawingBar({tool, editing}) {
@@ -19,7 +19,7 @@ export default function DrawingBar({tool, editing}) {
   useBackHandler(true, discardDraft);
 
   return (
-    <FloatingBar label={viewerText.drawingBar} style={styles.bar}>
+    <CornerBar label={viewerText.drawingBar} style={styles.bar}>
       <IconButton icon={X} label={commonText.cancel} onPress={discardDraft} />
       {getToolGesture(tool) === 'vertices' ? (
         <>
@@ -38,17 +38,15 @@ export default function DrawingBar({tool, editing}) {
       ) : (
         <Text style={styles.hint}>{viewerText.secondPointHint}</Text>
       )}
-    </FloatingBar>
+    </CornerBar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    alignSelf: 'center',
-    bottom: 72,
     gap: spacing.xs,
     paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
   hint: {flexShrink: 1, paddingRight: spacing.md},
 });

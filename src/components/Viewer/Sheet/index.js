@@ -36,6 +36,7 @@ function useHiddenIds(draft, textMarkup) {
  *
  * - `images` and `baseLayer` are the background, in display space.
  * - `tool` is null for Select. `selection` holds markups and foreign annotations.
+ * - A new `undoneStep` ends typing, since the text on screen is no longer the stored one.
  * - `behavior` is `{snapPoint(point, previousPoint, {markups, context}), hasMagnifier}`.
  * - `onCreate(fields, points)` reports a drawn markup. `onChange(patches, {coalesceKey}?)` reports edits:
  *   a patch with an unknown id is a new text markup, and `deleted: true` removes one.
@@ -58,6 +59,7 @@ export default function Sheet({
   tool,
   behavior = NO_BEHAVIOR,
   isEditable = true,
+  undoneStep,
   isMultiSelect = false,
   isStylusMode = false,
   canEdit,
@@ -94,7 +96,13 @@ export default function Sheet({
     transform.scale,
   ]);
 
-  const editing = useSheetEditing({camera, environment, isEditable, handlers});
+  const editing = useSheetEditing({
+    camera,
+    environment,
+    isEditable,
+    undoneStep,
+    handlers,
+  });
   const {draft, text} = editing;
   const isTyping = text.markup !== null;
   const hiddenIds = useHiddenIds(draft, text.markup);
@@ -126,6 +134,7 @@ export default function Sheet({
     draft,
     draftMarkups: getDraftMarkups(draft, environment),
     context,
+    isTyping,
   };
 
   return (

@@ -24,7 +24,13 @@ function createPatch([id, markup]) {
 }
 
 /** Runs the edit reducer on the sheet's events and carries out its effects. */
-export function useSheetEditing({camera, environment, isEditable, handlers}) {
+export function useSheetEditing({
+  camera,
+  environment,
+  isEditable,
+  undoneStep,
+  handlers,
+}) {
   const {page, pageSize, visibleSize, live} = camera;
   const [draft, setDraft] = useState(null);
   // Several events can arrive before React renders.
@@ -109,6 +115,12 @@ export function useSheetEditing({camera, environment, isEditable, handlers}) {
     },
     [toolId, isEditable, storeDraft, endText],
   );
+
+  useEffect(() => {
+    if (undoneStep) {
+      endText();
+    }
+  }, [undoneStep, endText]);
 
   return {
     draft,

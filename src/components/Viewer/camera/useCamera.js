@@ -33,8 +33,10 @@ export function useCamera({page, size, visibleSize, getInitialTransform}) {
   }, []);
 
   const live = useMemo(() => {
-    const settleAt = (target, duration = DEFAULT_DURATION_MS) => {
+    const settleAt = (target, durationMs) => {
       'worklet';
+      // A default parameter cannot refer to a worklet's closure.
+      const duration = durationMs ?? DEFAULT_DURATION_MS;
       const next = snapToPixels(target, pixelRatio);
       if (duration === 0) {
         current.set(next);

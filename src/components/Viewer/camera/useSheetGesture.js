@@ -74,7 +74,13 @@ export function useSheetGesture({
       onTouchesDown: event => {
         'worklet';
         const isStylus = event.pointerType === PointerType.STYLUS;
-        if (touchState.get().phase === 'idle') {
+        const isFirstContact =
+          event.numberOfTouches === event.changedTouches.length;
+        if (isFirstContact) {
+          // Contacts whose release was never delivered must not join the new gesture.
+          applyResult(
+            cancelContacts(touchState.get(), touchState.get().contacts),
+          );
           // A touch stops any momentum, and the layers must match where it stopped.
           cancelAnimation(live.current);
           live.settleAt(live.current.get(), 0);
@@ -87,7 +93,7 @@ export function useSheetGesture({
             addContact(touchState.get(), describeContact(touch, isStylus)),
           );
         }
-        if (event.numberOfTouches === event.changedTouches.length) {
+        if (isFirstContact) {
           GestureStateManager.activate(event.handlerTag);
         }
       },

@@ -1,9 +1,22 @@
 import {createMarkupFields, getToolGesture} from 'markup/tools';
+import {clampValue} from '../camera/viewTransform';
 import {reduceDrawing} from './drawing';
 import {reduceErasing} from './erasing';
 import {reduceSelecting} from './selecting';
 
 const DRAG_CONTINUATIONS = new Set(['dragMove', 'dragEnd', 'dragCancel']);
+
+/** Whatever lies outside the page is cut off in an export. */
+function clampToPage(event, {box: [left, bottom, right, top]}) {
+  if (!event.point) {
+    return event;
+  }
+  const [x, y] = event.point;
+  return {
+    ...event,
+    point: [clampValue(x, left, right), clampValue(y, bottom, top)],
+  };
+}
 
 export function isDragging(draft) {
   return draft !== null && (draft.kind !== 'drawing' || draft.isDragging);
@@ -24,13 +37,20 @@ export function reduceEdit(draft, event, environment) {
   if (DRAG_CONTINUATIONS.has(event.type) && !isDragging(draft)) {
     return {draft};
   }
-  const {tool} = environment;
+  const {tool, context} = environment;
+  const pageEvent = clampToPage(event, context.page);
   if (!tool) {
-    return reduceSelecting(draft, event, environment);
+    // Handles can lie outside the page.
+    const isContinuation = DRAG_CONTINUATIONS.has(event.type);
+    return reduceSelecting(
+      draft,
+      isContinuation ? pageEvent : event,
+      environment,
+    );
   }
   return getToolGesture(tool) === 'erase'
     ? reduceErasing(draft, event, environment)
-    : reduceDrawing(draft, event, environment);
+    : reduceDrawing(draft, pageEvent, environment);
 }
 
 /** Returns the markups that the draft layer draws in place of, or in addition to, the stored ones. */

@@ -196,6 +196,25 @@ describe('selecting', () => {
     expect(replacements.get('line').geometry).toEqual([200, 200, 450, 300]);
   });
 
+  test('dragging the note of a callout leaves its tip in place', () => {
+    const callout = buildMarkup('callout', 'callout', [100, 100, 300, 300], {
+      comment: 'Check this door',
+    });
+
+    const [{replacements}] = collectEffects(drag([360, 300], [380, 400]), {
+      markups: [callout],
+      selection: [callout],
+    });
+
+    expect(replacements.get('callout').geometry).toEqual([100, 100]);
+  });
+
+  test('a stroke that leaves the page stops at its edge', () => {
+    expect(collectGeometries('line', drag([10, 10], [900, -50]))).toEqual([
+      [10, 10, 612, 0],
+    ]);
+  });
+
   test('dragging a selection leaves its locked markups in place', () => {
     const selection = [line, {...cloud, isLocked: true}];
 

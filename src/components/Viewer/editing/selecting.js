@@ -8,7 +8,12 @@ import {
   translateMarkup,
 } from 'markup/markupTypes';
 import {findMarkupsInBounds} from 'markup/spatialIndex';
-import {findHandleAt, findTargetAt, getGrabBounds} from './selection';
+import {
+  findHandleAt,
+  findNoteHandleAt,
+  findTargetAt,
+  getGrabBounds,
+} from './selection';
 
 function createReplacements(markups) {
   return new Map(markups.map(markup => [markup.id, markup]));
@@ -50,7 +55,8 @@ function resolveTap({point, isDoubleTap}, environment) {
 }
 
 function startDrag(start, environment) {
-  const handle = findHandleAt(start, environment);
+  const handle =
+    findHandleAt(start, environment) ?? findNoteHandleAt(start, environment);
   const isOnSelection = getGrabBounds(environment).some(bounds =>
     isPointInBounds(bounds, ...start),
   );

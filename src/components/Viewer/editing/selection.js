@@ -4,8 +4,11 @@ import {
   isPointInBounds,
   mergeBounds,
 } from 'markup/geometry/bounds';
-import {getHandles, getMarkupBounds} from 'markup/markupTypes';
+import {getFrameCorners} from 'markup/geometry/frame';
+import {isPointInPolygon} from 'markup/geometry/polyline';
+import {getHandles, getMarkupBounds, getTextFrame} from 'markup/markupTypes';
 import {findMarkupAt} from 'markup/spatialIndex';
+import {getTextBoxFrame} from 'markup/text/textBox';
 
 // Distances are screen points; `context.zoom` converts them to user space.
 const HIT_TOLERANCE = 12;
@@ -62,6 +65,18 @@ export function findHandleAt([x, y], environment) {
     isOnBody ? diagonal / 4 : Infinity,
   );
   return getDistance(nearest) <= radius ? nearest : null;
+}
+
+/** Dragging the note of a callout or a cloud moves the note alone, as its handle does. */
+export function findNoteHandleAt([x, y], environment) {
+  const handle = getSelectionHandles(environment).find(
+    ({kind}) => kind === 'move',
+  );
+  const textFrame = handle && getTextFrame(environment.selection[0]);
+  const isOnNote =
+    textFrame &&
+    isPointInPolygon(getFrameCorners(getTextBoxFrame(textFrame)), x, y);
+  return isOnNote ? handle : null;
 }
 
 function calculateArea({bounds}) {

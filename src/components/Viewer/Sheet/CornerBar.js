@@ -1,13 +1,16 @@
 import {StyleSheet} from 'react-native';
 import {useLayout} from 'hooks/useLayout';
 import {spacing} from 'theme';
-import FloatingBar from './Sheet/FloatingBar';
+import FloatingBar from './FloatingBar';
 
 /** A bar at the bottom right of the sheet; on a phone it sits above the page navigator's row. */
-export default function CornerBar(props) {
+export default function CornerBar({style, ...props}) {
   const {isPhone} = useLayout();
   return (
-    <FloatingBar style={[styles.bar, isPhone && styles.raised]} {...props} />
+    <FloatingBar
+      style={[styles.bar, isPhone && styles.raised, style]}
+      {...props}
+    />
   );
 }
 
