@@ -9,7 +9,7 @@ import {pasteMarkups} from 'store/viewer/editThunks';
 import {clipboardChanged} from 'store/viewer/slice';
 import {colors} from 'theme';
 import {getVisibleCenter} from './camera/getVisibleCenter';
-import CornerBar from './CornerBar';
+import CornerBar from './Sheet/CornerBar';
 import {useSheet} from './Sheet/SheetContext';
 import {useEditDispatch} from './useEditDispatch';
 

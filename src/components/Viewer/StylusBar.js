@@ -3,7 +3,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import Button from 'common/Button';
 import {viewerText} from 'localization/viewer';
 import {stylusModeChanged} from 'store/viewer/slice';
-import CornerBar from './CornerBar';
+import CornerBar from './Sheet/CornerBar';
 
 /** Once a stylus has touched the sheet, fingers only navigate. This hands drawing back to them. */
 export default function StylusBar() {
