@@ -12,7 +12,7 @@ import {
   normalizeDegrees,
   snapDegrees,
 } from './geometry/frame';
-import {isPointInPolygon} from './geometry/polyline';
+import {getVertex, isPointInPolygon} from './geometry/polyline';
 import {isPrimitiveHit} from './primitives';
 import {getDrawnStyle} from './style';
 import {getTextBoxFrame} from './text/textBox';
@@ -173,4 +173,16 @@ export function transferMarkup(markup, sourcePage, targetPage, center) {
   }
   const [x, y] = getBoundsCenter(getMarkupBounds(result, {page: targetPage}));
   return translateMarkup(result, center[0] - x, center[1] - y);
+}
+
+/** Returns the vertex next to a vertex or insert handle, from which its direction is snapped; otherwise null. */
+export function getAdjacentVertex(markup, handleId) {
+  const {
+    kind,
+    values: [vertexIndex],
+  } = parseHandleId(handleId);
+  const isOnOutline = kind === 'vertex' || kind === 'insert';
+  return isOnOutline && markup.geometry.length > 2
+    ? getVertex(markup.geometry, vertexIndex === 0 ? 1 : vertexIndex - 1)
+    : null;
 }

@@ -7,6 +7,7 @@ import account, {accountClosed} from './account/slice';
 import documentPreferences from './documents/preferences';
 import documents from './documents/slice';
 import imports from './imports/slice';
+import measure from './measure/slice';
 import media from './media/slice';
 import markupsList from './markupsList/slice';
 import network from './network/slice';
@@ -23,6 +24,7 @@ const combinedReducer = combineReducers({
   documentPreferences,
   documents,
   imports,
+  measure,
   media,
   markupsList,
   network,

@@ -6,6 +6,7 @@ import StatusPicker from 'common/Status/StatusPicker';
 import SymbolFields from 'common/SymbolFields';
 import Text from 'common/Text';
 import TextField from 'common/TextField';
+import MeasurementDetails from 'components/Measure/MeasurementDetails';
 import AttachmentStrip from 'components/Media/AttachmentStrip';
 import {detailsText} from 'localization/details';
 import {MAX_COMMENT_LENGTH, MAX_SUBJECT_LENGTH} from 'markup/schemas';
@@ -33,6 +34,11 @@ export default function DetailsTab({documentId, markup, isEditable}) {
 
   return (
     <>
+      <MeasurementDetails
+        documentId={documentId}
+        markup={markup}
+        canEdit={isEditable}
+      />
       {!isPunchItem && symbolFields}
       {isEditable ? (
         <TextField

@@ -6,6 +6,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Checkbox from 'common/Checkbox';
+import PageChooser from 'common/PageChooser';
+import {resolveChosenPages} from 'common/PageChooser/pageChoice';
 import {exportText} from 'localization/export';
 import {selectDocumentAccess} from 'store/documents/access';
 import {selectDocument} from 'store/documents/selectors';
@@ -14,9 +16,8 @@ import {createPdfExport} from 'store/export/thunks';
 import {selectStructure} from 'store/records/selectors';
 import ExportDialog from './ExportDialog';
 import FormatOptions from './FormatOptions';
-import PageChooser from './PageChooser';
 import ProtectionNotice from './ProtectionNotice';
-import {createShareSchema, resolveChosenPages} from './shareForm';
+import {createShareSchema} from './shareForm';
 
 // The attachment limit of most email services.
 const LARGE_EXPORT_BYTES = 25e6;
@@ -59,7 +60,7 @@ export default function ShareDialog({documentId, onClose}) {
       pageRange: '',
       omitVideos: false,
     },
-    resolver: zodResolver(createShareSchema(pages, currentPageId)),
+    resolver: zodResolver(createShareSchema(pages)),
   });
   const values = useWatch({control});
   const format =

@@ -35,7 +35,7 @@ export default function ToolOptionsBar({documentId}) {
   );
   const [isStyleOpen, setIsStyleOpen] = useState(false);
 
-  if (!tool || getToolGesture(tool) === 'erase') {
+  if (!tool || tool.hasOptions === false || getToolGesture(tool) === 'erase') {
     return null;
   }
   const {style, type} = tool.template;

@@ -113,3 +113,15 @@ export function changeLengthUnit(calibration, {unit, isFractional}) {
     volumeUnit: isSameSystem ? calibration.volumeUnit : getVolumeUnits(unit)[0],
   };
 }
+
+/** Gives a new scale the display units of the one that it replaces, when both are metric or both imperial. */
+export function inheritDisplayUnits(calibration, previous) {
+  if (
+    !previous ||
+    isImperialUnit(previous.unit) !== isImperialUnit(calibration.unit)
+  ) {
+    return calibration;
+  }
+  const {realPerPoint, label} = changeLengthUnit(calibration, previous);
+  return {...previous, realPerPoint, label};
+}

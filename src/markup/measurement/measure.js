@@ -112,8 +112,9 @@ export function formatMeasurement(markup, calibration) {
   );
 }
 
+/** A depth is shown as it was entered, not rounded to two decimals. */
 export function formatDepth({depth, depthUnit}) {
-  return formatDecimal(depth, depthUnit);
+  return `${Number(depth.toFixed(5))} ${depthUnit}`;
 }
 
 /**

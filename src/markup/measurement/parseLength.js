@@ -1,4 +1,4 @@
-import {convertUnit, INCHES_PER_FOOT} from './units';
+import {convertUnit, INCHES_PER_FOOT, LENGTH_UNITS} from './units';
 
 // Real use stays far below this: 100 km.
 const MAX_MILLIMETERS = 1e8;
@@ -137,4 +137,12 @@ export function parseLength(
   return convertUnit(length.value, length.unit, 'mm') > MAX_MILLIMETERS
     ? {error: 'tooLarge'}
     : length;
+}
+
+/** Returns the length unit that `name` spells, such as 'ft' for "feet", or undefined. */
+export function findUnitByName(name) {
+  const text = normalizeText(name);
+  return LENGTH_UNITS.find(unit =>
+    new RegExp(`^(?:${UNIT_PATTERNS[unit]})$`).test(text),
+  );
 }

@@ -1,4 +1,6 @@
-const REPEATED_TYPES = ['pen', 'highlighter', 'eraser'];
+import {MEASUREMENT_TYPES} from 'markup/measurement/measure';
+
+const REPEATED_TYPES = [...MEASUREMENT_TYPES, 'pen', 'highlighter', 'eraser'];
 
 export const selectActiveTool = state => state.viewer.tool;
 export const selectToolStyles = state => state.tools.stylesByToolId;

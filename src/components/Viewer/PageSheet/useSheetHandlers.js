@@ -1,4 +1,5 @@
 import {useDispatch} from 'react-redux';
+import {showToast} from 'common/Toast';
 import {useLayout} from 'hooks/useLayout';
 import {updateMarkups} from 'store/records/thunks';
 import {stylusModeChanged} from 'store/viewer/slice';
@@ -20,6 +21,11 @@ export function useSheetHandlers({documentId, page, tool, behavior}) {
           placeMarkup(documentId, fields, layoutOptions),
         behavior?.errorMessages,
       ),
+    onEmptyDrawing() {
+      if (behavior?.emptyDrawingText) {
+        showToast({tone: 'error', text: behavior.emptyDrawingText});
+      }
+    },
     onChange: (patches, options) =>
       dispatchEdit(updateMarkups(documentId, patches, options)),
     onSelect: ids => dispatch(selectOnSheet(ids, layoutOptions)),

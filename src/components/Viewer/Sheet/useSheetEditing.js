@@ -77,6 +77,9 @@ export function useSheetEditing({
       context,
     });
     storeDraft(result.draft);
+    if (result.isEmpty) {
+      handlers.onEmptyDrawing?.();
+    }
     if (result.effect) {
       applyEffect(result.effect, transform);
     }

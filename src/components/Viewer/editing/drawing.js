@@ -20,7 +20,9 @@ function continueDrawing(points, isDragging) {
 
 function completeDrawing(points, {tool, context}) {
   const fields = createMarkupFields(tool, points, context);
-  return {draft: null, effect: fields && {type: 'create', fields, points}};
+  return fields
+    ? {draft: null, effect: {type: 'create', fields, points}}
+    : {draft: null, isEmpty: true};
 }
 
 function appendPoint(points, point, {snapPoint}) {

@@ -24,6 +24,7 @@ export function isDragging(draft) {
 
 /**
  * Returns the next draft and at most one effect. It is pure, and all points are in user space.
+ * `isEmpty` is set when a finished drawing has no size.
  *
  * event: {type: 'tap' | 'dragStart' | 'dragMove' | 'dragEnd' | 'dragCancel' | 'finish' | 'removeVertex',
  *   point, isDoubleTap}

@@ -1,6 +1,7 @@
 // The state machine of the Select tools. See editReducer.js for events, effects and the environment.
 import {calculateBounds, isPointInBounds} from 'markup/geometry/bounds';
 import {
+  getAdjacentVertex,
   getMarkupBounds,
   getTextFrame,
   moveHandle,
@@ -79,7 +80,10 @@ function continueMove(draft, point, {context, snapPoint}) {
     return {...draft, point, replacements: createReplacements(moved)};
   }
   // The handle keeps its distance from the finger, so that it does not jump when grabbed off centre.
-  const target = snapPoint([handle.x + changeX, handle.y + changeY], null);
+  const target = snapPoint(
+    [handle.x + changeX, handle.y + changeY],
+    getAdjacentVertex(originals[0], handle.id),
+  );
   const changed = moveHandle(originals[0], handle.id, target, context);
   return {...draft, point: target, replacements: createReplacements([changed])};
 }

@@ -1,3 +1,5 @@
+import MeasureDialogs from 'components/Measure/MeasureDialogs';
+import MeasureOverlay from 'components/Measure/MeasureOverlay';
 import SheetMediaHost from 'components/Media/SheetMediaHost';
 import ToolOptionsBar from 'components/ToolOptions';
 import PageNavigator from '../PageNavigator';
@@ -7,6 +9,7 @@ import StylusBar from '../StylusBar';
 
 /** Components that position themselves over the uncovered part of the sheet. Each receives `{documentId}`. */
 export const OVERLAYS = {
+  MeasureDialogs,
   PageNavigator,
   ReadOnlyNotice,
   StylusBar,
@@ -14,4 +17,4 @@ export const OVERLAYS = {
 };
 
 /** The same, but mounted for each page inside Sheet, so that they can call `useSheet`. */
-export const SHEET_OVERLAYS = {PasteBar, SheetMediaHost};
+export const SHEET_OVERLAYS = {MeasureOverlay, PasteBar, SheetMediaHost};

@@ -1,4 +1,5 @@
 import DetailsPanel from 'components/Details';
+import ScalePanel from 'components/Measure/ScalePanel';
 import StampsPanel from 'components/Symbols/StampsPanel';
 import SymbolsPanel from 'components/Symbols/SymbolsPanel';
 import MyToolsPanel from 'components/ToolCollection/MyToolsPanel';
@@ -8,5 +9,6 @@ export const PANELS = {
   details: DetailsPanel,
   symbols: SymbolsPanel,
   stamps: StampsPanel,
+  measure: ScalePanel,
   myTools: MyToolsPanel,
 };

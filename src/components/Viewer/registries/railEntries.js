@@ -18,6 +18,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Type from 'lucide-react-native/icons/type';
 import Waypoints from 'lucide-react-native/icons/waypoints';
+import {MEASURE_RAIL_ENTRY} from 'components/Measure/viewerEntries';
 import {IMAGE_RAIL_ENTRY, MEDIA_RAIL_ENTRY} from 'components/Media/mediaTools';
 import {railText} from 'localization/viewer';
 import {BUILT_IN_TOOLS} from 'markup/tools';
@@ -116,6 +117,7 @@ export const RAIL_ENTRIES = [
   {label: railText.stamp, icon: Stamp, panel: 'stamps', toolTypes: ['stamp']},
   IMAGE_RAIL_ENTRY,
   MEDIA_RAIL_ENTRY,
+  MEASURE_RAIL_ENTRY,
 ];
 
 /** Entries that stay at the end of the rail when the others scroll. The first one is highlighted for saved tools. */

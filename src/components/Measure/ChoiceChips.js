@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import Chip from 'common/Chip';
+import {spacing} from 'theme';
+
+/** One choice among `options` ([{value, label}]). `children` follow the chips in the same rows. */
+export default function ChoiceChips({
+  label,
+  options,
+  value,
+  onChange,
+  children,
+}) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.chips}>
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});

@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Chip from 'common/Chip';
+import SectionLabel from 'common/SectionLabel';
+import SegmentedControl from 'common/SegmentedControl';
+import Text from 'common/Text';
+import {measureText} from 'localization/measure';
+import {createRatioCalibration} from 'markup/measurement/calibration';
+import {getPaperSize} from 'markup/measurement/paperSize';
+import {SCALE_PRESETS} from 'markup/measurement/scalePresets';
+import {spacing} from 'theme';
+import ChoiceChips from './ChoiceChips';
+import {isImperialFormat} from './lengthInput';
+
+const GROUP_OPTIONS = Object.keys(SCALE_PRESETS).map(group => ({
+  value: group,
+  label: measureText.presetGroups[group],
+}));
+
+function findGroup(scaleLabel, format) {
+  const group = Object.keys(SCALE_PRESETS).find(name =>
+    SCALE_PRESETS[name].some(({label}) => label === scaleLabel),
+  );
+  return group ?? (isImperialFormat(format) ? 'architectural' : 'metric');
+}
+
+export default function PresetPicker({
+  page,
+  scaleLabel,
+  format,
+  onChoose,
+  onChooseCustom,
+}) {
+  const [group, setGroup] = useState(() => findGroup(scaleLabel, format));
+  const presets = SCALE_PRESETS[group];
+
+  function choosePreset(label) {
+    const preset = presets.find(candidate => candidate.label === label);
+    onChoose(createRatioCalibration(preset, page));
+  }
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel>{measureText.presets}</SectionLabel>
+      <SegmentedControl
+        label={measureText.presets}
+        options={GROUP_OPTIONS}
+        value={group}
+        onChange={setGroup}
+      />
+      <ChoiceChips
+        label={measureText.presets}
+        options={presets.map(({label}) => ({value: label, label}))}
+        value={scaleLabel}
+        onChange={choosePreset}>
+        <Chip label={measureText.customScale} onPress={onChooseCustom} />
+      </ChoiceChips>
+      <Text variant="caption" isSecondary>
+        {measureText.presetCaution(getPaperSize(page))}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({section: {gap: spacing.sm}});
