@@ -55,7 +55,8 @@ export function useCarouselGestures({
     enabled: canSwipe,
     averageTouches: true,
     // Without zoom the carousel is in a scrolling sheet, which keeps vertical drags.
-    ...(!canZoom && {activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD]}),
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    activeOffsetY: canZoom ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : undefined,
     onUpdate: ({changeX: dx, changeY: dy, numberOfPointers}) => {
       'worklet';
       if (zoom.get().scale > 1) {
