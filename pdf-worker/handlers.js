@@ -1,6 +1,8 @@
 import {exportPdf} from './export/exportPdf';
 import {inspect} from './inspect/inspect';
 import {validateFile} from './inspect/validateFile';
+import {editOutline} from './outline/editOutline';
+import {editPages} from './pages/editPages';
 import {extractPage} from './pages/extractPage';
 import {closeDocument} from './pdfium/documentCache';
 import {initialize} from './pdfium/loadPdfium';
@@ -8,18 +10,24 @@ import {flattenPhoto} from './render/flattenPhoto';
 import {renderImage, writeImage} from './render/renderImage';
 import {createReport} from './report/createReport';
 import {restoreRecords} from './restore/restoreRecords';
+import {locateText, readPageText, writePageText} from './text/pageText';
 
 /** Every method that the app can request. A handler is `async (params, host)`. */
 export const handlers = {
   closeDocument,
   createReport,
+  editOutline,
+  editPages,
   exportPdf,
   extractPage,
   flattenPhoto,
   initialize,
   inspect,
+  locateText,
+  readPageText,
   renderImage,
   restoreRecords,
   validateFile,
   writeImage,
+  writePageText,
 };

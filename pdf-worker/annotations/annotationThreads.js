@@ -15,7 +15,7 @@ const NON_MARKUP_SUBTYPES = new Set([
   'Watermark',
   'Widget',
 ]);
-const SHX_TEXT_AUTHOR = 'AutoCAD SHX Text';
+export const SHX_TEXT_AUTHOR = 'AutoCAD SHX Text';
 
 function isMarkupAnnotation(dictionary) {
   const subtype = getText(dictionary, 'Subtype');

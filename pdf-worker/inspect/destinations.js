@@ -10,7 +10,7 @@ import {
 import {readTreeEntries} from '../pdfLib/readTreeEntries';
 
 // A PDF can also name files, scripts and other apps' schemes, which the app must not open.
-const SAFE_URI = /^(https?:\/\/|mailto:)/i;
+const SAFE_URI = /^(https?:\/\/|mailto:|tel:)/i;
 
 function readNamedDestinations(catalog) {
   const dictionary = getDictionary(catalog, 'Dests');
@@ -22,15 +22,17 @@ function readNamedDestinations(catalog) {
   return new Map(entries.map(([key, value]) => [decodeText(key), value]));
 }
 
+/** Returns the dictionary and key that hold the destination of a link or an outline item. */
+export function locateDestination(owner) {
+  const action = getDictionary(owner, 'A');
+  return getText(action, 'S') === 'GoTo' ? [action, 'D'] : [owner, 'Dest'];
+}
+
 /** Returns a function that gives the explicit destination array of a link or an outline item, if it has one. */
 export function createDestinationResolver(pdfDocument) {
   const namedDestinations = readNamedDestinations(pdfDocument.catalog);
   return owner => {
-    const action = getDictionary(owner, 'A');
-    const target =
-      getText(action, 'S') === 'GoTo'
-        ? getEntry(action, 'D')
-        : getEntry(owner, 'Dest');
+    const target = getEntry(...locateDestination(owner));
     const value = namedDestinations.get(decodeText(target)) ?? target;
     const array = value instanceof PDFDict ? getEntry(value, 'D') : value;
     return array instanceof PDFArray && array.size() > 0 ? array : undefined;

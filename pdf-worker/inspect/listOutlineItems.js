@@ -1,24 +1,23 @@
+import {PDFDict, PDFName} from 'pdf-lib';
 import {getDictionary} from '../pdfLib/readObjects';
 
-/** Returns `[{dictionary, parentIndex}]` for every outline item in reading order. A top-level item has parentIndex -1. */
-export function listOutlineItems(pdfDocument) {
-  const root = getDictionary(pdfDocument.catalog, 'Outlines');
+/** Returns `[{dictionary, reference, parentIndex}]` in reading order. A top-level item has parentIndex -1. */
+export function listOutlineItems({catalog, context}) {
+  const getLink = (dictionary, key) => dictionary?.get(PDFName.of(key));
+  const root = getDictionary(catalog, 'Outlines');
   const items = [];
   const visited = new Set();
-  const pending = [{dictionary: getDictionary(root, 'First'), parentIndex: -1}];
+  const pending = [{reference: getLink(root, 'First'), parentIndex: -1}];
   while (pending.length > 0) {
-    const item = pending.pop();
-    const {dictionary, parentIndex} = item;
-    if (dictionary && !visited.has(dictionary)) {
+    const {reference, parentIndex} = pending.pop();
+    const dictionary = context.lookup(reference);
+    if (dictionary instanceof PDFDict && !visited.has(dictionary)) {
       visited.add(dictionary);
       pending.push(
-        {dictionary: getDictionary(dictionary, 'Next'), parentIndex},
-        {
-          dictionary: getDictionary(dictionary, 'First'),
-          parentIndex: items.length,
-        },
+        {reference: getLink(dictionary, 'Next'), parentIndex},
+        {reference: getLink(dictionary, 'First'), parentIndex: items.length},
       );
-      items.push(item);
+      items.push({dictionary, reference, parentIndex});
     }
   }
   return items;

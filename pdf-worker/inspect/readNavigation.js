@@ -1,6 +1,11 @@
 import {createId} from 'services/createId';
-import {getBounds, getDictionaries, getText} from '../pdfLib/readObjects';
-import {createTargetReader} from './destinations';
+import {
+  getBounds,
+  getDictionaries,
+  getEntry,
+  getText,
+} from '../pdfLib/readObjects';
+import {createTargetReader, locateDestination} from './destinations';
 import {listOutlineItems} from './listOutlineItems';
 
 export function listLinkAnnotations(page) {
@@ -12,12 +17,17 @@ export function listLinkAnnotations(page) {
 function readOutline(pdfDocument, readTarget) {
   const items = listOutlineItems(pdfDocument);
   const ids = items.map(() => createId());
-  return items.map(({dictionary, parentIndex}, index) => ({
-    id: ids[index],
-    parentId: ids[parentIndex] ?? null,
-    title: (getText(dictionary, 'Title') ?? '').replace(/\s+/g, ' ').trim(),
-    ...readTarget(dictionary),
-  }));
+  return items.map(({dictionary, parentIndex}, index) => {
+    const target = readTarget(dictionary);
+    const hasDestination = Boolean(getEntry(...locateDestination(dictionary)));
+    return {
+      id: ids[index],
+      parentId: ids[parentIndex] ?? null,
+      title: (getText(dictionary, 'Title') ?? '').replace(/\s+/g, ' ').trim(),
+      ...target,
+      isPageMissing: hasDestination && target.pageId === null,
+    };
+  });
 }
 
 function readPageLinks(page, pageId, readTarget) {

@@ -31,9 +31,10 @@ export class PdfiumDocument {
     this.fileAccess = runtime.wasmExports.malloc(FILE_ACCESS_BYTES);
     runtime.HEAPU32.set([bytes.length, this.readBlock, 0], this.fileAccess / 4);
 
+    this.password = password ?? '';
     this.handle = pdfium.FPDF_LoadCustomDocument(
       this.fileAccess,
-      password ?? '',
+      this.password,
     );
     if (!this.handle) {
       const error = createOpenError(pdfium.FPDF_GetLastError(), password);
@@ -100,10 +101,26 @@ export class PdfiumDocument {
     }
   }
 
+  closeHandles() {
+    this.pageHandles.forEach(pageHandle =>
+      this.pdfium.FPDF_ClosePage(pageHandle),
+    );
+    this.pageHandles.clear();
+    this.pdfium.FPDF_CloseDocument(this.handle);
+  }
+
+  /** Discards the parsed pages and fonts. */
+  reopen() {
+    this.closeHandles();
+    this.handle = this.pdfium.FPDF_LoadCustomDocument(
+      this.fileAccess,
+      this.password,
+    );
+  }
+
   close() {
     const {pdfium} = this;
-    this.pageHandles.forEach(pageHandle => pdfium.FPDF_ClosePage(pageHandle));
-    pdfium.FPDF_CloseDocument(this.handle);
+    this.closeHandles();
     pdfium.pdfium.wasmExports.free(this.fileAccess);
     pdfium.pdfium.removeFunction(this.readBlock);
   }

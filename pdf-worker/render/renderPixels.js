@@ -1,4 +1,5 @@
 import {AppError} from 'services/errors';
+import {loadRequestedFonts} from '../pdfium/substituteFonts';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -57,11 +58,7 @@ async function drawPage(pdfium, bitmap, pageHandle, area, host) {
   }
 }
 
-/**
- * Resolves `{pixels (RGBA), width, height}` for part of a page as it is displayed, with its annotations.
- * `area` is in whole pixels: the page is scaled to `pageWidth` x `pageHeight` and cut at `left, top, width, height`.
- */
-export async function renderPixels(document, pageIndex, area, host) {
+async function renderOnce(document, pageIndex, area, host) {
   const {pdfium} = document;
   const {width, height} = area;
   const pageHandle = document.loadPage(pageIndex);
@@ -79,4 +76,17 @@ export async function renderPixels(document, pageIndex, area, host) {
   } finally {
     pdfium.FPDFBitmap_Destroy(bitmap);
   }
+}
+
+/**
+ * Resolves `{pixels (RGBA), width, height}` for part of a page as it is displayed, with its annotations.
+ * `area` is in whole pixels: the page is scaled to `pageWidth` x `pageHeight` and cut at `left, top, width, height`.
+ */
+export async function renderPixels(document, pageIndex, area, host) {
+  const image = await renderOnce(document, pageIndex, area, host);
+  if (!(await loadRequestedFonts(host))) {
+    return image;
+  }
+  document.reopen();
+  return renderOnce(document, pageIndex, area, host);
 }

@@ -15,6 +15,7 @@ import notices from './notices/slice';
 import projects from './projects/slice';
 import records from './records/reducer';
 import review from './review/slice';
+import search from './search/slice';
 import tools from './tools/slice';
 import toolSets from './toolSets/slice';
 import viewer from './viewer/slice';
@@ -32,6 +33,7 @@ const combinedReducer = combineReducers({
   projects,
   records,
   review,
+  search,
   tools,
   toolSets,
   viewer,

@@ -3,16 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FileWarning from 'lucide-react-native/icons/file-x';
-import {z} from 'zod';
 import EmptyState from 'common/EmptyState';
-import PromptDialog from 'common/PromptDialog';
+import PasswordDialog from 'common/PasswordDialog';
 import {commonText} from 'localization/common';
 import {describeError} from 'localization/errors';
 import {viewerErrorText, viewerText} from 'localization/viewer';
 import {selectDocument} from 'store/documents/selectors';
 import {colors, spacing} from 'theme';
-
-const passwordSchema = z.string().min(1, commonText.required);
 
 function LockedState({documentId, onUnlock, onBack}) {
   const name = useSelector(state => selectDocument(state, documentId).name);
@@ -30,13 +27,8 @@ function LockedState({documentId, onUnlock, onBack}) {
         style={styles.message}
       />
       {isPromptOpen && (
-        <PromptDialog
-          title={viewerText.passwordTitle}
-          message={viewerText.passwordMessage(name)}
-          label={viewerText.passwordLabel}
-          submitLabel={viewerText.unlockDocument}
-          schema={passwordSchema}
-          fieldProps={{isPassword: true}}
+        <PasswordDialog
+          name={name}
           errorMessages={viewerErrorText}
           onSubmit={onUnlock}
           onClose={() => setIsPromptOpen(false)}

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
+import {isPasswordError} from 'store/pdf/source';
 import {closePdf, openPdf} from 'store/pdf/thunks';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {viewerClosed} from 'store/viewer/slice';
 import {openViewer} from 'store/viewer/thunks';
 
 const OPENING = {status: 'opening'};
-const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
 
 /** Keeps a document open while mounted. `status` is 'opening', 'locked', 'ready' or 'failed'. */
 export function useOpenDocument(documentId) {
@@ -26,7 +26,7 @@ export function useOpenDocument(documentId) {
         }
       })
       .catch(error => {
-        const isLocked = PASSWORD_ERROR_CODES.includes(error.code);
+        const isLocked = isPasswordError(error);
         setState({status: isLocked ? 'locked' : 'failed', error});
       });
 

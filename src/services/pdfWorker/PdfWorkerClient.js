@@ -5,6 +5,8 @@ import {WorkerInstance} from './WorkerInstance';
 // Both are limits on silence: any message from the worker restarts them.
 const REQUEST_TIMEOUT_MS = 120_000;
 const INITIALIZE_TIMEOUT_MS = 20_000;
+// Loading a page cannot be interrupted, so background work starts only when the user has paused.
+const BACKGROUND_DELAY_MS = 1500;
 
 /** Queues requests for the PDF worker and restarts it when it fails. PdfWorkerMount renders its instance. */
 export class PdfWorkerClient {
@@ -15,6 +17,7 @@ export class PdfWorkerClient {
     this.runningRequest = null;
     this.instanceCount = 0;
     this.isAppActive = true;
+    this.backgroundStartTime = 0;
     this.startInstance({isPageInline: false});
   }
 
@@ -162,9 +165,11 @@ export class PdfWorkerClient {
       await this.state.instance?.cancel();
     }
     request.reject(new AppError('cancelled', `Cancelled ${request.method}`));
+    this.runNextRequest();
   }
 
   runNextRequest() {
+    clearTimeout(this.backgroundTimer);
     const {status, instance} = this.state;
     if (status === 'unavailable') {
       const error = new AppError('workerUnavailable', this.startError.message);
@@ -176,11 +181,19 @@ export class PdfWorkerClient {
     const next = this.queue.reduce((best, request) =>
       request.priority < best.priority ? request : best,
     );
-    if (!this.runningRequest) {
+    const delayMs =
+      next.priority === PRIORITIES.background
+        ? this.backgroundStartTime - performance.now()
+        : 0;
+    if (this.runningRequest) {
+      if (shouldPreempt(this.runningRequest.priority, next.priority)) {
+        instance.cancel();
+      }
+    } else if (delayMs > 0) {
+      this.backgroundTimer = setTimeout(() => this.runNextRequest(), delayMs);
+    } else {
       this.queue = this.queue.filter(request => request !== next);
       this.runRequest(next, instance);
-    } else if (shouldPreempt(this.runningRequest.priority, next.priority)) {
-      instance.cancel();
     }
   }
 
@@ -190,6 +203,9 @@ export class PdfWorkerClient {
       request.resolve(await instance.run(request));
     } catch (error) {
       this.handleFailure(request, error);
+    }
+    if (request.priority !== PRIORITIES.background) {
+      this.backgroundStartTime = performance.now() + BACKGROUND_DELAY_MS;
     }
     this.runningRequest = null;
     this.runNextRequest();

@@ -36,6 +36,8 @@ const bookmarkSchema = z.object({
   title: z.string(),
   uri: z.string().nullable(),
   ...destinationShape,
+  // False for a heading that never had a destination.
+  isPageMissing: z.boolean(),
 });
 
 /** A link has either a destination or a URI. */

@@ -2,6 +2,7 @@ import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {importPdf} from 'store/documents/importPdf';
 import {subscribeToSelector} from 'store/listeners';
+import {isPasswordError} from 'store/pdf/source';
 import {
   documentToOpenChanged,
   importChanged,
@@ -11,9 +12,8 @@ import {
   selectImportJobs,
 } from './slice';
 
-const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
-
-const getDocumentName = fileName => fileName.trim().replace(/(.)\.pdf$/i, '$1');
+export const getDocumentName = fileName =>
+  fileName.trim().replace(/(.)\.pdf$/i, '$1');
 
 /** Cancels the jobs that are running, drops the others, and deletes their cached files. */
 export const dismissImports =
@@ -72,9 +72,7 @@ const runJob =
       if (!(error instanceof AppError)) {
         crashReporter.notify(error);
       }
-      const status = PASSWORD_ERROR_CODES.includes(error.code)
-        ? 'needsPassword'
-        : 'failed';
+      const status = isPasswordError(error) ? 'needsPassword' : 'failed';
       dispatch(importChanged({id: jobId, status, error}));
     }
   };

@@ -3,6 +3,9 @@ import {selectDocument} from 'store/documents/selectors';
 import {subscribeToSelector} from 'store/listeners';
 import {selectPages} from 'store/records/selectors';
 
+export const isPasswordError = error =>
+  ['passwordRequired', 'wrongPassword'].includes(error.code);
+
 /** Returns `{path, password}`, which the worker's handlers take as `source`. */
 export const getPdfSource =
   documentId =>

@@ -7,13 +7,15 @@ import {
 import {PRIORITIES} from 'services/pdfWorker/priorities';
 import {structureReplaced} from 'store/records/reducer';
 import {selectPages, selectStructure} from 'store/records/selectors';
+import {searchCleared} from 'store/search/slice';
+import {indexTextInBackground} from 'store/search/textIndex';
 import {getStoredStructure, readStructure} from './revisions';
 import {getPdfSource, reportBackgroundError, runPageTask} from './source';
 
 export {getPdfSource};
 
-/** Unlocks a loaded document. Rejects with `passwordRequired` or `wrongPassword`. Pair it with `closePdf`. */
-export const openPdf =
+/** Rejects with `passwordRequired` or `wrongPassword`. The document must be loaded. */
+export const unlockPdf =
   (documentId, {password} = {}) =>
   async (dispatch, getState, {pdfPasswords}) => {
     const structure = selectStructure(getState(), documentId);
@@ -33,16 +35,10 @@ export const openPdf =
     );
   };
 
-/** Stops background work, and leaves nothing readable of a password-protected document. Never rejects. */
-export const closePdf =
+/** Leaves nothing readable of a password-protected document. Never rejects. */
+export const lockPdf =
   documentId =>
-  async (
-    dispatch,
-    getState,
-    {pdfPasswords, pdfTasks, pdfWorker, pageFiles},
-  ) => {
-    pdfTasks.abortTask(`prefetch/${documentId}`);
-    pdfTasks.abortTask(`region/${documentId}`);
+  async (dispatch, getState, {pdfPasswords, pdfWorker, pageFiles}) => {
     if (!pdfPasswords.delete(documentId)) {
       return;
     }
@@ -59,6 +55,30 @@ export const closePdf =
       pageFiles.clearProtectedFiles(),
       pdfWorker.request('closeDocument', {}),
     ]).catch(error => dispatch(reportBackgroundError(error)));
+  };
+
+/** Unlocks a loaded document for viewing, and starts to index its text. Pair it with `closePdf`. */
+export const openPdf =
+  (documentId, options) =>
+  async (dispatch, getState, {pdfTasks}) => {
+    // Started first, so that a `closePdf` during the unlock aborts it.
+    const signal = pdfTasks.startTask(`index/${documentId}`);
+    await dispatch(unlockPdf(documentId, options));
+    if (signal.aborted) {
+      await dispatch(lockPdf(documentId));
+    } else {
+      dispatch(indexTextInBackground(documentId, signal));
+    }
+  };
+
+export const closePdf =
+  documentId =>
+  (dispatch, getState, {pdfTasks}) => {
+    for (const task of ['index', 'prefetch', 'region']) {
+      pdfTasks.abortTask(`${task}/${documentId}`);
+    }
+    dispatch(searchCleared());
+    return dispatch(lockPdf(documentId));
   };
 
 const renderWholePage =

@@ -1,8 +1,6 @@
 import {memo, useCallback} from 'react';
-import {Linking} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
-import ConfirmDialog from 'common/ConfirmDialog';
-import {viewerText} from 'localization/viewer';
+import OpenLinkDialog from 'common/OpenLinkDialog';
 import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
 import {selectContent} from 'store/records/selectors';
@@ -107,13 +105,7 @@ function PageSheet({documentId, page, size, visibleSize, onTouch}) {
       />
       <RegisteredComponents registry={SHEET_OVERLAYS} documentId={documentId} />
       {links.externalUri && (
-        <ConfirmDialog
-          title={viewerText.openLinkTitle}
-          message={links.externalUri}
-          confirmLabel={viewerText.openLink}
-          onConfirm={() => Linking.openURL(links.externalUri)}
-          onClose={links.dismissLink}
-        />
+        <OpenLinkDialog uri={links.externalUri} onClose={links.dismissLink} />
       )}
     </Sheet>
   );

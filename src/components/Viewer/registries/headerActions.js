@@ -1,11 +1,19 @@
+import BookmarksButton from 'components/Bookmarks/BookmarksButton';
 import ListButton from 'components/MarkupsList/ListButton';
+import SearchButton from 'components/Search/SearchButton';
 import ShareButton from 'components/Share/ShareButton';
+import ThumbnailsButton from 'components/Thumbnails/ThumbnailsButton';
 
 /** Components shown before Undo, such as a session's attendees. Each receives `{documentId}`. */
 export const HEADER_STATUS_ITEMS = {};
 
 /** Icon buttons shown after Redo, in this order. Each receives `{documentId}`. */
-export const HEADER_ACTIONS = {list: ListButton};
+export const HEADER_ACTIONS = {
+  search: SearchButton,
+  bookmarks: BookmarksButton,
+  thumbnails: ThumbnailsButton,
+  list: ListButton,
+};
 
 /** Labelled buttons at the end of the header. Each receives `{documentId}`. */
 export const HEADER_PRIMARY_ACTIONS = {share: ShareButton};

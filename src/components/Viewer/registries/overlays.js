@@ -1,6 +1,7 @@
 import MeasureDialogs from 'components/Measure/MeasureDialogs';
 import MeasureOverlay from 'components/Measure/MeasureOverlay';
 import SheetMediaHost from 'components/Media/SheetMediaHost';
+import Thumbnails from 'components/Thumbnails';
 import ToolOptionsBar from 'components/ToolOptions';
 import PageNavigator from '../PageNavigator';
 import PasteBar from '../PasteBar';
@@ -13,6 +14,7 @@ export const OVERLAYS = {
   PageNavigator,
   ReadOnlyNotice,
   StylusBar,
+  Thumbnails,
   ToolOptionsBar,
 };
 

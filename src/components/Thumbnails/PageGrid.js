@@ -1,0 +1,142 @@
+import {useEffect, useRef, useState} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import ReorderArea from 'common/Reorder/ReorderArea';
+import ReorderItem from 'common/Reorder/ReorderItem';
+import {splitIntoBatches} from 'services/splitIntoBatches';
+import {spacing} from 'theme';
+import PageTile, {getTileHeight} from './PageTile';
+
+const MIN_TILE_WIDTH = 200;
+const MIN_COLUMN_COUNT = 2;
+const GAP = spacing.md;
+// Leaves room for the drop indicator beside the outer tiles.
+const INSET = spacing.sm;
+
+function useGridLayout() {
+  const {fontScale} = useWindowDimensions();
+  const [size, setSize] = useState(null);
+  const innerWidth = (size?.width ?? 0) - 2 * INSET;
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor((innerWidth + GAP) / (MIN_TILE_WIDTH + GAP)),
+  );
+  const tileWidth = Math.floor(
+    (innerWidth - GAP * (columnCount - 1)) / columnCount,
+  );
+  const tileHeight = getTileHeight(tileWidth, fontScale);
+  const measure = event => setSize(event.nativeEvent.layout);
+  return {
+    size,
+    columnCount,
+    tileWidth,
+    tileHeight,
+    rowHeight: tileHeight + GAP,
+    measure,
+  };
+}
+
+/** A virtualized grid of staged pages. It scrolls to keep `revealedId` in view when that page changes or moves. */
+export default function PageGrid({
+  stagedPages,
+  selectedIds,
+  currentId,
+  revealedId,
+  onPress,
+  onToggle,
+  onDrop,
+}) {
+  const {size, columnCount, tileWidth, tileHeight, rowHeight, measure} =
+    useGridLayout();
+  const listRef = useRef(null);
+  const visibleRowsRef = useRef([]);
+  const [viewability] = useState(() => ({
+    viewabilityConfig: {itemVisiblePercentThreshold: 30},
+    onViewableItemsChanged({viewableItems}) {
+      visibleRowsRef.current = viewableItems.map(({index}) => index);
+    },
+  }));
+  const revealedRow = Math.floor(
+    stagedPages.findIndex(({id}) => id === revealedId) / columnCount,
+  );
+  const isMeasured = size !== null;
+
+  useEffect(() => {
+    if (
+      isMeasured &&
+      revealedRow >= 0 &&
+      !visibleRowsRef.current.includes(revealedRow)
+    ) {
+      listRef.current.scrollToIndex({
+        index: revealedRow,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [isMeasured, revealedRow]);
+
+  const renderRow = ({item: row, index: rowIndex}) => (
+    <View style={[styles.row, {height: rowHeight}]}>
+      {row.map((stagedPage, columnIndex) => {
+        const index = rowIndex * columnCount + columnIndex;
+        return (
+          <ReorderItem
+            key={stagedPage.id}
+            id={stagedPage.id}
+            index={index}
+            isDraggable={Boolean(onDrop)}>
+            <PageTile
+              stagedPage={stagedPage}
+              number={index + 1}
+              width={tileWidth}
+              height={tileHeight}
+              isSelected={selectedIds.includes(stagedPage.id)}
+              isCurrent={stagedPage.id === currentId}
+              onPress={onPress}
+              onToggle={onToggle}
+            />
+          </ReorderItem>
+        );
+      })}
+    </View>
+  );
+
+  return (
+    <View onLayout={measure} style={styles.grid}>
+      {isMeasured && (
+        <ReorderArea onMove={onDrop} style={styles.area}>
+          {({ref: scrollRef, ...scrollProps}) => (
+            <FlatList
+              {...scrollProps}
+              {...viewability}
+              ref={list => {
+                listRef.current = list;
+                scrollRef.current = list;
+              }}
+              data={splitIntoBatches(stagedPages, columnCount)}
+              renderItem={renderRow}
+              keyExtractor={(row, index) => String(index)}
+              getItemLayout={(rows, index) => ({
+                length: rowHeight,
+                offset: rowHeight * index,
+                index,
+              })}
+              initialNumToRender={Math.ceil(size.height / rowHeight)}
+              windowSize={3}
+            />
+          )}
+        </ReorderArea>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flex: 1, marginHorizontal: -INSET},
+  area: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: INSET,
+  },
+});

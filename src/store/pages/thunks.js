@@ -1,0 +1,232 @@
+import {createId} from 'services/createId';
+import {AppError} from 'services/errors';
+import {listRevisionPaths} from 'services/pdfFiles/revisionPaths';
+import {createOutlineEntries} from 'store/bookmarks/outlineEdits';
+import {selectDocumentAccess} from 'store/documents/access';
+import {selectDocument} from 'store/documents/selectors';
+import {
+  commitRevision,
+  readStructure,
+  removeFiles,
+  writeRevision,
+} from 'store/pdf/revisions';
+import {runPdfEdit} from 'store/pdf/runPdfEdit';
+import {getPdfSource} from 'store/pdf/source';
+import {listStorageEntries, RECORD_KINDS} from 'store/records/collections';
+import {createTombstone} from 'store/records/createStep';
+import {historyCleared, recordsReceived} from 'store/records/reducer';
+import {saveUnsavedRecords} from 'store/records/saveRecords';
+import {
+  selectContent,
+  selectForeignAnnotations,
+  selectMarkups,
+  selectPages,
+  selectStructure,
+} from 'store/records/selectors';
+import {copyRecords} from './copyRecords';
+import {countStagedMarkups} from './selectors';
+import {isCopiedPage} from './stagedPages';
+
+/** Throws unless the pages of a loaded document may be copied into another. */
+export const checkPagesCanBeCopied = documentId => (dispatch, getState) => {
+  const {canSave} = selectDocumentAccess(getState(), documentId);
+  if (
+    !canSave ||
+    !selectStructure(getState(), documentId).permissions.canModify
+  ) {
+    throw new AppError(
+      'copyForbidden',
+      `Document ${documentId} forbids copying its pages`,
+    );
+  }
+};
+
+function findPageIndex(state, {origin, page}) {
+  const pageIndex = selectPages(state, origin.documentId).findIndex(
+    ({id}) => id === page.id,
+  );
+  if (pageIndex === -1) {
+    throw new AppError(
+      'pagesChanged',
+      `Page ${page.id} is no longer in document ${origin.documentId}`,
+    );
+  }
+  return pageIndex;
+}
+
+/** Returns the copied pages as one list per insertion. */
+function groupInsertions(stagedPages) {
+  const copiedPages = stagedPages.filter(isCopiedPage);
+  const insertionIds = new Set(
+    copiedPages.map(({origin}) => origin.insertionId),
+  );
+  return [...insertionIds].map(id =>
+    copiedPages.filter(({origin}) => origin.insertionId === id),
+  );
+}
+
+function copyBookmarks(state, insertion) {
+  const pageIds = new Map(insertion.map(({id, page}) => [page.id, id]));
+  const bookmarks = selectStructure(
+    state,
+    insertion[0].origin.documentId,
+  ).outline.filter(bookmark => pageIds.has(bookmark.pageId));
+  const ids = new Map(bookmarks.map(({id}) => [id, createId()]));
+  return bookmarks.map(bookmark => ({
+    ...bookmark,
+    id: ids.get(bookmark.id),
+    parentId: ids.get(bookmark.parentId) ?? null,
+    pageId: pageIds.get(bookmark.pageId),
+  }));
+}
+
+/** Returns the parameters of the worker's `editPages`, apart from the paths. */
+const describeEdits = (structure, stagedPages) => (dispatch, getState) => {
+  const state = getState();
+  const insertions = groupInsertions(stagedPages);
+  const addedBookmarks = insertions.flatMap(insertion =>
+    copyBookmarks(state, insertion),
+  );
+  function locatePage(stagedPage) {
+    if (!stagedPage.origin) {
+      return {blankBox: stagedPage.page.box};
+    }
+    const insertionIndex = insertions.findIndex(insertion =>
+      insertion.includes(stagedPage),
+    );
+    return insertionIndex === -1
+      ? {pageIndex: findPageIndex(state, stagedPage)}
+      : {
+          insertionIndex,
+          copyIndex: insertions[insertionIndex].indexOf(stagedPage),
+        };
+  }
+  return {
+    pages: stagedPages.map(stagedPage => ({
+      rotation: stagedPage.rotation,
+      ...locatePage(stagedPage),
+    })),
+    insertions: insertions.map(insertion => ({
+      source: dispatch(getPdfSource(insertion[0].origin.documentId)),
+      pageIndexes: insertion.map(stagedPage =>
+        findPageIndex(state, stagedPage),
+      ),
+    })),
+    outline:
+      addedBookmarks.length > 0
+        ? createOutlineEntries(
+            structure.outline,
+            [...structure.outline, ...addedBookmarks],
+            stagedPages,
+          )
+        : undefined,
+  };
+};
+
+/** Returns tombstones for everything on the pages that `stagedPages` omits. */
+function listTombstones(state, documentId, stagedPages) {
+  // The server purges a shared document's records at check-in; until then, undoing the checkout brings them back.
+  if (selectDocument(state, documentId).remote) {
+    return {};
+  }
+  const keptIds = new Set(stagedPages.map(({id}) => id));
+  const deletedIds = new Set(
+    [
+      ...selectPages(state, documentId).filter(({id}) => !keptIds.has(id)),
+      ...selectMarkups(state, documentId).filter(
+        ({pageId}) => !keptIds.has(pageId),
+      ),
+      ...selectForeignAnnotations(state, documentId).filter(
+        ({pageId}) => !keptIds.has(pageId),
+      ),
+    ].map(({id}) => id),
+  );
+  const content = selectContent(state, documentId);
+  const listDeleted = (kind, key) =>
+    [...content[kind].values()]
+      .filter(record => deletedIds.has(record[key]))
+      .map(createTombstone);
+  return {
+    markups: listDeleted('markups', 'id'),
+    attachments: listDeleted('attachments', 'markupId'),
+    replies: listDeleted('replies', 'markupId'),
+  };
+}
+
+const commitPages =
+  ({documentId, stagedPages, revisionFields, structure}) =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const tombstones = listTombstones(state, documentId, stagedPages);
+    const copies = copyRecords(
+      state,
+      documentId,
+      stagedPages.filter(isCopiedPage),
+      structure,
+    );
+    const recordsByKind = Object.fromEntries(
+      RECORD_KINDS.map(kind => [
+        kind,
+        [...(tombstones[kind] ?? []), ...copies[kind]],
+      ]),
+    );
+    const fields = {
+      ...revisionFields,
+      markupCount: countStagedMarkups(state, stagedPages),
+      lastPunchNumber: copies.markups.reduce(
+        (max, markup) => Math.max(max, markup.properties.punchNumber ?? 0),
+        selectContent(state, documentId).lastPunchNumber,
+      ),
+    };
+    const relatedEntries = listStorageEntries(documentId, recordsByKind);
+    try {
+      await dispatch(
+        commitRevision({documentId, fields, structure, relatedEntries}),
+      );
+    } catch (error) {
+      await dispatch(removeFiles(listRevisionPaths(fields)));
+      throw error;
+    }
+    dispatch(recordsReceived({documentId, recordsByKind}));
+    // An undo step could refer to a page that is gone.
+    dispatch(historyCleared({documentId}));
+  };
+
+/**
+ * Writes `stagedPages` (see stagedPages.js) as the document's new revision. The documents that pages are copied
+ * from must be loaded and unlocked. After a failure or an abort the previous revision is untouched.
+ */
+export const savePageEdits =
+  (documentId, stagedPages, {signal, onProgress} = {}) =>
+  (dispatch, getState, {pdfWorker}) =>
+    dispatch(
+      runPdfEdit(
+        documentId,
+        async ({source, structure: stored, outputPath}) => {
+          await dispatch(saveUnsavedRecords());
+          const edits = dispatch(describeEdits(stored, stagedPages));
+          await pdfWorker.request(
+            'editPages',
+            {...edits, source, outputPath},
+            {signal, onProgress},
+          );
+
+          const newSource = {...source, path: outputPath};
+          const knownPages = stagedPages.map(stagedPage => ({
+            id: stagedPage.id,
+            contentId: isCopiedPage(stagedPage)
+              ? undefined
+              : stagedPage.page.contentId,
+          }));
+          const structure = await dispatch(
+            readStructure(newSource, knownPages, {signal}),
+          );
+          const revisionFields = await dispatch(
+            writeRevision({documentId, source: newSource, structure, signal}),
+          );
+          await dispatch(
+            commitPages({documentId, stagedPages, revisionFields, structure}),
+          );
+        },
+      ),
+    );
