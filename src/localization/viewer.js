@@ -22,7 +22,6 @@ export const viewerText = {
   pageNumber: number => `Page ${number}`,
   pageSearch: 'Sheet or page number',
   noMatchingPage: 'No page has that name or number.',
-  fitPage: 'Fit page',
 
   drawingBar: 'Shape in progress',
   removeLastPoint: 'Remove last point',
@@ -40,7 +39,6 @@ export const viewerText = {
   duplicate: 'Duplicate',
   moreActions: 'More actions',
   copy: 'Copy',
-  copied: count => `${formatCount(count, 'markup')} copied`,
   paste: 'Paste',
   clearClipboard: 'Clear copied markups',
   selectMore: 'Select more',
@@ -49,8 +47,8 @@ export const viewerText = {
   lock: 'Lock',
   unlock: 'Unlock',
   deleted: count => `${formatCount(count, 'markup')} deleted`,
-  byAuthor: name => `By ${name}`,
 
+  returnToSheet: label => `Back to ${label}`,
   openLinkTitle: 'Open this link?',
   openLink: 'Open',
   passwordTitle: 'Password needed',

@@ -16,7 +16,7 @@ import {useEditDispatch} from './useEditDispatch';
 export default function PasteBar({documentId}) {
   const dispatch = useDispatch();
   const dispatchEdit = useEditDispatch();
-  const {camera} = useSheet();
+  const {camera, isTyping} = useSheet();
   const canPaste = useSelector(
     state =>
       state.viewer.clipboard !== null &&
@@ -29,7 +29,8 @@ export default function PasteBar({documentId}) {
   }
 
   return (
-    canPaste && (
+    canPaste &&
+    !isTyping && (
       <CornerBar label={viewerText.paste}>
         <Button
           variant="ghost"

@@ -76,18 +76,17 @@ export default function SelectionToolbar({documentId, selection, onEditText}) {
     }
   }
 
-  function copySelection() {
-    dispatch(copyMarkups(documentId, markups));
-    showToast({text: viewerText.copied(markups.length)});
-  }
-
   const menuItems = [
     hasText && {
       label: viewerText.editText,
       icon: TextCursorInput,
       onPress: () => onEditText(editable[0]),
     },
-    {label: viewerText.copy, icon: ClipboardCopy, onPress: copySelection},
+    {
+      label: viewerText.copy,
+      icon: ClipboardCopy,
+      onPress: () => dispatch(copyMarkups(documentId, markups)),
+    },
     {
       label: viewerText.selectMore,
       icon: SquareDashedMousePointer,

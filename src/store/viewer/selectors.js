@@ -32,14 +32,18 @@ export const selectCurrentCalibration = (state, documentId) =>
 export const selectCurrentPageMarkups = (state, documentId) =>
   selectPageMarkups(state, documentId, selectCurrentPageId(state, documentId));
 
-/** The current page's markups that pass the Markups List's filter, back to front. */
+/** The current page's markups that pass the Markups List's filter or are selected, back to front. */
 export const selectSheetMarkups = createSelector(
-  [selectCurrentPageMarkups, state => state.viewer.visibleMarkupIds],
-  (markups, visibleMarkupIds) => {
+  [
+    selectCurrentPageMarkups,
+    state => state.viewer.visibleMarkupIds,
+    ({viewer}) => viewer.visibleMarkupIds && viewer.selectedIds,
+  ],
+  (markups, visibleMarkupIds, selectedIds) => {
     if (visibleMarkupIds === null) {
       return markups;
     }
-    const visibleIds = new Set(visibleMarkupIds);
+    const visibleIds = new Set(visibleMarkupIds.concat(selectedIds));
     return markups.filter(markup => visibleIds.has(markup.id));
   },
 );

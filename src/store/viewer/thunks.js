@@ -49,6 +49,13 @@ export const goToPage = pageId => dispatch => {
   dispatch(focusRequested({pageId}));
 };
 
+/** A toast's action can outlive the document that it came from. */
+export const returnToView = (documentId, view) => (dispatch, getState) => {
+  if (getState().viewer.documentId === documentId) {
+    dispatch(focusRequested(view));
+  }
+};
+
 /** Shows the details beside the sheet only where they leave enough of it in view. */
 export const selectOnSheet =
   (markupIds, {hasRoomForDetails}) =>

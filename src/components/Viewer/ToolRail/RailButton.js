@@ -10,7 +10,7 @@ export default function RailButton({entry, isActive, isRaised, onPress}) {
     <Touchable
       aria-label={entry.label}
       aria-selected={isActive}
-      onPress={event => onPress(entry, event.nativeEvent.pageY)}
+      onPress={event => onPress(entry, event.nativeEvent.pageY ?? 0)}
       style={[
         styles.button,
         isRaised && styles.raised,

@@ -13,10 +13,14 @@ export const OVERLAYS = {
   MeasureDialogs,
   PageNavigator,
   ReadOnlyNotice,
-  StylusBar,
   Thumbnails,
   ToolOptionsBar,
 };
 
 /** The same, but mounted for each page inside Sheet, so that they can call `useSheet`. */
-export const SHEET_OVERLAYS = {MeasureOverlay, PasteBar, SheetMediaHost};
+export const SHEET_OVERLAYS = {
+  MeasureOverlay,
+  PasteBar,
+  SheetMediaHost,
+  StylusBar,
+};

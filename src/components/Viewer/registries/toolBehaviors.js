@@ -1,5 +1,6 @@
 import {MEASURE_BEHAVIORS} from 'components/Measure/viewerEntries';
 import {MEDIA_TOOL_BEHAVIOR} from 'components/Media/mediaTools';
+import {placePenStroke} from 'store/viewer/placePenStroke';
 
 /**
  * What a tool adds to plain drawing, by tool id or else by markup type. Every member is optional.
@@ -13,4 +14,5 @@ import {MEDIA_TOOL_BEHAVIOR} from 'components/Media/mediaTools';
 export const TOOL_BEHAVIORS = {
   ...MEASURE_BEHAVIORS,
   media: MEDIA_TOOL_BEHAVIOR,
+  pen: {complete: placePenStroke},
 };
