@@ -1,5 +1,4 @@
 import {init} from '@embedpdf/pdfium';
-import {installSubstituteFonts} from './substituteFonts';
 
 let pdfiumPromise = null;
 
@@ -8,7 +7,6 @@ async function initializePdfium(host) {
   // Without locateFile the library resolves its file name against import.meta.url.
   const pdfium = await init({wasmBinary, locateFile: name => name});
   pdfium.PDFiumExt_Init();
-  installSubstituteFonts(pdfium);
   return pdfium;
 }
 
