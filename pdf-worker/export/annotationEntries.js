@@ -104,6 +104,13 @@ function describeCallout(shape) {
 
 const describeStamp = () => ({Subtype: 'Stamp', Name: 'Keelmark'});
 
+/** Viewers turn a Text annotation about its corner on a rotated page, which would move the icon. */
+function describeNote({page}) {
+  return page.rotation === 0
+    ? {Subtype: 'Text', Name: 'Comment'}
+    : describeStamp();
+}
+
 const DESCRIBERS_BY_TYPE = {
   arrow: shape => ({...describeLine(shape), IT: 'LineArrow'}),
   callout: describeCallout,
@@ -117,7 +124,7 @@ const DESCRIBERS_BY_TYPE = {
   image: describeStamp,
   line: describeLine,
   media: describeStamp,
-  note: () => ({Subtype: 'Text', Name: 'Comment'}),
+  note: describeNote,
   pen: describeInk,
   polygon: describePolygon,
   polyline: describePolyline,

@@ -1,10 +1,9 @@
-import {PDFDocument, PDFName} from 'pdf-lib';
+import {PDFName} from 'pdf-lib';
 import {getPrimitives} from 'markup/markupTypes';
 import {writePrivateData} from '../annotations/privateData';
 import {createImageEmbedder} from '../drawing/imageEmbedder';
 import {createPainter} from '../drawing/painter';
-import {copyPages} from '../pages/copyPages';
-import {replacePageTree} from '../pages/replacePageTree';
+import {arrangePages} from '../pages/arrangePages';
 import {loadPdf} from '../pdfLib/loadPdf';
 import {drawOverPage, flattenAnnotations} from './flattenAnnotations';
 import {groupRecords} from './groupRecords';
@@ -40,9 +39,9 @@ function prepareEditableCatalog(job, catalog, {lastPunchNumber}) {
   }
 }
 
-/** Form fields and the structure tree would keep the flattened annotations, and their text, in the file. */
+/** The structure tree would keep the flattened annotations, and their text, in the file. */
 function prepareFlattenedCatalog(catalog) {
-  ['AcroForm', 'Perms', 'StructTreeRoot', 'MarkInfo'].forEach(key =>
+  ['StructTreeRoot', 'MarkInfo'].forEach(key =>
     catalog.delete(PDFName.of(key)),
   );
 }
@@ -53,7 +52,11 @@ async function flattenPage({painter, records}, pdfPage, page) {
     .listMarkups(page.id)
     .flatMap(markup => getPrimitives(markup, {page, calibration}));
   const resources = {};
-  const annotationContents = flattenAnnotations(pdfPage.node, resources);
+  const annotationContents = flattenAnnotations(
+    pdfPage.node,
+    page.rotation,
+    resources,
+  );
   if (annotationContents || primitives.length > 0) {
     const markupContents = await painter.paintPrimitives(primitives, resources);
     const contents = annotationContents + markupContents;
@@ -61,13 +64,13 @@ async function flattenPage({painter, records}, pdfPage, page) {
   }
 }
 
-async function keepPages(sourceDocument, pageIndexes) {
-  const pdfDocument = await PDFDocument.create({updateMetadata: false});
-  replacePageTree(
+/** The outline goes too: most of it would name sheets that are not in the file. */
+function keepPages(pdfDocument, pageIndexes) {
+  pdfDocument.catalog.delete(PDFName.of('Outlines'));
+  arrangePages(
     pdfDocument,
-    copyPages(sourceDocument, pageIndexes, pdfDocument),
+    pageIndexes.map(pageIndex => ({pageIndex})),
   );
-  return pdfDocument;
 }
 
 /**
@@ -108,13 +111,11 @@ export async function exportPdf(params, host) {
     await host.copyFile(source.path, outputPath);
     return {missingCharacters};
   }
+  if (!hasAllPages) {
+    keepPages(pdfDocument, pageIndexes);
+  }
   await saveChanges(
-    {
-      pdfDocument: hasAllPages
-        ? pdfDocument
-        : await keepPages(pdfDocument, pageIndexes),
-      encryption,
-    },
+    {pdfDocument, encryption},
     {
       source,
       outputPath,

@@ -1,6 +1,10 @@
 import {PDFArray, PDFDict, PDFName, PDFRawStream} from 'pdf-lib';
 import {getBoundsSize, transformBounds} from 'markup/geometry/bounds';
-import {IDENTITY_MATRIX} from 'markup/geometry/matrix';
+import {
+  createRotationMatrix,
+  IDENTITY_MATRIX,
+  multiplyMatrices,
+} from 'markup/geometry/matrix';
 import {listPageAnnotations} from '../annotations/annotationThreads';
 import {registerStream} from '../annotations/pdfValues';
 import {formatMatrix} from '../drawing/operators';
@@ -15,7 +19,12 @@ import {
 } from '../pdfLib/readObjects';
 import {ANNOTATION_FLAGS} from './annotationWriter';
 
+const INTERACTIVE_SUBTYPES = ['Link', 'Widget'];
 const INVISIBLE_FLAGS = ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView;
+
+function hasFlags(dictionary, flags) {
+  return ((getNumber(dictionary, 'F') ?? 0) & flags) !== 0;
+}
 
 function isDrawn(dictionary) {
   const isReply =
@@ -23,7 +32,7 @@ function isDrawn(dictionary) {
   return (
     !isReply &&
     getText(dictionary, 'Subtype') !== 'Popup' &&
-    ((getNumber(dictionary, 'F') ?? 0) & INVISIBLE_FLAGS) === 0
+    !hasFlags(dictionary, INVISIBLE_FLAGS)
   );
 }
 
@@ -60,7 +69,19 @@ function getPlacementMatrix(dictionary, form) {
   return matrix.every(Number.isFinite) ? matrix : undefined;
 }
 
-function paintAnnotation(dictionary, appearanceRef, resources) {
+/** An annotation with the NoRotate flag stays upright on a rotated page, pivoting on its top left corner. */
+function getUprightMatrix(dictionary, pageRotation) {
+  if (!hasFlags(dictionary, ANNOTATION_FLAGS.noRotate)) {
+    return IDENTITY_MATRIX;
+  }
+  const [left, , , top] = getBounds(dictionary, 'Rect');
+  return multiplyMatrices(
+    [1, 0, 0, 1, -left, -top],
+    createRotationMatrix(pageRotation, left, top),
+  );
+}
+
+function paintAnnotation(dictionary, appearanceRef, pageRotation, resources) {
   const {context} = dictionary;
   const form = context.lookup(appearanceRef);
   const matrix = getPlacementMatrix(dictionary, form);
@@ -77,28 +98,36 @@ function paintAnnotation(dictionary, appearanceRef, resources) {
     ? `${addResource(resources, 'ExtGState', context.register(context.obj({BM: blendMode})))} gs`
     : '';
   const formName = addResource(resources, 'XObject', appearanceRef);
-  return `q ${blendOperator} ${formatMatrix(matrix)} cm ${formName} Do Q\n`;
+  const uprightMatrix = multiplyMatrices(
+    matrix,
+    getUprightMatrix(dictionary, pageRotation),
+  );
+  return `q ${blendOperator} ${formatMatrix(uprightMatrix)} cm ${formName} Do Q\n`;
 }
 
 /**
- * Removes the page's annotations and returns operators that draw them. Links stay, and so does an
- * annotation that has no appearance stream, since only a viewer can draw it.
+ * Removes the page's markup annotations and returns operators that draw them. Links and form fields
+ * stay, and so does an annotation without an appearance stream, since only a viewer can draw it.
  */
-export function flattenAnnotations(pageNode, resources) {
+export function flattenAnnotations(pageNode, pageRotation, resources) {
   const keptAnnotations = [];
   let contents = '';
   for (const {dictionary, ref} of listPageAnnotations(pageNode)) {
-    const subtype = getText(dictionary, 'Subtype');
+    const isInteractive = INTERACTIVE_SUBTYPES.includes(
+      getText(dictionary, 'Subtype'),
+    );
     const appearanceRef = getAppearanceRef(dictionary);
-    if (!isDrawn(dictionary)) {
-      continue;
-    }
-    if (appearanceRef && subtype !== 'Link') {
-      contents += paintAnnotation(dictionary, appearanceRef, resources);
-    } else if (subtype !== 'Widget') {
+    if (isInteractive || (isDrawn(dictionary) && !appearanceRef)) {
       dictionary.delete(PDFName.of('Popup'));
       dictionary.delete(PDFName.of('IRT'));
       keptAnnotations.push(ref ?? dictionary);
+    } else if (isDrawn(dictionary)) {
+      contents += paintAnnotation(
+        dictionary,
+        appearanceRef,
+        pageRotation,
+        resources,
+      );
     }
   }
   pageNode.set(PDFName.of('Annots'), pageNode.context.obj(keptAnnotations));

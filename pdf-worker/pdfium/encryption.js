@@ -3,6 +3,10 @@ import {AppError} from 'services/errors';
 import {loadPdfium} from './loadPdfium';
 import {withPdfiumDocument} from './PdfiumDocument';
 
+const PRINT_BIT = 1 << 2;
+// In a PDF this only qualifies PRINT_BIT, but EPDF_SetEncryption takes it as permission to print.
+const HIGH_QUALITY_PRINT_BIT = 1 << 11;
+
 /** Resolves `{bytes, encryption}`: a copy that pdf-lib can load, and what `encryptPdf` needs to restore the protection. */
 export async function decryptPdf(encryptedBytes, password, host) {
   const pdfium = await loadPdfium(host);
@@ -32,7 +36,9 @@ export async function encryptPdf(bytes, encryption, host) {
       document.handle,
       userPassword,
       ownerPassword || createId(),
-      permissions,
+      permissions & PRINT_BIT
+        ? permissions
+        : permissions & ~HIGH_QUALITY_PRINT_BIT,
     );
     if (!isEncrypted) {
       throw new AppError('damagedPdf', 'EPDF_SetEncryption failed');
