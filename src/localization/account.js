@@ -1,6 +1,17 @@
+import {formatCount} from './format';
+
 export const accountText = {
   slogan: 'Mark it on the drawing,\nright where you stand.',
   sloganDetail: 'Markups, photos and measurements, with or without signal.',
+  deleteAccount: 'Delete account',
+  deleteSummary:
+    'Removes your login and private data. What you added to shared projects stays with your team.',
+  deleteTitle: 'Delete your account?',
+  deleteMessage: documentCount =>
+    `This permanently deletes the ${formatCount(documentCount, 'document')} on this device with any unsent work, your tools, your storage connections, and projects that have no other member. Your checkouts are released.`,
+  deleteWord: 'DELETE',
+  deleteInstruction: 'Type DELETE to confirm',
+  deleteForever: 'Delete forever',
   signIn: 'Sign in',
   signInWithApple: 'Sign in with Apple',
   or: 'or',

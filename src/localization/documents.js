@@ -15,7 +15,13 @@ export const documentsText = {
   noMatches: query => `Nothing is named “${query}”.`,
   noFilterMatches: 'No documents match this filter.',
   showAll: 'Show all documents',
-  filters: {all: 'All', recent: 'Recent', markedUp: 'Marked up'},
+  filters: {
+    all: 'All',
+    recent: 'Recent',
+    markedUp: 'Marked up',
+    checkedOut: 'Checked out',
+    needsAttention: 'Needs attention',
+  },
   sortBy: 'Sort by',
   sortedBy: label => `Sort by: ${label}`,
   sorts: {

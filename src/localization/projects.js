@@ -51,7 +51,6 @@ export const projectsText = {
   directoryInvalid:
     'Use up to 10 folder names of up to 120 characters, separated by “/”.',
   keepOffline: 'Keep offline',
-  keptOffline: 'Kept offline',
   actionsFor: name => `Actions for ${name}`,
   open: name => `Open ${name}`,
   download: 'Download for offline use',
@@ -61,6 +60,15 @@ export const projectsText = {
     'It stays in the project, and you can download it again.',
   transfer: name => `Transferring ${name}`,
   checkOut: 'Check out',
+  checkOutTitle: name => `Check out “${name}”?`,
+  checkOutMessage:
+    'You get the latest version and can edit it, online or off. For everyone else it is read-only until you check it in.',
+  showSyncError: 'Show sync error',
+  syncErrorTitle: name => `“${name}” didn’t sync`,
+  directories: 'Folders',
+  topLevel: 'Project files',
+  uploading: count =>
+    `${formatCount(count, 'PDF')} will appear here once uploaded.`,
   checkIn: 'Check in',
   checkInTitle: name => `Check in “${name}”?`,
   checkInMessage:

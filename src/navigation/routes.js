@@ -4,6 +4,7 @@ export const ROUTES = {
   resetPassword: 'ResetPassword',
   documents: 'Documents',
   projects: 'Projects',
+  project: 'Project',
   sessions: 'Sessions',
   tools: 'Tools',
   connections: 'Connections',

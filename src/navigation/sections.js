@@ -1,7 +1,10 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Building from 'lucide-react-native/icons/building-2';
 import Files from 'lucide-react-native/icons/files';
 import Documents from 'components/Documents';
 import MediaDocumentScreen from 'components/Media/MediaDocumentScreen';
+import Projects from 'components/Projects';
+import ProjectBrowser from 'components/Projects/ProjectBrowser';
 import ToolCollection from 'components/ToolCollection';
 import Viewer from 'components/Viewer';
 import {navigationText} from 'localization/navigation';
@@ -16,6 +19,12 @@ export const SECTIONS = [
     component: Documents,
   },
   {
+    name: ROUTES.projects,
+    label: navigationText.projects,
+    icon: Building,
+    component: Projects,
+  },
+  {
     name: ROUTES.tools,
     label: navigationText.tools,
     icon: BriefcaseBusiness,
@@ -25,6 +34,7 @@ export const SECTIONS = [
 
 /** Screens pushed from a section. One with `section` keeps the rail; any other fills the window. */
 export const DETAIL_SCREENS = [
+  {name: ROUTES.project, component: ProjectBrowser, section: ROUTES.projects},
   // A swipe from the edge draws or pans.
   {name: ROUTES.viewer, component: Viewer, options: {gestureEnabled: false}},
   {

@@ -28,8 +28,7 @@ export function createRecordStorage(keyValueStorage) {
     return `${userId}/${collection}/${id}`;
   }
 
-  async function listKeys(collection) {
-    const prefix = getKey(collection, '');
+  async function listKeys(prefix) {
     const keys = await keyValueStorage.getAllKeys();
     return keys.filter(key => key.startsWith(prefix));
   }
@@ -48,9 +47,10 @@ export function createRecordStorage(keyValueStorage) {
     /** Returns the records of `collection`, including those of collections nested in it. */
     async load(collection) {
       const batches = await Promise.all(
-        splitIntoBatches(await listKeys(collection), MAX_KEYS_PER_CALL).map(
-          keys => keyValueStorage.getMany(keys),
-        ),
+        splitIntoBatches(
+          await listKeys(getKey(collection, '')),
+          MAX_KEYS_PER_CALL,
+        ).map(keys => keyValueStorage.getMany(keys)),
       );
       return batches
         .flatMap(batch => Object.values(batch))
@@ -74,8 +74,12 @@ export function createRecordStorage(keyValueStorage) {
       );
     },
 
+    async removeAccount(deletedUserId) {
+      await removeKeys(await listKeys(`${deletedUserId}/`));
+    },
+
     async removeCollection(collection) {
-      await removeKeys(await listKeys(collection));
+      await removeKeys(await listKeys(getKey(collection, '')));
     },
   };
 }

@@ -5,6 +5,7 @@ import {useLayout} from 'hooks/useLayout';
 import {accountText} from 'localization/account';
 import {selectUser} from 'store/account/selectors';
 import {spacing} from 'theme';
+import DeleteAccountCard from './DeleteAccountCard';
 import DeviceCard from './DeviceCard';
 import ProfileCard from './ProfileCard';
 import SessionBanner from './SessionBanner';
@@ -24,6 +25,7 @@ export default function Account() {
         <View style={[styles.stack, isLandscape && styles.sideColumn]}>
           {!user.isEmailVerified && <VerificationCard email={user.email} />}
           <DeviceCard />
+          <DeleteAccountCard />
         </View>
       </View>
     </Screen>

@@ -1,6 +1,7 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import {PROJECT_DOCUMENT_ACTIONS} from 'components/Projects/documentActions';
 import {commonText} from 'localization/common';
 import {documentsText} from 'localization/documents';
 import {
@@ -13,8 +14,19 @@ import {
   RenameDocumentDialog,
 } from './dialogs/NameDialogs';
 
-const RENAME = {label: commonText.rename, icon: Pencil};
-const MOVE = {label: documentsText.move, icon: FolderInput};
+// The project decides the names and locations of its files and directories.
+const isOutsideProject = entry => entry.remote?.kind !== 'project';
+
+const RENAME = {
+  label: commonText.rename,
+  icon: Pencil,
+  isAvailable: isOutsideProject,
+};
+const MOVE = {
+  label: documentsText.move,
+  icon: FolderInput,
+  isAvailable: isOutsideProject,
+};
 const DELETE = {
   label: commonText.delete,
   icon: Trash,
@@ -23,9 +35,10 @@ const DELETE = {
 };
 
 export const DOCUMENT_ACTIONS = [
+  ...PROJECT_DOCUMENT_ACTIONS,
   {...RENAME, Dialog: RenameDocumentDialog},
   {...MOVE, Dialog: MoveDocumentDialog},
-  {...DELETE, Dialog: DeleteDocumentDialog},
+  {...DELETE, Dialog: DeleteDocumentDialog, isAvailable: isOutsideProject},
 ];
 
 export const DIRECTORY_ACTIONS = [

@@ -1,10 +1,15 @@
+import Building from 'lucide-react-native/icons/building-2';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import Folder from 'lucide-react-native/icons/folder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
+import {getStatusBadge} from 'components/Projects/statusBadges';
 import {documentsText} from 'localization/documents';
 import {mediaText} from 'localization/media';
+import {projectsText} from 'localization/projects';
 import {ROUTES} from 'navigation/routes';
+import {getProjectStatus} from 'store/projectSync/status';
+import {isProjectDocument} from 'store/records/pendingRecords';
 
 /**
  * How each `document.kind` is shown and opened. `placeholderIcon` stands in for a missing
@@ -28,11 +33,23 @@ export function openDocument(navigation, document) {
 
 /** Returns the Badge props that say where a document is kept. */
 export function getDocumentBadge(document, {isPhone}) {
+  if (isProjectDocument(document)) {
+    return getStatusBadge(getProjectStatus(document));
+  }
+  if (document.isConflictCopy) {
+    return getStatusBadge({name: 'conflict'});
+  }
   return isPhone
     ? {icon: Smartphone, label: documentsText.onThisPhone}
     : {icon: Tablet, label: documentsText.onThisTablet};
 }
 
 export function getDirectoryAppearance(directory, {documentCount}) {
+  if (directory.remote?.kind === 'project' && directory.parentId === null) {
+    return {
+      icon: Building,
+      subtitle: projectsText.directorySummary(documentCount),
+    };
+  }
   return {icon: Folder, subtitle: documentsText.documentCount(documentCount)};
 }

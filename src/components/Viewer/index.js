@@ -1,8 +1,11 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLayout} from 'hooks/useLayout';
 import {usePdfWorkerStatus} from 'hooks/usePdfWorkerStatus';
+import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
+import {selectDocument} from 'store/documents/selectors';
 import {selectStructure} from 'store/records/selectors';
 import {colors} from 'theme';
 import FallbackView from './FallbackView';
@@ -71,6 +74,20 @@ function DocumentViewer({documentId, onBack}) {
 /** The route's parameters are `{documentId}`; changing them switches the document in place. */
 export default function Viewer({route, navigation}) {
   const {documentId} = route.params;
+  // Sync removes a project file when the user loses access to it.
+  const isRemoved = useSelector(
+    state => Boolean(selectUser(state)) && !selectDocument(state, documentId),
+  );
+
+  useEffect(() => {
+    if (isRemoved) {
+      navigation.goBack();
+    }
+  }, [isRemoved, navigation]);
+
+  if (isRemoved) {
+    return null;
+  }
   return (
     <DocumentViewer
       key={documentId}

@@ -3,6 +3,17 @@ import {callCommand} from 'services/firebase/callFunction';
 import {selectUser} from 'store/account/selectors';
 import {selectIsOnline, serverTimeReceived} from 'store/network/slice';
 
+const CONNECTION_ERROR_CODES = [
+  'offline',
+  'unreachable',
+  'sessionExpired',
+  'cancelled',
+];
+
+/** Whether the same request can succeed later, once the account is connected. */
+export const isConnectionError = error =>
+  CONNECTION_ERROR_CODES.includes(error.code);
+
 /**
  * Runs `request(services)` as the open account. A refusal counts only while that account is
  * still signed in to Firebase: without this check, an expired login would look like lost access.

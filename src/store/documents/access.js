@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {accessText} from 'localization/access';
-import {getProjectStatus} from 'store/projectSync/status';
+import {getProjectStatus, isCheckedOut} from 'store/projectSync/status';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {selectStructure} from 'store/records/selectors';
 import {selectDocument} from './selectors';
@@ -54,10 +54,7 @@ export const selectDocumentAccess = createSelector(
     },
     (state, documentId) => {
       const document = selectDocument(state, documentId);
-      return (
-        !isProjectDocument(document) ||
-        document.remote.checkout?.state === 'active'
-      );
+      return !isProjectDocument(document) || isCheckedOut(document);
     },
     (state, documentId) =>
       isOutputAllowed(selectDocument(state, documentId), 'save'),

@@ -5,6 +5,7 @@ import {
   getNaturalSortKey,
   sortByKey,
 } from 'localization/collation';
+import {isCheckedOut, needsAttention} from 'store/projectSync/status';
 import {selectSortedDirectories} from './directoryTree';
 import {selectDirectoriesById, selectDocuments} from './selectors';
 
@@ -19,6 +20,8 @@ export const DOCUMENT_FILTERS = {
       Date.now() - getLastUseTime(document) < RECENT_DURATION_MS,
   },
   markedUp: {matches: document => document.markupCount > 0},
+  checkedOut: {matches: isCheckedOut},
+  needsAttention: {matches: needsAttention, hasCount: true},
 };
 
 export const DOCUMENT_SORTS = {

@@ -73,7 +73,7 @@ export const moveDirectory = (directoryId, parentId) =>
   updateDirectory(directoryId, {parentId});
 
 export const renameDocument = (documentId, name) =>
-  updateDocument(documentId, {name});
+  updateDocument(documentId, {name, isConflictCopy: false});
 
 export const moveDocument =
   (documentId, directoryId) => async (dispatch, getState) => {

@@ -1,3 +1,4 @@
+import {isConnectionError} from 'store/cloud/callServer';
 import {selectDocument} from 'store/documents/selectors';
 import {selectServerRevision} from 'store/projects/selectors';
 import {transferEnded} from 'store/projects/slice';
@@ -9,16 +10,10 @@ import {downloadDocumentMedia, refreshDocument} from './refreshDocument';
 import {selectRemote, updateRemote} from './remote';
 import {sendPendingRecords} from './sendRecords';
 
-/** Errors that pass by themselves. They leave the document "pending", not in error. */
-export const TRANSIENT_ERRORS = [
-  'offline',
-  'unreachable',
-  'uploadsPending',
-  'cancelled',
-  'sessionExpired',
-  'fileCheckedOut',
-  'fileInSession',
-];
+/** Errors that need no action from the user. They leave the document "pending", not in error. */
+const isTransientError = error =>
+  isConnectionError(error) ||
+  ['uploadsPending', 'fileCheckedOut', 'fileInSession'].includes(error.code);
 
 const ROLLBACK_REASONS = {
   lockLost: 'lockLost',
@@ -96,9 +91,7 @@ const runSteps =
       await dispatch(
         recordOutcome(
           documentId,
-          TRANSIENT_ERRORS.includes(error.code)
-            ? null
-            : (error.code ?? 'unknown'),
+          isTransientError(error) ? null : (error.code ?? 'unknown'),
         ),
       );
       throw error;

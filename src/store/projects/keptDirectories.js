@@ -1,5 +1,6 @@
 import {describeError} from 'localization/errors';
 import {projectErrors, projectsText} from 'localization/projects';
+import {isConnectionError} from 'store/cloud/callServer';
 import {selectDirectories, selectDirectory} from 'store/documents/selectors';
 import {saveDirectory} from 'store/documents/thunks';
 import {noticePosted} from 'store/notices/slice';
@@ -8,7 +9,6 @@ import {
   getProjectDirectoryId,
 } from 'store/projectSync/directories';
 import {downloadFile} from 'store/projectSync/downloadFile';
-import {TRANSIENT_ERRORS} from 'store/projectSync/syncDocument';
 import {isInDirectory, selectProjectFiles} from './selectors';
 
 // A directory is kept offline while its `remote.keptFileIds` is a list: the files that it has
@@ -63,7 +63,7 @@ const downloadMissingFiles = projectId => async (dispatch, getState) => {
     try {
       await dispatch(downloadFile({projectId, fileId: file.id}));
     } catch (error) {
-      if (TRANSIENT_ERRORS.includes(error.code)) {
+      if (isConnectionError(error)) {
         return;
       }
       dispatch(

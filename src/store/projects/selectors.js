@@ -1,5 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getNaturalSortKey, sortByKey} from 'localization/collation';
+import {selectDocuments} from 'store/documents/selectors';
+import {isProjectDocument} from 'store/records/pendingRecords';
 
 const sortByName = items =>
   sortByKey(items, item => getNaturalSortKey(item.name), false);
@@ -52,3 +54,14 @@ export function listDirectory(allFiles, directoryNames) {
     ),
   };
 }
+
+/** The PDFs in Documents that are not in a project yet. */
+export const selectAddableDocuments = createSelector(
+  selectDocuments,
+  documents =>
+    sortByName(
+      documents.filter(
+        document => document.kind === 'pdf' && !isProjectDocument(document),
+      ),
+    ),
+);

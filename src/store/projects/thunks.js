@@ -1,5 +1,9 @@
 import {fetchProfile} from 'services/projects/projectGateway';
-import {callServer, runCommand} from 'store/cloud/callServer';
+import {
+  callServer,
+  isConnectionError,
+  runCommand,
+} from 'store/cloud/callServer';
 import {profileReceived} from './slice';
 
 /** The caller supplies `projectId`, so that trying again after a lost response creates no second project. */
@@ -15,9 +19,18 @@ export const removeMember = (projectId, userId) =>
 export const releaseLock = (projectId, file) =>
   runCommand('releaseLock', {projectId, fileId: file.id, lockId: file.lock.id});
 
-export const loadProfile = userId => async dispatch => {
-  const profile = await dispatch(
-    callServer(({firebase}) => fetchProfile(firebase, userId)),
-  );
-  dispatch(profileReceived({userId, profile}));
-};
+/** Never rejects: without a profile, the screens show a member without a name. */
+export const loadProfile =
+  userId =>
+  async (dispatch, getState, {crashReporter}) => {
+    try {
+      const profile = await dispatch(
+        callServer(({firebase}) => fetchProfile(firebase, userId)),
+      );
+      dispatch(profileReceived({userId, profile}));
+    } catch (error) {
+      if (!isConnectionError(error)) {
+        crashReporter.notify(error);
+      }
+    }
+  };

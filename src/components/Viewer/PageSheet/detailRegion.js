@@ -1,5 +1,12 @@
 import {convertScreenToDisplay} from '../camera/viewTransform';
 
+export function getVisibleRegion(transform, size) {
+  return [
+    ...convertScreenToDisplay(transform, 0, 0),
+    ...convertScreenToDisplay(transform, size.width, size.height),
+  ];
+}
+
 /** Returns what to render for one image pixel per screen pixel, or null when `pageImage` already has that many. */
 export function planDetailRequest(
   {transform, size, pageSize},
@@ -10,11 +17,7 @@ export function planDetailRequest(
   if (pageSize.width * scale <= pageImage.pixelWidth) {
     return null;
   }
-  const region = [
-    ...convertScreenToDisplay(transform, 0, 0),
-    ...convertScreenToDisplay(transform, size.width, size.height),
-  ];
-  return {region, scale};
+  return {region: getVisibleRegion(transform, size), scale};
 }
 
 /** Moves an image by under half a pixel onto the screen's pixel grid, where it is not resampled. */

@@ -23,6 +23,7 @@ import {usePageCamera} from './usePageCamera';
 import {usePageImages} from './usePageImages';
 import {usePageLinks} from './usePageLinks';
 import {useSheetHandlers} from './useSheetHandlers';
+import {useTileImages} from './useTileImages';
 
 function useSheetContent(documentId) {
   const useDocumentSelector = (selector, isEqual) =>
@@ -40,7 +41,11 @@ function useSheetContent(documentId) {
 /** One page of a PDF on a Sheet, connected to the store. */
 function PageSheet({documentId, page, size, visibleSize, onTouch}) {
   const camera = usePageCamera({documentId, page, size, visibleSize});
-  const pageImages = usePageImages(documentId, camera);
+  const pageImages = useTileImages(
+    documentId,
+    camera,
+    usePageImages(documentId, camera),
+  );
   const content = useSheetContent(documentId);
   const links = usePageLinks(documentId, camera);
 

@@ -1,5 +1,6 @@
 import BookmarksButton from 'components/Bookmarks/BookmarksButton';
 import ListButton from 'components/MarkupsList/ListButton';
+import ViewerCheckoutButton from 'components/Projects/ViewerCheckoutButton';
 import SearchButton from 'components/Search/SearchButton';
 import ShareButton from 'components/Share/ShareButton';
 import ThumbnailsButton from 'components/Thumbnails/ThumbnailsButton';
@@ -16,4 +17,7 @@ export const HEADER_ACTIONS = {
 };
 
 /** Labelled buttons at the end of the header. Each receives `{documentId}`. */
-export const HEADER_PRIMARY_ACTIONS = {share: ShareButton};
+export const HEADER_PRIMARY_ACTIONS = {
+  checkout: ViewerCheckoutButton,
+  share: ShareButton,
+};

@@ -1,0 +1,149 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {z} from 'zod';
+import Badge from 'common/Badge';
+import Button from 'common/Button';
+import Dialog from 'common/Dialog';
+import ErrorBanner from 'common/ErrorBanner';
+import FormField from 'common/FormField';
+import IconButton from 'common/IconButton';
+import ListRow from 'common/ListRow';
+import {useActionForm} from 'hooks/useActionForm';
+import {projectErrors, projectsText} from 'localization/projects';
+import {selectUser} from 'store/account/selectors';
+import {addMember, removeMember} from 'store/projects/thunks';
+import {spacing} from 'theme';
+import MemberAvatar from '../MemberAvatar';
+import {useProfile} from '../useProfile';
+import {ProjectConfirmDialog} from './DocumentDialogs';
+
+const memberSchema = z.object({
+  email: z.string().trim().pipe(z.email(projectsText.invalidEmail)),
+});
+
+function AddMemberForm({projectId}) {
+  const dispatch = useDispatch();
+  const form = useActionForm({
+    schema: memberSchema,
+    defaultValues: {email: ''},
+    async onSubmit({email}) {
+      await dispatch(addMember(projectId, email));
+      form.reset();
+    },
+  });
+
+  return (
+    <>
+      <View style={styles.form}>
+        <View style={styles.field}>
+          <FormField
+            control={form.control}
+            name="email"
+            label={projectsText.memberEmail}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={form.submit}
+          />
+        </View>
+        <Button
+          label={projectsText.addMember}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+          style={styles.submit}
+        />
+      </View>
+      <ErrorBanner error={form.error} messages={projectErrors} />
+    </>
+  );
+}
+
+function MemberRow({project, memberId}) {
+  const userId = useSelector(state => selectUser(state)?.id);
+  const name = useProfile(memberId)?.displayName ?? projectsText.unknownMember;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isSelf = memberId === userId;
+  const confirmRemoval = () => setIsConfirming(true);
+
+  function renderTrailing() {
+    if (memberId === project.adminId) {
+      return <Badge label={projectsText.administrator} style={styles.badge} />;
+    }
+    if (isSelf) {
+      return (
+        <Button
+          variant="ghost"
+          label={projectsText.leave}
+          onPress={confirmRemoval}
+        />
+      );
+    }
+    return (
+      userId === project.adminId && (
+        <IconButton
+          icon={UserMinus}
+          label={projectsText.removeMember(name)}
+          onPress={confirmRemoval}
+        />
+      )
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        title={isSelf ? projectsText.you(name) : name}
+        leading={<MemberAvatar userId={memberId} size={36} />}
+        trailing={renderTrailing()}
+      />
+      {isConfirming && (
+        <ProjectConfirmDialog
+          title={
+            isSelf
+              ? projectsText.leaveTitle(project.name)
+              : projectsText.removeMemberTitle(name)
+          }
+          message={
+            isSelf
+              ? projectsText.leaveMessage
+              : projectsText.removeMemberMessage
+          }
+          confirmLabel={isSelf ? projectsText.leave : projectsText.remove}
+          isDestructive
+          createThunk={() => removeMember(project.id, memberId)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function MembersDialog({project, onClose}) {
+  const isAdmin = useSelector(
+    state => selectUser(state)?.id === project.adminId,
+  );
+  return (
+    <Dialog
+      title={projectsText.members}
+      subtitle={project.name}
+      onClose={onClose}>
+      {isAdmin && <AddMemberForm projectId={project.id} />}
+      <View>
+        {project.memberIds.map(memberId => (
+          <MemberRow key={memberId} project={project} memberId={memberId} />
+        ))}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  field: {flex: 1},
+  // Level with the input, below the field's label.
+  submit: {marginTop: 26},
+  badge: {alignSelf: 'center'},
+});

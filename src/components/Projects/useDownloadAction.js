@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {z} from 'zod';
+import PromptDialog from 'common/PromptDialog';
+import {showErrorToast} from 'common/Toast';
+import {useAsyncAction} from 'hooks/useAsyncAction';
+import {commonText} from 'localization/common';
+import {projectErrors, projectsText} from 'localization/projects';
+
+const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
+const passwordSchema = z.string().min(1, commonText.required);
+
+/**
+ * `run(action)` awaits `action(password)`, which may download a PDF. If the PDF is protected,
+ * `passwordDialog` asks for its password and repeats the action. Other failures show as a toast.
+ */
+export function useDownloadAction(fileName, errorMessages = projectErrors) {
+  const [lockedAction, setLockedAction] = useState(null);
+  const {run, isBusy} = useAsyncAction(async action => {
+    try {
+      await action();
+    } catch (error) {
+      if (PASSWORD_ERROR_CODES.includes(error.code)) {
+        setLockedAction(() => action);
+      } else {
+        showErrorToast(error, errorMessages);
+      }
+    }
+  });
+
+  const passwordDialog = lockedAction && (
+    <PromptDialog
+      title={projectsText.passwordTitle}
+      message={projectsText.passwordMessage(fileName)}
+      label={projectsText.password}
+      submitLabel={projectsText.unlock}
+      schema={passwordSchema}
+      fieldProps={{isPassword: true}}
+      errorMessages={errorMessages}
+      onSubmit={lockedAction}
+      onClose={() => setLockedAction(null)}
+    />
+  );
+  return {run, isBusy, passwordDialog};
+}
