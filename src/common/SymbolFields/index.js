@@ -49,5 +49,5 @@ export default function SymbolFields({item, onChange}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  field: {flexGrow: 1, flexBasis: 120},
+  field: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
 });

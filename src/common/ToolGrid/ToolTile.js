@@ -5,6 +5,7 @@ import Touchable from 'common/Touchable';
 import {colors, radii, spacing} from 'theme';
 
 const PREVIEW_HEIGHT = 44;
+const LARGE_PREVIEW_HEIGHT = 64;
 
 /** A tool's picture over its name. `picture` replaces the preview, for a tile that is an action. */
 export default function ToolTile({
@@ -13,10 +14,12 @@ export default function ToolTile({
   picture,
   width,
   isSelected,
+  isLarge = false,
   isLabelHidden = false,
   style,
   ...touchableProps
 }) {
+  const height = isLarge ? LARGE_PREVIEW_HEIGHT : PREVIEW_HEIGHT;
   const isWide = tool?.template.type === 'stamp';
   return (
     <Touchable
@@ -25,6 +28,7 @@ export default function ToolTile({
       style={[
         styles.tile,
         {width},
+        isLarge && styles.large,
         isLabelHidden && styles.pictureOnly,
         isSelected && styles.selected,
         style,
@@ -33,16 +37,16 @@ export default function ToolTile({
       {picture ?? (
         <MarkupPreview
           tool={tool}
-          width={isWide ? width - spacing.lg : PREVIEW_HEIGHT + spacing.md}
-          height={PREVIEW_HEIGHT}
+          width={isWide ? width - spacing.lg : height + spacing.md}
+          height={height}
         />
       )}
       {!isLabelHidden && (
         <Text
-          variant="rail"
+          variant={isLarge ? 'caption' : 'rail'}
+          weight={isLarge ? 'medium' : undefined}
           align="center"
-          numberOfLines={2}
-          style={styles.label}>
+          numberOfLines={2}>
           {label}
         </Text>
       )}
@@ -64,11 +68,16 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  large: {
+    minHeight: 128,
+    gap: spacing.md,
+    paddingTop: 20,
+    paddingBottom: spacing.md,
+  },
   pictureOnly: {minHeight: 0, paddingTop: spacing.sm},
   selected: {
     borderColor: colors.accent,
     backgroundColor: colors.accentWash,
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
   },
-  label: {lineHeight: 15},
 });

@@ -66,14 +66,17 @@ export default function DetailsTab({documentId, markup, isEditable}) {
       />
       <StatusPicker documentId={documentId} markupIds={[markup.id]} />
       {isEditable && (
-        <TextField
-          label={detailsText.subject}
-          maxLength={MAX_SUBJECT_LENGTH}
-          value={markup.subject}
-          onChangeText={text => editField('subject', text)}
-        />
+        <View style={styles.row}>
+          <TextField
+            style={styles.subject}
+            label={detailsText.subject}
+            maxLength={MAX_SUBJECT_LENGTH}
+            value={markup.subject}
+            onChangeText={text => editField('subject', text)}
+          />
+          {isPunchItem && <View style={styles.code}>{symbolFields}</View>}
+        </View>
       )}
-      {isPunchItem && symbolFields}
       <ReplyThread documentId={documentId} markupId={markup.id} />
     </>
   );
@@ -81,5 +84,8 @@ export default function DetailsTab({documentId, markup, isEditable}) {
 
 const styles = StyleSheet.create({
   section: {gap: spacing.xs},
+  row: {flexDirection: 'row', gap: spacing.md},
+  subject: {flex: 2},
+  code: {flex: 1},
   comment: {maxHeight: 220},
 });

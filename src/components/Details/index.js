@@ -7,6 +7,7 @@ import MarkupPreview from 'common/MarkupPreview';
 import Panel from 'common/Panel';
 import ReplyComposer from 'common/Replies/ReplyComposer';
 import SegmentedControl from 'common/SegmentedControl';
+import {useLayout} from 'hooks/useLayout';
 import {detailsText} from 'localization/details';
 import {getMarkupTitle, reviewText} from 'localization/review';
 import {selectEditableSelection, selectSelection} from 'store/viewer/selectors';
@@ -39,6 +40,7 @@ function getHeading(selection) {
 /** The properties of the selected markups. */
 export default function DetailsPanel({documentId}) {
   const dispatch = useDispatch();
+  const {isLandscape, isPortrait, isPhone} = useLayout();
   const selection = useSelector(
     state => selectSelection(state, documentId),
     shallowEqual,
@@ -72,47 +74,51 @@ export default function DetailsPanel({documentId}) {
     );
   }
 
+  const tabs = editable.length > 0 && (
+    <SegmentedControl
+      label={detailsText.tabs}
+      options={TABS}
+      value={tab}
+      onChange={setChosenTab}
+      style={isPortrait && styles.titleBarTabs}
+    />
+  );
+  const composer = markup && tab === 'details' && (
+    <ReplyComposer
+      documentId={documentId}
+      markupId={markup.id}
+      onSent={() => scrollRef.current?.scrollToEnd()}
+    />
+  );
+
+  // A docked panel is short, so only the side panel keeps both the tabs and the composer in rows of their own.
   return (
     <Panel
       {...getHeading(selection)}
       isScrollable={false}
       onClose={() => dispatch(panelClosed())}
-      header={
-        editable.length > 0 && (
-          <SegmentedControl
-            label={detailsText.tabs}
-            options={TABS}
-            value={tab}
-            onChange={setChosenTab}
-          />
-        )
-      }
-      footer={
-        markup &&
-        tab === 'details' && (
-          <ReplyComposer
-            documentId={documentId}
-            markupId={markup.id}
-            onSent={() => scrollRef.current?.scrollToEnd()}
-          />
-        )
-      }>
+      actions={isPortrait && tabs}
+      header={isLandscape && tabs}
+      footer={!isPhone && composer}>
       <ScrollView
         key={`${tab} ${markup?.id}`}
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
+        {isPhone && tabs}
         <AccessNotice
           documentId={documentId}
           selection={selection}
           editableCount={editable.length}
         />
         {renderTab()}
+        {isPhone && composer}
       </ScrollView>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  titleBarTabs: {width: 240, marginRight: spacing.sm},
   content: {gap: spacing.lg, paddingHorizontal: 20, paddingBottom: spacing.lg},
 });

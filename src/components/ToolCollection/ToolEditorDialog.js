@@ -52,7 +52,10 @@ export default function ToolEditorDialog({
     setValue(name, value, {shouldDirty: true});
 
   async function saveTool() {
-    const fields = {label: label.trim(), template};
+    const fields = {
+      label: label.trim(),
+      template: {...template, subject: template.subject.trim() || label.trim()},
+    };
     if (tool.id) {
       await dispatch(updateTool(targetSet, {id: tool.id, ...fields}));
     } else {
@@ -99,6 +102,7 @@ export default function ToolEditorDialog({
         <FormField
           control={control}
           name="subject"
+          placeholder={label}
           label={detailsText.subject}
           maxLength={MAX_SUBJECT_LENGTH}
         />

@@ -18,6 +18,8 @@ import NewToolDialog from './NewToolDialog';
 import {showToolsError} from './showToolsError';
 import ToolSetHeader from './ToolSetHeader';
 
+const LARGE_TILE_WIDTH = 132;
+
 /**
  * Every set with its tools, which can be dragged. A tap edits a tool unless `getTileProps(tool)` is given.
  * `addSet` is the result of `useAddToolSet`. Other props go to ToolGrid.
@@ -55,6 +57,7 @@ export default function ToolSetList({
         style={styles.cell}>
         {isPlaceholder ? (
           <ToolTile
+            isLarge={!isCompact}
             label={toolsText.newTool}
             aria-label={toolsText.newToolIn(toolSet.name)}
             picture={<Icon icon={Plus} color={colors.textSecondary} />}
@@ -64,6 +67,7 @@ export default function ToolSetList({
           />
         ) : (
           <ToolTile
+            isLarge={!isCompact}
             tool={tool}
             width={width}
             onPress={() => setEditing({tool, setId: toolSet.id})}
@@ -83,6 +87,7 @@ export default function ToolSetList({
         }>
         {scrollProps => (
           <ToolGrid
+            minTileWidth={isCompact ? undefined : LARGE_TILE_WIDTH}
             sections={sections}
             renderTile={renderTile}
             renderHeader={({toolSet, index}) => (

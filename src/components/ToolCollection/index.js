@@ -39,7 +39,7 @@ export default function ToolCollection() {
       isScrollable={false}>
       <ToolSetList
         addSet={addSet}
-        minTileWidth={isPhone ? 100 : 120}
+        isCompact={isPhone}
         sidePadding={LIST_OVERHANG}
         style={styles.list}
         ListFooterComponent={

@@ -9,7 +9,7 @@ export function createSymbolDraft(label, {symbol, color, size}) {
   const {template} = applyStyle(createCustomSymbolTool({label, symbol, size}), {
     color,
   });
-  return {label, template};
+  return {label, template: {...template, subject: ''}};
 }
 
 /** Resolves an unsaved tool, named after the SVG file that the user picks. */
