@@ -1,3 +1,4 @@
+import {extractAnnotationFile} from './annotations/extractAnnotationFile';
 import {exportPdf} from './export/exportPdf';
 import {inspect} from './inspect/inspect';
 import {validateFile} from './inspect/validateFile';
@@ -19,6 +20,7 @@ export const handlers = {
   editOutline,
   editPages,
   exportPdf,
+  extractAnnotationFile,
   extractPage,
   flattenPhoto,
   initialize,

@@ -1,4 +1,5 @@
 import {formatCount, formatFileSize} from './format';
+import {pdfErrors} from './pdf';
 
 export const exportText = {
   share: 'Share',
@@ -45,7 +46,10 @@ export const exportText = {
   progress: 'Export progress',
   missingCharacters: characters =>
     `Keelmark has no PDF font for ${characters.slice(0, 5).join(' ')}, so those characters show as boxes.`,
-  flattenedFileName: name => `${name} (flattened)`,
+  pdfFileName: name => `${name}.pdf`,
+  flattenedFileName: name => `${name} (flattened).pdf`,
+  annotationFiles: 'Files in the PDF',
+  openFile: name => `Open ${name}`,
   statusSetBy: (state, authorName) => `${state} set by ${authorName}`,
 
   report: 'Report',
@@ -67,8 +71,8 @@ export const exportText = {
   defaultReportTitle: 'Field report',
   paperSize: 'Paper size',
   paperSizes: {letter: 'Letter', a4: 'A4'},
-  reportFileName: (name, title) => `${name} - ${title}`,
-  csvFileName: name => `${name} - Markups`,
+  reportFileName: (name, title) => `${name} - ${title}.pdf`,
+  csvFileName: name => `${name} - Markups.csv`,
 };
 
 export const reportText = {
@@ -95,6 +99,8 @@ export const reportText = {
 };
 
 export const exportErrors = {
+  ...pdfErrors,
+  damagedAttachment: 'This file is damaged inside the PDF and can’t be opened.',
   exportTooLarge: ({maxSizeBytes}) =>
     `Photos and videos add up to more than ${formatFileSize(maxSizeBytes)}. Leave out the videos or choose fewer pages.`,
   mediaUnavailable:

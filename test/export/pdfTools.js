@@ -1,4 +1,4 @@
-// Independent readers of exported files: qpdf and Poppler.
+// Independent readers of exported files: qpdf, Poppler and pdf.js.
 import {execFileSync, spawnSync} from 'node:child_process';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
@@ -80,6 +80,16 @@ export function renderWithPoppler(
     ...['-f', String(pageNumber), ...areaOptions, path],
   ]);
   return PNG.sync.read(png);
+}
+
+export function renderWithPdfjs(bytes) {
+  const script = join(__dirname, 'renderWithPdfjs.mjs');
+  return PNG.sync.read(
+    execFileSync(process.execPath, [script], {
+      input: bytes,
+      maxBuffer: MAX_OUTPUT_BYTES,
+    }),
+  );
 }
 
 export function getPixel({width, data}, x, y) {

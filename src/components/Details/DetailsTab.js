@@ -8,6 +8,7 @@ import Text from 'common/Text';
 import TextField from 'common/TextField';
 import MeasurementDetails from 'components/Measure/MeasurementDetails';
 import AttachmentStrip from 'components/Media/AttachmentStrip';
+import AnnotationFiles from 'components/Share/AnnotationFiles';
 import {detailsText} from 'localization/details';
 import {MAX_COMMENT_LENGTH, MAX_SUBJECT_LENGTH} from 'markup/schemas';
 import {spacing} from 'theme';
@@ -59,6 +60,7 @@ export default function DetailsTab({documentId, markup, isEditable}) {
           </Text>
         </View>
       )}
+      <AnnotationFiles documentId={documentId} markup={markup} />
       <AttachmentStrip
         documentId={documentId}
         markup={markup}

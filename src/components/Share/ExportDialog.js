@@ -6,11 +6,8 @@ import {showErrorToast, showToast} from 'common/Toast';
 import {useAsyncAction} from 'hooks/useAsyncAction';
 import {commonText} from 'localization/common';
 import {exportErrors, exportText} from 'localization/export';
-import {pdfErrors} from 'localization/pdf';
 import {deliverExport} from 'store/export/thunks';
 import ExportProgress from './ExportProgress';
-
-const ERROR_MESSAGES = {...pdfErrors, ...exportErrors};
 
 /**
  * Shows `children`, the options, then the progress, then hands the file to the system.
@@ -47,7 +44,7 @@ export default function ExportDialog({
       showToast({tone: 'warning', text});
     }
     dispatch(deliverExport(file)).catch(deliveryError =>
-      showErrorToast(deliveryError, ERROR_MESSAGES),
+      showErrorToast(deliveryError, exportErrors),
     );
   }
 
@@ -58,7 +55,7 @@ export default function ExportDialog({
       hasUnsavedInput={isExporting}
       onClose={onClose}
       onClosed={deliverFile}
-      header={error && <ErrorBanner error={error} messages={ERROR_MESSAGES} />}
+      header={error && <ErrorBanner error={error} messages={exportErrors} />}
       actions={[
         {label: commonText.cancel, variant: 'secondary', onPress: onClose},
         !isExporting && {...submitButton, onPress: handleSubmit(run)},

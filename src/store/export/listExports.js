@@ -92,8 +92,7 @@ export const createReportExport =
     );
     return {
       path,
-      name: exportText.reportFileName(report.documentName, report.title),
-      extension: 'pdf',
+      fileName: exportText.reportFileName(report.documentName, report.title),
       mimeType: PDF_MIME_TYPE,
       missingCharacters,
     };
@@ -112,8 +111,9 @@ export const createCsvExport =
     );
     return {
       path,
-      name: exportText.csvFileName(selectDocument(getState(), documentId).name),
-      extension: 'csv',
+      fileName: exportText.csvFileName(
+        selectDocument(getState(), documentId).name,
+      ),
       mimeType: 'text/csv',
       missingCharacters: [],
     };

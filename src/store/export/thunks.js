@@ -108,29 +108,24 @@ export const createPdfExport =
     );
     return {
       path,
-      name:
+      fileName:
         options.format === 'flattened'
           ? exportText.flattenedFileName(name)
-          : name,
-      extension: 'pdf',
+          : exportText.pdfFileName(name),
       mimeType: PDF_MIME_TYPE,
-      isPrintJob,
+      printJobName: isPrintJob ? name : null,
       missingCharacters,
     };
   };
 
 /** Hands an exported file to the share sheet or the print dialog, then removes it. */
 export const deliverExport =
-  ({path, name, extension, mimeType, isPrintJob}) =>
+  ({path, fileName, mimeType, printJobName}) =>
   async (dispatch, getState, {fileSystem, printer, shareSheet}) => {
     try {
-      await (isPrintJob
-        ? printer.printFile({path, jobName: name})
-        : shareSheet.shareFile({
-            path,
-            fileName: `${name}.${extension}`,
-            mimeType,
-          }));
+      await (printJobName
+        ? printer.printFile({path, jobName: printJobName})
+        : shareSheet.shareFile({path, fileName, mimeType}));
     } finally {
       await fileSystem.remove(path);
     }
