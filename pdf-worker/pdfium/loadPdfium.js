@@ -1,4 +1,5 @@
 import {init} from '@embedpdf/pdfium';
+import {installSubstituteFonts} from './substituteFonts';
 
 let pdfiumPromise = null;
 
@@ -7,6 +8,7 @@ async function initializePdfium(host) {
   // Without locateFile the library resolves its file name against import.meta.url.
   const pdfium = await init({wasmBinary, locateFile: name => name});
   pdfium.PDFiumExt_Init();
+  installSubstituteFonts(pdfium);
   return pdfium;
 }
 

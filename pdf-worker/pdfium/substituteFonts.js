@@ -1,4 +1,5 @@
 // PDFium has built-in Latin substitutes for fonts that a PDF does not embed. The others are worker assets.
+import {convertWoffToSfnt} from './convertWoffToSfnt';
 
 // By Windows character set, as in fpdf_sysfontinfo.h.
 const FONT_NAMES_BY_CHARSET = {
@@ -41,7 +42,7 @@ export function installSubstituteFonts(pdfium) {
     version: 1,
     release: 0,
     enumFonts: 0,
-    mapFont: runtime.addFunction(mapFont, 'iiiiiii'),
+    mapFont: runtime.addFunction(mapFont, 'iiiiiiii'),
     getFont: 0,
     getFontData: runtime.addFunction(getFontData, 'iiiiii'),
     getFaceName: 0,
@@ -57,10 +58,8 @@ export function installSubstituteFonts(pdfium) {
 export async function loadRequestedFonts(host) {
   const charsets = [...requestedCharsets];
   for (const charset of charsets) {
-    fontBytesByCharset.set(
-      charset,
-      await host.readAsset(FONT_NAMES_BY_CHARSET[charset]),
-    );
+    const woffBytes = await host.readAsset(FONT_NAMES_BY_CHARSET[charset]);
+    fontBytesByCharset.set(charset, convertWoffToSfnt(woffBytes));
     requestedCharsets.delete(charset);
   }
   return charsets.length > 0;

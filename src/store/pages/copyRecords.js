@@ -1,12 +1,18 @@
-// Copies the records of pages that are inserted from other documents. Copies get new ids and keep their authors.
+// Copies the records of pages that are inserted from other documents. Copies get new ids and keep their authors' names.
 import {createId} from 'services/createId';
 import {selectUser} from 'store/account/selectors';
+import {selectDocument} from 'store/documents/selectors';
 import {
   CUSTOM_FIELD_PREFIX,
   getCustomField,
   selectCustomColumns,
 } from 'store/markupsList/customColumns';
 import {createAuthorship} from 'store/records/createStep';
+import {
+  clearPending,
+  isProjectDocument,
+  mapRecords,
+} from 'store/records/pendingRecords';
 import {
   selectAttachmentsByMarkup,
   selectContent,
@@ -157,7 +163,7 @@ export function copyRecords(state, documentId, copiedPages, newStructure) {
     copyPageRecords(state, page, newStructure, authorship),
   );
   const listRecords = kind => copies.flatMap(records => records[kind]);
-  return {
+  const recordsByKind = {
     markups: renumberPunchItems(
       listRecords('markups'),
       selectContent(state, documentId).lastPunchNumber,
@@ -170,4 +176,12 @@ export function copyRecords(state, documentId, copiedPages, newStructure) {
       authorship,
     ),
   };
+  // The server accepts a record only from its author.
+  const owner = isProjectDocument(selectDocument(state, documentId))
+    ? {authorId: authorship.authorId}
+    : {};
+  return mapRecords(recordsByKind, record => ({
+    ...clearPending(record),
+    ...owner,
+  }));
 }

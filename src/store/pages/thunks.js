@@ -14,8 +14,16 @@ import {runPdfEdit} from 'store/pdf/runPdfEdit';
 import {getPdfSource} from 'store/pdf/source';
 import {listStorageEntries, RECORD_KINDS} from 'store/records/collections';
 import {createTombstone} from 'store/records/createStep';
-import {historyCleared, recordsReceived} from 'store/records/reducer';
-import {saveUnsavedRecords} from 'store/records/saveRecords';
+import {
+  isProjectDocument,
+  markPendingIfShared,
+} from 'store/records/pendingRecords';
+import recordsReducer, {
+  historyCleared,
+  recordsReceived,
+  structureReplaced,
+} from 'store/records/reducer';
+import {saveUnsavedRecords, summarizeContent} from 'store/records/saveRecords';
 import {
   selectContent,
   selectForeignAnnotations,
@@ -24,7 +32,6 @@ import {
   selectStructure,
 } from 'store/records/selectors';
 import {copyRecords} from './copyRecords';
-import {countStagedMarkups} from './selectors';
 import {isCopiedPage} from './stagedPages';
 
 /** Throws unless the pages of a loaded document may be copied into another. */
@@ -125,8 +132,8 @@ const describeEdits = (structure, stagedPages) => (dispatch, getState) => {
 
 /** Returns tombstones for everything on the pages that `stagedPages` omits. */
 function listTombstones(state, documentId, stagedPages) {
-  // The server purges a shared document's records at check-in; until then, undoing the checkout brings them back.
-  if (selectDocument(state, documentId).remote) {
+  // The server purges a project document's records at check-in; until then, undoing the checkout brings them back.
+  if (isProjectDocument(selectDocument(state, documentId))) {
     return {};
   }
   const keptIds = new Set(stagedPages.map(({id}) => id));
@@ -164,19 +171,24 @@ const commitPages =
       stagedPages.filter(isCopiedPage),
       structure,
     );
-    const recordsByKind = Object.fromEntries(
-      RECORD_KINDS.map(kind => [
-        kind,
-        [...(tombstones[kind] ?? []), ...copies[kind]],
-      ]),
+    const recordsByKind = markPendingIfShared(
+      state,
+      documentId,
+      Object.fromEntries(
+        RECORD_KINDS.map(kind => [
+          kind,
+          [...(tombstones[kind] ?? []), ...copies[kind]],
+        ]),
+      ),
     );
+    const reception = recordsReceived({documentId, recordsByKind});
+    const records = [
+      structureReplaced({documentId, structure}),
+      reception,
+    ].reduce(recordsReducer, state.records);
     const fields = {
       ...revisionFields,
-      markupCount: countStagedMarkups(state, stagedPages),
-      lastPunchNumber: copies.markups.reduce(
-        (max, markup) => Math.max(max, markup.properties.punchNumber ?? 0),
-        selectContent(state, documentId).lastPunchNumber,
-      ),
+      ...summarizeContent({...state, records}, documentId),
     };
     const relatedEntries = listStorageEntries(documentId, recordsByKind);
     try {
@@ -187,7 +199,7 @@ const commitPages =
       await dispatch(removeFiles(listRevisionPaths(fields)));
       throw error;
     }
-    dispatch(recordsReceived({documentId, recordsByKind}));
+    dispatch(reception);
     // An undo step could refer to a page that is gone.
     dispatch(historyCleared({documentId}));
   };
