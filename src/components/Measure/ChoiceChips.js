@@ -8,6 +8,7 @@ export default function ChoiceChips({
   options,
   value,
   onChange,
+  chipStyle,
   children,
 }) {
   return (
@@ -19,6 +20,7 @@ export default function ChoiceChips({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={chipStyle}
         />
       ))}
       {children}

@@ -33,6 +33,7 @@ export default function PresetPicker({
 }) {
   const [group, setGroup] = useState(() => findGroup(scaleLabel, format));
   const presets = SCALE_PRESETS[group];
+  const chipStyle = group === 'architectural' ? styles.wideChip : styles.chip;
 
   function choosePreset(label) {
     const preset = presets.find(candidate => candidate.label === label);
@@ -52,8 +53,13 @@ export default function PresetPicker({
         label={measureText.presets}
         options={presets.map(({label}) => ({value: label, label}))}
         value={scaleLabel}
+        chipStyle={chipStyle}
         onChange={choosePreset}>
-        <Chip label={measureText.customScale} onPress={onChooseCustom} />
+        <Chip
+          label={measureText.customScale}
+          onPress={onChooseCustom}
+          style={chipStyle}
+        />
       </ChoiceChips>
       <Text variant="caption" isSecondary>
         {measureText.presetCaution(getPaperSize(page))}
@@ -62,4 +68,9 @@ export default function PresetPicker({
   );
 }
 
-const styles = StyleSheet.create({section: {gap: spacing.sm}});
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  // Equal widths line the presets up in two or three columns of the side panel.
+  chip: {minWidth: 94},
+  wideChip: {minWidth: 145},
+});

@@ -8,10 +8,18 @@ import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import FloatingBar from 'components/Viewer/Sheet/FloatingBar';
 import {measureText} from 'localization/measure';
-import {formatMeasurement} from 'markup/measurement/measure';
+import {formatMeasurement, getQuantities} from 'markup/measurement/measure';
 import {SCALE_PANEL} from 'store/measure/slice';
 import {panelOpened} from 'store/viewer/slice';
 import {colors, sizes, spacing, tones} from 'theme';
+
+/** A volume has no depth while its outline is being drawn, so it shows its area. */
+function formatValue(markup, calibration) {
+  const {problem, area} = getQuantities(markup, calibration);
+  return problem === 'noDepth'
+    ? area.text
+    : formatMeasurement(markup, calibration);
+}
 
 /** Shows the value of `markup` (which may be null) beside the scale that it is measured at. */
 export default function ScaleBar({markup, calibration}) {
@@ -27,7 +35,7 @@ export default function ScaleBar({markup, calibration}) {
       {markup && calibration && (
         <>
           <Text variant="subheading" style={styles.value}>
-            {formatMeasurement(markup, calibration)}
+            {formatValue(markup, calibration)}
           </Text>
           <View style={styles.divider} />
         </>

@@ -29,7 +29,7 @@ export const CALIBRATION_TOOL = {
     type: 'line',
     style: {
       color: MARKUP_COLORS.blue,
-      width: 1,
+      width: 2.5,
       startStyle: 'butt',
       endStyle: 'butt',
     },
