@@ -1,7 +1,8 @@
 import {memo, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from 'hooks/useServices';
+import {selectDocument} from 'store/documents/selectors';
 import {reportBackgroundError} from 'store/pdf/source';
 import {extractPageFile} from 'store/pdf/thunks';
 import {colors} from 'theme';
@@ -11,6 +12,8 @@ import Layer from '../layers/Layer';
 const LONG_SIDE = 512;
 // Mounting and unmounting the native view is costly, so flipping through pages skips it.
 const DWELL_MS = 4000;
+// Extracting a page parses the whole file, and a zoom would wait for that.
+const MAX_PREPARED_FILE_BYTES = 10_000_000;
 
 /** The paper, and on it the platform's own rendering, which shows wherever the worker's image is missing. */
 function PageLayer({documentId, pageId, pageSize, isNeededNow}) {
@@ -18,7 +21,16 @@ function PageLayer({documentId, pageId, pageSize, isNeededNow}) {
   const {PdfPageView} = useServices();
   const [file, setFile] = useState(null);
 
+  const shouldExtract = useSelector(
+    state =>
+      isNeededNow ||
+      selectDocument(state, documentId)?.sizeBytes <= MAX_PREPARED_FILE_BYTES,
+  );
+
   useEffect(() => {
+    if (!shouldExtract) {
+      return undefined;
+    }
     const controller = new AbortController();
     const timer = setTimeout(
       () =>
@@ -31,7 +43,7 @@ function PageLayer({documentId, pageId, pageSize, isNeededNow}) {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [dispatch, documentId, pageId, isNeededNow]);
+  }, [dispatch, documentId, pageId, shouldExtract, isNeededNow]);
 
   const scale = LONG_SIDE / Math.max(pageSize.width, pageSize.height);
   const width = Math.max(1, Math.round(pageSize.width * scale));

@@ -1,0 +1,132 @@
+import {createSampleDrawings} from '../dev/sampleDrawings/index.js';
+import {openDocument} from './support/documents';
+import {expect, test} from './support/fixtures';
+import {findColorCenter} from './support/pixels';
+import {shareAndReadAnnotations} from './support/sharedPdf';
+import {dispatchTouch, dragStylus} from './support/touch';
+import {
+  chooseTool,
+  convertToWindow,
+  dragOnSheet,
+  dragStylusOnSheet,
+  getSheet,
+  getSheetTransform,
+  openInViewer,
+  pinchSheet,
+  tapSheet,
+  waitForSheet,
+} from './support/viewer';
+
+const ELEVATION_MARKER = [918, 1053];
+
+const expectSheet = (page, label) =>
+  expect(getSheet(page)).toHaveAccessibleName(`Sheet ${label}`);
+
+test.beforeEach(async ({page, account}) => {
+  await openInViewer(page, account, await createSampleDrawings());
+});
+
+test('a document reopens at the sheet and view where it was left', async ({
+  page,
+}) => {
+  await page.getByRole('button', {name: 'Go to page'}).click();
+  await page.getByRole('searchbox').fill('e-101');
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pinchSheet(page, [600, 500], 4);
+  const {left, top, scale} = await getSheetTransform(page);
+
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await openDocument(page, 'Plans');
+
+  await expectSheet(page, 'E101');
+  expect(await getSheetTransform(page)).toEqual({
+    left,
+    top,
+    scale: expect.closeTo(scale),
+  });
+});
+
+test('a link leads to its sheet and offers the way back', async ({page}) => {
+  await tapSheet(page, ELEVATION_MARKER);
+  await expectSheet(page, 'A201');
+
+  await page.getByRole('button', {name: 'Back to A101'}).click();
+
+  await expectSheet(page, 'A101');
+});
+
+test('a double tap zooms in about the tapped point', async ({page}) => {
+  const before = await getSheetTransform(page);
+  const [[x, y]] = await convertToWindow(page, [[400, 1000]]);
+
+  await page.mouse.dblclick(x, y);
+
+  await expect
+    .poll(async () => (await getSheetTransform(page)).scale)
+    .toBeCloseTo(before.scale * 3);
+  const [[zoomedX, zoomedY]] = await convertToWindow(page, [[400, 1000]]);
+  expect(Math.hypot(zoomedX - x, zoomedY - y)).toBeLessThan(3);
+});
+
+test('a second finger cancels the stroke just begun', async ({page}) => {
+  await chooseTool(page, 'Pen');
+
+  await dispatchTouch(page, 'touchStart', [[500, 400]]);
+  await dispatchTouch(page, 'touchMove', [[540, 400]]);
+  await expect(page.getByTestId('draft-layer')).toBeVisible();
+  await dispatchTouch(page, 'touchStart', [
+    [540, 400],
+    [700, 400],
+  ]);
+  await dispatchTouch(page, 'touchEnd', []);
+
+  await expect(page.getByTestId('draft-layer')).toBeHidden();
+  await expect(page.getByRole('button', {name: 'Undo'})).toBeDisabled();
+});
+
+test.describe('once a stylus has been used', () => {
+  test.beforeEach(async ({page}) => {
+    await dragStylusOnSheet(page, [
+      [500, 400],
+      [600, 500],
+    ]);
+    await chooseTool(page, 'Pen', 'Pen');
+  });
+
+  test('fault case 14: a resting palm neither draws nor moves the sheet', async ({
+    page,
+  }) => {
+    const before = await getSheetTransform(page);
+
+    await dispatchTouch(page, 'touchStart', [[900, 600]]);
+    await dragStylus(page, [
+      [500, 400],
+      [700, 400],
+    ]);
+    await dispatchTouch(page, 'touchMove', [[920, 600]]);
+    await dispatchTouch(page, 'touchEnd', []);
+
+    expect(await getSheetTransform(page)).toEqual(before);
+    expect(await findColorCenter(page, 'red', [600, 400], 150)).toEqual([
+      expect.closeTo(600, 0),
+      expect.closeTo(400, 0),
+    ]);
+    expect((await shareAndReadAnnotations(page)).flat()).toHaveLength(1);
+  });
+
+  test('a finger pans instead of drawing', async ({page}) => {
+    const before = await getSheetTransform(page);
+
+    await dragOnSheet(page, [
+      [800, 600],
+      [900, 600],
+    ]);
+
+    await waitForSheet(page);
+    expect((await getSheetTransform(page)).left).toBeGreaterThan(
+      before.left + 40,
+    );
+    await expect(page.getByRole('button', {name: 'Undo'})).toBeDisabled();
+  });
+});
