@@ -1,3 +1,6 @@
+const {
+  startStorageProviders,
+} = require('../storageProviders/startStorageProviders');
 const {startFileServer} = require('./startFileServer');
 
 /**
@@ -5,4 +8,4 @@ const {startFileServer} = require('./startFileServer');
  * `async ({ports, dataDirectory}) => ({environment, secrets, close})`, where
  * `environment` and `secrets` hold the values that point the functions at it.
  */
-module.exports = [startFileServer];
+module.exports = [startFileServer, startStorageProviders];

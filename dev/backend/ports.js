@@ -19,7 +19,6 @@ function getPorts(basePort) {
     functions: basePort + 3,
     fileServer: basePort + 4,
     storageProviders: basePort + 5,
-    webdav: basePort + 6,
     firestoreWebsocket: basePort + 10,
     hub: basePort + 11,
     logging: basePort + 12,

@@ -2,6 +2,7 @@ import {browserLocalPersistence} from 'firebase/auth';
 import {createFirebaseServices} from 'services/firebase/createFirebaseServices';
 import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
 import {appleSignIn} from './standIns/appleSignIn';
+import {authBrowser} from './standIns/authBrowser';
 import DatePicker from './standIns/DatePicker';
 import {documentPicker} from './standIns/documentPicker';
 import {fileSystem} from './standIns/fileSystem';
@@ -26,6 +27,7 @@ export function createPreviewServices() {
 
   return {
     appleSignIn,
+    authBrowser,
     crashReporter: consoleCrashReporter,
     DatePicker,
     documentPicker,

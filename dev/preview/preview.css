@@ -46,3 +46,14 @@ body {
 text {
   white-space: pre;
 }
+
+.auth-browser {
+  border: 0;
+  border-radius: 12px;
+}
+
+.auth-browser iframe {
+  width: min(420px, 80vw);
+  height: 500px;
+  border: 0;
+}

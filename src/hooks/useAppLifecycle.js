@@ -1,8 +1,10 @@
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {launchApp, startAccountWatchers} from 'store/account/lifecycle';
 import {selectUser} from 'store/account/selectors';
 import {connectivityChanged} from 'store/network/slice';
+import {requestAllSyncs} from 'store/storageSync/scheduling';
 import {useServices} from './useServices';
 
 /** Launches the app, tracks connectivity, and runs background work while an account is open. */
@@ -23,4 +25,13 @@ export function useAppLifecycle() {
       return dispatch(startAccountWatchers());
     }
   }, [dispatch, userId]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(requestAllSyncs());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
 }

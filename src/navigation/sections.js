@@ -1,6 +1,8 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Building from 'lucide-react-native/icons/building-2';
 import Files from 'lucide-react-native/icons/files';
+import Plug from 'lucide-react-native/icons/plug';
+import Connections from 'components/Connections';
 import Documents from 'components/Documents';
 import MediaDocumentScreen from 'components/Media/MediaDocumentScreen';
 import Projects from 'components/Projects';
@@ -29,6 +31,12 @@ export const SECTIONS = [
     label: navigationText.tools,
     icon: BriefcaseBusiness,
     component: ToolCollection,
+  },
+  {
+    name: ROUTES.connections,
+    label: navigationText.connections,
+    icon: Plug,
+    component: Connections,
   },
 ];
 

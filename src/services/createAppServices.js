@@ -1,3 +1,4 @@
+import {createCoalescingRunner} from './createCoalescingRunner';
 import {createRecordStorage} from './createRecordStorage';
 import {createSerialQueue, createSerialQueues} from './createSerialQueue';
 import {createMediaStore} from './media/createMediaStore';
@@ -15,6 +16,8 @@ export function createAppServices(platformServices) {
     mediaWriteQueue: createSerialQueue(),
     projectSyncQueues: createSerialQueues(),
     importQueue: createSerialQueue(),
+    storagePasswords: new Map(),
+    storageSyncRunner: createCoalescingRunner(),
     toolSetWriteQueue: createSerialQueue(),
   };
 }

@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import account, {accountClosed} from './account/slice';
 import documentPreferences from './documents/preferences';
+import connections from './connections/slice';
 import documents from './documents/slice';
 import imports from './imports/slice';
 import measure from './measure/slice';
@@ -23,6 +24,7 @@ import viewer from './viewer/slice';
 const combinedReducer = combineReducers({
   account,
   documentPreferences,
+  connections,
   documents,
   imports,
   measure,

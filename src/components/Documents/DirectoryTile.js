@@ -7,6 +7,7 @@ import Menu from 'common/Menu';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {documentsText} from 'localization/documents';
+import {selectConnection} from 'store/connections/selectors';
 import {selectDocumentCounts} from 'store/documents/directoryTree';
 import {spacing} from 'theme';
 import {DIRECTORY_ACTIONS, getMenuItems} from './entryActions';
@@ -16,7 +17,14 @@ function DirectoryTile({directory, width, onOpen, onOpenDialog}) {
   const documentCount = useSelector(
     state => selectDocumentCounts(state)[directory.id] ?? 0,
   );
-  const {icon, subtitle} = getDirectoryAppearance(directory, {documentCount});
+  const lastSyncAt = useSelector(
+    state =>
+      selectConnection(state, directory.remote?.connectionId)?.lastSyncAt,
+  );
+  const {icon, subtitle} = getDirectoryAppearance(directory, {
+    documentCount,
+    lastSyncAt,
+  });
   const menuItems = getMenuItems(DIRECTORY_ACTIONS, directory, onOpenDialog);
 
   return (

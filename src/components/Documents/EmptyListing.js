@@ -1,8 +1,10 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Folder from 'lucide-react-native/icons/folder';
+import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import EmptyState from 'common/EmptyState';
+import {connectionsText} from 'localization/connections';
 import {documentsText} from 'localization/documents';
 
 export default function EmptyListing({
@@ -11,6 +13,7 @@ export default function EmptyListing({
   isInDirectory,
   onShowAll,
   onImport,
+  onConnect,
 }) {
   if (query !== '' || isFiltered) {
     return (
@@ -34,6 +37,13 @@ export default function EmptyListing({
       icon={isInDirectory ? Folder : FilePlus}
       message={isInDirectory ? documentsText.emptyFolder : documentsText.empty}
       action={{label: documentsText.importFirst, icon: Plus, onPress: onImport}}
+      secondaryAction={
+        !isInDirectory && {
+          label: connectionsText.connectStorage,
+          icon: Plug,
+          onPress: onConnect,
+        }
+      }
     />
   );
 }

@@ -1,9 +1,12 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import DeleteSyncedDialog from 'components/Connections/DeleteSyncedDialog';
+import {STORAGE_DOCUMENT_ACTIONS} from 'components/Connections/documentActions';
 import {PROJECT_DOCUMENT_ACTIONS} from 'components/Projects/documentActions';
 import {commonText} from 'localization/common';
 import {documentsText} from 'localization/documents';
+import {isStorageEntry} from 'store/storageSync/status';
 import {
   DeleteDirectoryDialog,
   DeleteDocumentDialog,
@@ -33,18 +36,34 @@ const DELETE = {
   isDestructive: true,
   hasDivider: true,
 };
+const DELETE_SYNCED = {
+  ...DELETE,
+  Dialog: DeleteSyncedDialog,
+  isAvailable: isStorageEntry,
+};
 
 export const DOCUMENT_ACTIONS = [
   ...PROJECT_DOCUMENT_ACTIONS,
+  ...STORAGE_DOCUMENT_ACTIONS,
   {...RENAME, Dialog: RenameDocumentDialog},
   {...MOVE, Dialog: MoveDocumentDialog},
-  {...DELETE, Dialog: DeleteDocumentDialog, isAvailable: isOutsideProject},
+  {
+    ...DELETE,
+    Dialog: DeleteDocumentDialog,
+    isAvailable: document => !document.remote,
+  },
+  DELETE_SYNCED,
 ];
 
 export const DIRECTORY_ACTIONS = [
   {...RENAME, Dialog: RenameDirectoryDialog},
   {...MOVE, Dialog: MoveDirectoryDialog},
-  {...DELETE, Dialog: DeleteDirectoryDialog},
+  {
+    ...DELETE,
+    Dialog: DeleteDirectoryDialog,
+    isAvailable: directory => !isStorageEntry(directory),
+  },
+  DELETE_SYNCED,
 ];
 
 /**

@@ -11,6 +11,7 @@ import UploadBanner from 'components/Media/UploadBanner';
 import {useBackHandler} from 'hooks/useBackHandler';
 import {useLayout} from 'hooks/useLayout';
 import {documentsText} from 'localization/documents';
+import {openSection, ROUTES} from 'navigation/routes';
 import {getDirectoryPath} from 'store/documents/directoryTree';
 import {listEntries, selectLibrary} from 'store/documents/listing';
 import {selectDocumentSortId} from 'store/documents/preferences';
@@ -130,6 +131,7 @@ export default function Documents({navigation, route}) {
             query={query.trim()}
             isFiltered={filterId !== 'all'}
             isInDirectory={Boolean(directory)}
+            onConnect={() => openSection(navigation, ROUTES.connections)}
             onShowAll={() => showDirectory(null)}
             onImport={startImport}
           />

@@ -3,13 +3,16 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import Folder from 'lucide-react-native/icons/folder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
+import {getSyncBadge, PROVIDER_ICONS} from 'components/Connections/appearance';
 import {getStatusBadge} from 'components/Projects/statusBadges';
+import {connectionsText} from 'localization/connections';
 import {documentsText} from 'localization/documents';
 import {mediaText} from 'localization/media';
 import {projectsText} from 'localization/projects';
 import {ROUTES} from 'navigation/routes';
 import {getProjectStatus} from 'store/projectSync/status';
 import {isProjectDocument} from 'store/records/pendingRecords';
+import {getSyncState, isStorageEntry} from 'store/storageSync/status';
 
 /**
  * How each `document.kind` is shown and opened. `placeholderIcon` stands in for a missing
@@ -36,6 +39,9 @@ export function getDocumentBadge(document, {isPhone}) {
   if (isProjectDocument(document)) {
     return getStatusBadge(getProjectStatus(document));
   }
+  if (isStorageEntry(document)) {
+    return getSyncBadge(getSyncState(document));
+  }
   if (document.isConflictCopy) {
     return getStatusBadge({name: 'conflict'});
   }
@@ -44,7 +50,14 @@ export function getDocumentBadge(document, {isPhone}) {
     : {icon: Tablet, label: documentsText.onThisTablet};
 }
 
-export function getDirectoryAppearance(directory, {documentCount}) {
+export function getDirectoryAppearance(directory, {documentCount, lastSyncAt}) {
+  if (isStorageEntry(directory) && directory.parentId === null) {
+    const {provider} = directory.remote;
+    return {
+      icon: PROVIDER_ICONS[provider],
+      subtitle: connectionsText.directorySummary(provider, lastSyncAt),
+    };
+  }
   if (directory.remote?.kind === 'project' && directory.parentId === null) {
     return {
       icon: Building,

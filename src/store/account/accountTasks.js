@@ -1,4 +1,5 @@
 import {watchFirestoreNetwork} from 'store/cloud/watchConnection';
+import {loadConnections} from 'store/connections/storage';
 import {loadDocumentPreferences} from 'store/documents/preferences';
 import {loadDocuments} from 'store/documents/thunks';
 import {loadMedia} from 'store/media/thunks';
@@ -11,12 +12,14 @@ import {
   watchProjectSync,
 } from 'store/projectSync/watchProjectSync';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
+import {watchStorageSync} from 'store/storageSync/watchStorageSync';
 import {loadToolPreferences} from 'store/tools/thunks';
 import {loadToolSets} from 'store/toolSets/storage';
 import {watchAuthSession} from './watchAuthSession';
 
 /** Thunks that read an account's stored records. They finish before its first screen, so they never use the network. */
 export const ACCOUNT_LOADERS = [
+  loadConnections,
   loadDocumentPreferences,
   loadDocuments,
   loadMedia,
@@ -33,6 +36,7 @@ export const ACCOUNT_WATCHERS = [
   watchOpenProjectDocument,
   watchProjects,
   watchProjectSync,
+  watchStorageSync,
   watchUnsavedRecords,
   watchUploads,
 ];

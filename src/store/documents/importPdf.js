@@ -7,7 +7,7 @@ import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
 const createDocument =
-  ({id, file, directoryId, ...options}) =>
+  ({id, file, directoryId, extraFields, ...options}) =>
   async (dispatch, getState, {pdfPasswords}) => {
     function saveRevision({fields, records}) {
       const now = Date.now();
@@ -22,6 +22,7 @@ const createDocument =
         lastViewport: null,
         remote: null,
         ...fields,
+        ...extraFields,
       };
       return dispatch(saveDocument(document, listStorageEntries(id, records)));
     }
@@ -41,7 +42,7 @@ const createDocument =
   };
 
 /**
- * Adds a picked file to the account's documents and resolves the document.
+ * Adds a picked file to the account's documents and resolves the document, which includes `extraFields`.
  * After a failure `file` is still at its path, so the caller can try again, with a password for example.
  */
 export const importPdf =

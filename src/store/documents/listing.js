@@ -6,6 +6,7 @@ import {
   sortByKey,
 } from 'localization/collation';
 import {isCheckedOut, needsAttention} from 'store/projectSync/status';
+import {hasSyncProblem} from 'store/storageSync/status';
 import {selectSortedDirectories} from './directoryTree';
 import {selectDirectoriesById, selectDocuments} from './selectors';
 
@@ -21,7 +22,10 @@ export const DOCUMENT_FILTERS = {
   },
   markedUp: {matches: document => document.markupCount > 0},
   checkedOut: {matches: isCheckedOut},
-  needsAttention: {matches: needsAttention, hasCount: true},
+  needsAttention: {
+    matches: document => needsAttention(document) || hasSyncProblem(document),
+    hasCount: true,
+  },
 };
 
 export const DOCUMENT_SORTS = {

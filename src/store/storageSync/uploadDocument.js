@@ -1,0 +1,90 @@
+import {parseMediaUrl} from 'shared/mediaProtocol';
+import {runStorageCommand} from 'store/connections/runStorageCommand';
+import {selectDocument} from 'store/documents/selectors';
+import {createExportPath, PDF_MIME_TYPE} from 'store/export/exportFiles';
+import {writeEditablePdf} from 'store/export/thunks';
+import {closePdf, openPdf} from 'store/pdf/thunks';
+import {withLoadedDocument} from 'store/records/loadDocument';
+import {updateLink} from './links';
+import {assertSyncableSize, getPasswordKey, removeStagedMedia} from './staging';
+
+const MAX_UPLOAD_ATTEMPTS_KEPT = 10;
+
+const exportDocument =
+  ({id, remote}, path, signal) =>
+  (dispatch, getState, {storagePasswords}) =>
+    dispatch(
+      withLoadedDocument(id, async () => {
+        const key = getPasswordKey(remote.connectionId, remote.name);
+        try {
+          await dispatch(openPdf(id, {password: storagePasswords.get(key)}));
+          await dispatch(writeEditablePdf(id, path, {signal}));
+        } finally {
+          if (getState().viewer.documentId !== id) {
+            await dispatch(closePdf(id));
+          }
+        }
+      }),
+    );
+
+const sendFile =
+  (document, path, signal) =>
+  async (dispatch, getState, {fileSystem, mediaStore}) => {
+    const {connectionId, entryId, parentId, name, revision, uploadAttempts} =
+      document.remote;
+    assertSyncableSize(await fileSystem.getSize(path));
+    const url = await mediaStore.put(path, {
+      mimeType: PDF_MIME_TYPE,
+      isTemporary: true,
+      signal,
+    });
+    try {
+      // If the response is lost, the hash tells the next sync that the remote change is ours.
+      const sha256 = await fileSystem.calculateSha256(path);
+      const attempts = [
+        ...uploadAttempts,
+        {sha256, version: document.updatedAt},
+      ];
+      await dispatch(
+        updateLink(document.id, {
+          uploadAttempts: attempts.slice(-MAX_UPLOAD_ATTEMPTS_KEPT),
+        }),
+      );
+      const target = revision
+        ? {entryId, expectedRevision: revision}
+        : {parentId, name};
+      const args = {connectionId, mediaId: parseMediaUrl(url), target};
+      return await dispatch(
+        runStorageCommand('uploadRemoteFile', args, signal),
+      );
+    } finally {
+      dispatch(removeStagedMedia(url));
+    }
+  };
+
+/** Records that the remote `entry` holds the local `version`. Later edits stay pending. */
+export const markUploaded = (documentId, entry, version) =>
+  updateLink(documentId, {
+    entryId: entry.id,
+    revision: entry.revision,
+    syncedVersion: version,
+    conflictRevision: null,
+    errorCode: null,
+    isOutdated: false,
+    uploadAttempts: [],
+  });
+
+/** Uploads the PDF with its markups as annotations. Rejects with 'conflict' if the remote file has changed. */
+export const uploadDocument =
+  (documentId, signal) =>
+  async (dispatch, getState, {fileSystem}) => {
+    const document = selectDocument(getState(), documentId);
+    const path = createExportPath('pdf');
+    try {
+      await dispatch(exportDocument(document, path, signal));
+      const {entry} = await dispatch(sendFile(document, path, signal));
+      await dispatch(markUploaded(documentId, entry, document.updatedAt));
+    } finally {
+      await fileSystem.remove(path);
+    }
+  };
