@@ -24,7 +24,7 @@ export async function createTextPdf(entries) {
 }
 
 /** Resolves `bytes` protected with `userPassword`. */
-export async function protectPdf(bytes, userPassword) {
-  const encryption = {userPassword, ownerPassword: 'owner', permissions: -4};
+export async function protectPdf(bytes, userPassword, permissions = -4) {
+  const encryption = {userPassword, ownerPassword: 'owner', permissions};
   return encryptPdf(bytes, encryption, createNodeHost());
 }
