@@ -117,3 +117,19 @@ test('a deleted tool returns with Undo', async ({page, account}) => {
 
   await expect(getButton(page, 'Revision')).toBeVisible();
 });
+
+test('closing the editor asks before discarding a change', async ({
+  page,
+  account,
+}) => {
+  await openToolCollection(page, account);
+  await getButton(page, 'Revision').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Revision B');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByRole('textbox', {name: 'Name'})).toHaveValue(
+    'Revision B',
+  );
+});

@@ -1,3 +1,4 @@
+const {PDFDocument, PDFString} = require('pdf-lib');
 const {createSampleDrawings} = require('../../dev/sampleDrawings');
 const {openSection, signIn} = require('../support/account');
 const {expect, test} = require('../support/fixtures');
@@ -15,6 +16,60 @@ const {
   tapSheet,
 } = require('../support/viewer');
 
+/** A tablet opens the panel with the selection; a phone offers a button. */
+async function openDetails(page) {
+  const button = getButton(page, 'Details');
+  await expect(
+    button.or(page.getByRole('radiogroup', {name: 'Status'})),
+  ).toBeVisible();
+  if (await button.isVisible()) {
+    await button.click();
+  }
+}
+
+async function createReviewedPlan() {
+  const pdf = await PDFDocument.load(
+    await createSampleDrawings({sheetNumbers: ['A101']}),
+  );
+  const annotation = pdf.context.obj({
+    Type: 'Annot',
+    Subtype: 'Square',
+    Rect: [640, 800, 800, 1030],
+    C: [0, 0.4, 0.8],
+    T: PDFString.of('Mechanical engineer'),
+    Subj: PDFString.of(
+      'Exhaust grille location to be coordinated with the light fixtures',
+    ),
+    Contents: PDFString.of(
+      'Exam 1 needs its own exhaust. See the mechanical set.',
+    ),
+    M: PDFString.of('D:20260608094100Z'),
+  });
+  pdf.getPage(0).node.addAnnot(pdf.context.register(annotation));
+  return pdf.save();
+}
+
+test('details of other markups', async ({page, account, capture}) => {
+  await openInViewer(page, account, await createReviewedPlan());
+  await tapSheet(page, [720, 380]);
+  await openDetails(page);
+  await expect(page.getByText('made in another app')).toBeVisible();
+  await capture('details-foreign');
+  await getButton(page, 'Close').click();
+
+  await chooseTool(page, 'Shapes', 'Ellipse');
+  await dragOnSheet(page, [
+    [300, 300],
+    [520, 480],
+  ]);
+  await getButton(page, 'More actions').click();
+  await page.getByRole('menuitem', {name: 'Select more'}).click();
+  await tapSheet(page, [720, 380]);
+  await openDetails(page);
+  await expect(page.getByRole('region', {name: '2 markups'})).toBeVisible();
+  await capture('details-several');
+});
+
 test('markup panels', async ({page, account, capture}) => {
   await openInViewer(
     page,
@@ -25,6 +80,9 @@ test('markup panels', async ({page, account, capture}) => {
   await chooseTool(page, 'Symbols');
   await expect(getButton(page, 'Drywall')).toBeVisible();
   await capture('symbols');
+  await page.getByRole('searchbox').fill('elevator');
+  await capture('symbols-no-matches');
+  await getButton(page, 'Clear search').click();
   await getButton(page, 'Drywall').click();
   await capture('symbols-tool-options');
 
@@ -66,10 +124,7 @@ test('markup panels', async ({page, account, capture}) => {
     [300, 300],
     [600, 480],
   ]);
-  await expect(getButton(page, 'Duplicate')).toBeVisible();
-  if (await getButton(page, 'Details').isVisible()) {
-    await getButton(page, 'Details').click();
-  }
+  await openDetails(page);
   await page.getByRole('tab', {name: 'Style'}).click();
   await getSwatch(page, 'Fill', 'Red').click();
   await capture('style');

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -9,12 +10,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from 'common/Button';
 import ModalLayer from 'common/ModalLayer';
 import Panel from 'common/Panel';
+import Text from 'common/Text';
 import {useLayout} from 'hooks/useLayout';
+import {commonText} from 'localization/common';
 import {colors, radii, shadows, spacing} from 'theme';
 
 /**
  * Centred on a tablet and a bottom sheet on a phone. `actions` is a list of Button props.
- * With `hasUnsavedInput`, a tap on the backdrop only hides the keyboard. Other props go to Panel.
+ * With `hasUnsavedInput`, a tap on the backdrop only hides the keyboard, and Close or Android's
+ * back button asks before discarding. Other props go to Panel.
  */
 export default function Dialog({
   isVisible,
@@ -30,9 +34,28 @@ export default function Dialog({
   const {isPhone} = useLayout();
   const insets = useSafeAreaInsets();
 
-  const footer = actions && (
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose =
+    hasUnsavedInput && onClose ? () => setIsConfirmingClose(true) : onClose;
+  const shownActions = isConfirmingClose
+    ? [
+        {
+          label: commonText.keepEditing,
+          variant: 'secondary',
+          onPress: () => setIsConfirmingClose(false),
+        },
+        {label: commonText.discard, variant: 'destructive', onPress: onClose},
+      ]
+    : actions;
+
+  const footer = shownActions && (
     <View style={styles.actions}>
-      {actions.filter(Boolean).map(action => (
+      {isConfirmingClose && (
+        <Text role="alert" variant="label" style={styles.question}>
+          {commonText.discardQuestion}
+        </Text>
+      )}
+      {shownActions.filter(Boolean).map(action => (
         <Button
           key={action.label}
           style={isPhone ? styles.phoneAction : styles.action}
@@ -46,7 +69,7 @@ export default function Dialog({
     <ModalLayer
       isVisible={isVisible}
       label={title}
-      onClose={onClose}
+      onClose={requestClose}
       onClosed={onClosed}>
       <Pressable
         aria-hidden
@@ -71,7 +94,7 @@ export default function Dialog({
             ]}>
             <Panel
               title={title}
-              onClose={onClose}
+              onClose={requestClose}
               footer={footer}
               {...panelProps}
             />
@@ -107,6 +130,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  question: {width: '100%'},
   action: {minWidth: 104},
   phoneAction: {flexGrow: 1, minWidth: 120},
 });

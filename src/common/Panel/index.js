@@ -1,5 +1,6 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import X from 'lucide-react-native/icons/x';
+import FieldScrollView from 'common/FieldScrollView';
 import IconButton from 'common/IconButton';
 import Text from 'common/Text';
 import {commonText} from 'localization/common';
@@ -53,11 +54,9 @@ export default function Panel({
       </View>
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}>
+        <FieldScrollView contentContainerStyle={[styles.content, contentStyle]}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       ) : (
         <View style={[styles.fixedBody, contentStyle]}>{children}</View>
       )}

@@ -1,7 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import FieldScrollView from 'common/FieldScrollView';
 import IconTile from 'common/IconTile';
 import MarkupPreview from 'common/MarkupPreview';
 import Panel from 'common/Panel';
@@ -100,10 +101,9 @@ export default function DetailsPanel({documentId}) {
       actions={isPortrait && tabs}
       header={isLandscape && tabs}
       footer={!isPhone && composer}>
-      <ScrollView
+      <FieldScrollView
         key={`${tab} ${markup?.id}`}
         ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {isPhone && tabs}
         <AccessNotice
@@ -113,7 +113,7 @@ export default function DetailsPanel({documentId}) {
         />
         {renderTab()}
         {isPhone && composer}
-      </ScrollView>
+      </FieldScrollView>
     </Panel>
   );
 }

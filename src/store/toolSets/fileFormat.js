@@ -7,7 +7,12 @@ import {MAX_NAME_LENGTH, MAX_TOOLS_PER_SET} from './limits';
 const FORMAT_NAME = 'keelmark-tool-set';
 const FORMAT_VERSION = 1;
 
-const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+const nameSchema = z
+  .string()
+  .overwrite(name => name.replace(/[\s\p{Cc}]+/gu, ' '))
+  .trim()
+  .min(1)
+  .max(MAX_NAME_LENGTH);
 
 // A pattern with a repeated group overflows the regular expression stack on an image of megabytes.
 const base64Schema = z

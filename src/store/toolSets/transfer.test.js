@@ -123,6 +123,14 @@ test.each([
   expect(imported).toMatchObject({name: 'Site', tools: VALID_FILE.tools});
 });
 
+test('a name with line breaks and control characters becomes one line', async () => {
+  const imported = await (
+    await createDevice()
+  ).importFile(formatFile({name: 'Level 2\r\n\twalk\0'}));
+
+  expect(imported.name).toBe('Level 2 walk');
+});
+
 test('importing twice keeps both sets', async () => {
   const {store} = await createDevice();
 
