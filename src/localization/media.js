@@ -61,6 +61,7 @@ export const mediaText = {
   },
   withProgress: (label, progress) => `${label} ${Math.round(progress * 100)}%`,
   uploadsFailed: count => `${formatCount(count, 'upload')} failed.`,
+  uploadsWaiting: count => `${count} queued until you’re back online`,
   quotaExceeded: 'Your cloud storage is full.',
   retryAll: 'Retry all',
   capturesRecovered: count =>
@@ -143,9 +144,11 @@ export function describeRefusals(refusals) {
 
 /** A time is called the capture time only when the camera or the photo's EXIF data gave it. */
 export function describeItemTime({capturedAt, createdAt}) {
-  return capturedAt
-    ? `Taken ${formatDateTime(capturedAt)}`
-    : `Added ${formatDateTime(createdAt)}`;
+  const time = formatDateTime(capturedAt ?? createdAt).replace(
+    /^(Today|Yesterday)/,
+    word => word.toLowerCase(),
+  );
+  return `${capturedAt ? 'Taken' : 'Added'} ${time}`;
 }
 
 /** Formats seconds as "1:05". */

@@ -9,6 +9,7 @@ import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import Menu from 'common/Menu';
 import {showErrorToast, showToast} from 'common/Toast';
+import {useMedia} from 'hooks/useMedia';
 import {commonText} from 'localization/common';
 import {mediaText} from 'localization/media';
 import {
@@ -29,6 +30,7 @@ export default function AttachmentActions({
   onDraw,
 }) {
   const dispatch = useDispatch();
+  const {media} = useMedia(attachment.mediaId);
 
   async function handleDelete() {
     await dispatch(deleteAttachment(documentId, attachment.id));
@@ -58,6 +60,7 @@ export default function AttachmentActions({
           variant="tinted"
           icon={Pencil}
           label={mediaText.draw}
+          isDisabled={!media}
           onPress={onDraw}
         />
       )}

@@ -7,7 +7,7 @@ import Touchable from 'common/Touchable';
 import {mediaText} from 'localization/media';
 import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
-import {selectAttachments} from 'store/media/selectors';
+import {selectAttachments, selectWaitingCount} from 'store/media/selectors';
 import {colors, radii, spacing} from 'theme';
 import AddTile from './AddTile';
 import AttachmentsSheet from './AttachmentsSheet';
@@ -25,6 +25,9 @@ export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
   );
   const {canMarkup} = useSelector(state =>
     selectDocumentAccess(state, documentId),
+  );
+  const waitingCount = useSelector(state =>
+    selectWaitingCount(state, documentId, markup.id),
   );
   const sources = useAttachmentSources(documentId, markup.id);
   const [openIndex, setOpenIndex] = useState(null);
@@ -69,7 +72,12 @@ export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
           </Touchable>
         )}
       </View>
-      <UploadBanner />
+      {waitingCount > 0 && (
+        <Text variant="caption" isSecondary>
+          {mediaText.uploadsWaiting(waitingCount)}
+        </Text>
+      )}
+      <UploadBanner style={styles.banner} />
       {sources.dialog}
       {openIndex !== null && (
         <AttachmentsSheet
@@ -86,6 +94,7 @@ export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
 const styles = StyleSheet.create({
   section: {gap: 6},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  banner: {marginTop: spacing.xs},
   tile: {width: 91, height: 84},
   more: {
     alignItems: 'center',

@@ -47,7 +47,7 @@ export default function AttachmentTile({
       <MediaThumbnail
         item={attachment}
         documentId={documentId}
-        hasLabel={!isSmall && !isPending}
+        hasLabel={!isSmall && !offersRetry}
       />
       {isPending && <UploadMark status={status} />}
       {offersRetry && (

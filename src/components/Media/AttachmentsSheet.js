@@ -10,7 +10,7 @@ import {useLayout} from 'hooks/useLayout';
 import {mediaText} from 'localization/media';
 import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
-import {selectAttachments} from 'store/media/selectors';
+import {selectAttachments, selectFailedUploadIds} from 'store/media/selectors';
 import {radii, spacing} from 'theme';
 import AttachmentActions from './AttachmentActions';
 import AttachmentSummary from './AttachmentSummary';
@@ -26,14 +26,14 @@ import {useCurrentIndex} from './useCurrentIndex';
 const SHEET_WIDTH = 720;
 // The title bar, filmstrip, summary and actions.
 const CONTROLS_HEIGHT = 400;
+const BANNER_HEIGHT = 56;
+const PANEL_PADDING = 20;
 const MIN_CAROUSEL_HEIGHT = 180;
 
-function getCarouselHeight({width, height}) {
-  const fourByThreeHeight = (Math.min(width, SHEET_WIDTH) - 40) * 0.75;
-  return Math.max(
-    MIN_CAROUSEL_HEIGHT,
-    Math.min(fourByThreeHeight, height - CONTROLS_HEIGHT),
-  );
+function getCarouselHeight({width, height}, hasBanner) {
+  const freeHeight = height - CONTROLS_HEIGHT - (hasBanner ? BANNER_HEIGHT : 0);
+  const squareHeight = Math.min(width, SHEET_WIDTH) - 2 * PANEL_PADDING;
+  return Math.max(MIN_CAROUSEL_HEIGHT, Math.min(squareHeight, freeHeight));
 }
 
 export default function AttachmentsSheet({
@@ -50,6 +50,7 @@ export default function AttachmentsSheet({
   const {canMarkup, canSave} = useSelector(state =>
     selectDocumentAccess(state, documentId),
   );
+  const hasFailures = useSelector(selectFailedUploadIds).length > 0;
   const sources = useAttachmentSources(documentId, markup.id);
   const [index, setIndex] = useCurrentIndex(attachments, initialIndex, user.id);
   const [layer, setLayer] = useState(null);
@@ -90,8 +91,12 @@ export default function AttachmentsSheet({
         // The key stops a playing video when another layer covers it.
         <MediaCarousel
           key={layer}
+          onPhotoPress={() => setLayer('fullScreen')}
           {...carouselProps}
-          style={[styles.carousel, {height: getCarouselHeight(layout)}]}>
+          style={[
+            styles.carousel,
+            {height: getCarouselHeight(layout, hasFailures)},
+          ]}>
           <OverlayButton
             icon={Maximize}
             size={18}

@@ -32,6 +32,7 @@ export default function MediaCarousel({
   documentId,
   isZoomable = false,
   onIndexChange,
+  onPhotoPress,
   style,
   children,
 }) {
@@ -50,6 +51,7 @@ export default function MediaCarousel({
     canSwipe: frame !== null && !isPlaying,
     canZoom: frame !== null && isZoomable && current.kind === 'photo',
     onIndexChange,
+    onTap: current.kind === 'photo' ? onPhotoPress : undefined,
   });
 
   function renderSlide(item, itemIndex) {

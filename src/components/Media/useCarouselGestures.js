@@ -32,7 +32,7 @@ function changeZoom(zoom, frame, {factor = 1, x = 0, y = 0, dx = 0, dy = 0}) {
 }
 
 /**
- * Swipe, pinch and double tap, on the UI thread. `position` is the fractional slide index and `zoom`
+ * Swipe, pinch and taps, on the UI thread. `position` is the fractional slide index and `zoom`
  * is `{scale, x, y}` of the current slide.
  */
 export function useCarouselGestures({
@@ -42,6 +42,7 @@ export function useCarouselGestures({
   canSwipe,
   canZoom,
   onIndexChange,
+  onTap,
 }) {
   const position = useSharedValue(index);
   const zoom = useSharedValue(NO_ZOOM);
@@ -101,6 +102,15 @@ export function useCarouselGestures({
     },
   });
 
-  const gesture = useSimultaneousGestures(pan, pinch, doubleTap);
+  const tap = useTapGesture({
+    enabled: Boolean(onTap),
+    maxDistance: DRAG_THRESHOLD,
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(onTap);
+    },
+  });
+
+  const gesture = useSimultaneousGestures(pan, pinch, doubleTap, tap);
   return {gesture, position, zoom};
 }

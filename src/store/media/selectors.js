@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectUser} from 'store/account/selectors';
+import {selectIsOnline} from 'store/network/slice';
 import {selectAttachmentsByMarkup} from 'store/records/selectors';
 
 const EMPTY_LIST = [];
@@ -35,6 +36,15 @@ export const selectIsQuotaExceeded = createSelector(selectAllMedia, records =>
 
 export const selectAttachments = (state, documentId, markupId) =>
   selectAttachmentsByMarkup(state, documentId).get(markupId) ?? EMPTY_LIST;
+
+/** The number of a markup's attachments whose upload waits for a connection. */
+export function selectWaitingCount(state, documentId, markupId) {
+  const isQueued = ({mediaId}) =>
+    selectMedia(state, mediaId)?.uploadState === 'queued';
+  return selectIsOnline(state)
+    ? 0
+    : selectAttachments(state, documentId, markupId).filter(isQueued).length;
+}
 
 /** The number of picked files that are still being prepared for a markup. */
 export const selectImportCount = (state, markupId) =>
