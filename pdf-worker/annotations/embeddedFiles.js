@@ -1,10 +1,15 @@
-import {getDictionary, getNumber, getText} from '../pdfLib/readObjects';
+import {
+  getDictionary,
+  getEntry,
+  getNumber,
+  getText,
+} from '../pdfLib/readObjects';
 import {getPlainText, getStream} from './pdfValues';
 
 const DEFAULT_FILE_NAME = 'Attachment';
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
 
-/** Returns `{name, mimeType, sizeBytes, stream}` for a FileAttachment annotation that embeds its file. */
+/** Returns `{name, mimeType, sizeBytes, stream}` for a FileAttachment annotation that embeds its file. The size can be null. */
 export function readEmbeddedFile(dictionary) {
   const specification = getDictionary(dictionary, 'FS');
   const streams = getDictionary(specification, 'EF');
@@ -19,7 +24,7 @@ export function readEmbeddedFile(dictionary) {
     mimeType: getText(stream.dict, 'Subtype') ?? DEFAULT_MIME_TYPE,
     sizeBytes:
       getNumber(getDictionary(stream.dict, 'Params'), 'Size') ??
-      stream.contents.length,
+      (getEntry(stream.dict, 'Filter') ? null : stream.contents.length),
     stream,
   };
 }

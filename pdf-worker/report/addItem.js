@@ -22,8 +22,9 @@ import {
 
 const IMAGES_PER_ROW = 3;
 const GAP = 10;
-const ITEM_GAP = 14;
-const HEADER_PADDING = 12;
+const PARAGRAPH_GAP = 6;
+const CAPTION_GAP = 3;
+const HEADER_PADDING = 10;
 const REPLY_INDENT = 10;
 const MAX_CAPTION_LINE_COUNT = 14;
 
@@ -34,7 +35,7 @@ function createHeader(item, title, width) {
   const titleFont = {...FONTS.subheading, lineHeight: PILL_HEIGHT};
   const lines = wrapText(title, statusX - titleX - GAP, titleFont);
   const bylineY = HEADER_PADDING + lines.length * PILL_HEIGHT + 2;
-  return createBlock(bylineY + FONTS.caption.lineHeight + 6, [
+  return createBlock(bylineY + FONTS.caption.lineHeight + PARAGRAPH_GAP, [
     drawRule(0, width),
     ...drawNumberPill(item.number, 0, HEADER_PADDING),
     ...drawLines(lines, titleX, HEADER_PADDING, titleFont),
@@ -93,14 +94,18 @@ function createImageRow(cells, rowWidth) {
   );
   const lineCount = Math.max(...captions.map(lines => lines.length));
   return {
-    height: height + 3 + lineCount * FONTS.caption.lineHeight + 6,
+    height:
+      height +
+      CAPTION_GAP +
+      lineCount * FONTS.caption.lineHeight +
+      PARAGRAPH_GAP,
     layers: cells.flatMap((cell, index) => [
       ...cell.createLayers(index * step, width, height),
       {
         primitives: drawLines(
           captions[index],
           index * step,
-          height + 3,
+          height + CAPTION_GAP,
           FONTS.caption,
         ),
       },
@@ -122,8 +127,7 @@ function createImageRows(item, width) {
   );
 }
 
-function createBodyBlocks(item, width) {
-  const spacer = createBlock(6, []);
+function createParagraphBlocks(item, width) {
   const paragraphs = [
     item.comment && createTextBlocks(item.comment, width, FONTS.body),
     item.details.length > 0 &&
@@ -132,11 +136,29 @@ function createBodyBlocks(item, width) {
       ),
     ...item.replies.map(reply => createReplyBlocks(reply, width)),
   ];
-  return [
-    ...paragraphs.filter(Boolean).flatMap(blocks => [...blocks, spacer]),
-    createBlock(2, []),
-    ...createImageRows(item, width),
-  ];
+  return paragraphs
+    .filter(Boolean)
+    .flatMap(blocks => [...blocks, createBlock(PARAGRAPH_GAP, [])]);
+}
+
+function sumHeights(blocks) {
+  return blocks.reduce((sum, block) => sum + block.height, 0);
+}
+
+/** The text goes beside the plan when there is no photo and it fits there, and otherwise above the images. */
+function createBodyBlocks(item, width) {
+  const imageRows = createImageRows(item, width);
+  const [planRow] = imageRows;
+  const textX = (width + GAP) / IMAGES_PER_ROW + PARAGRAPH_GAP;
+  const sideBlocks = createParagraphBlocks(item, width - textX);
+  if (item.photos.length > 0 || sumHeights(sideBlocks) > planRow.height) {
+    return [...createParagraphBlocks(item, width), ...imageRows];
+  }
+  const sideLayers = sideBlocks.map(({layers: [layer]}, index) => ({
+    ...layer,
+    matrix: [1, 0, 0, 1, textX, -sumHeights(sideBlocks.slice(0, index))],
+  }));
+  return [{...planRow, layers: [...planRow.layers, ...sideLayers]}];
 }
 
 /** Adds an item. It starts a new page if that keeps it whole, and otherwise continues under a repeated header. */
@@ -144,10 +166,7 @@ export function addItem(layout, item) {
   const width = layout.portraitWidth;
   const header = createHeader(item, item.subject, width);
   const blocks = createBodyBlocks(item, width);
-  const height = blocks.reduce(
-    (sum, block) => sum + block.height,
-    header.height,
-  );
+  const height = sumHeights([header, ...blocks]);
   const requiredHeight =
     height <= layout.portraitHeight ? height : layout.portraitHeight / 3;
   if (layout.getFreeHeight() < requiredHeight) {
@@ -163,5 +182,4 @@ export function addItem(layout, item) {
     }
     layout.addBlock(block);
   }
-  layout.addBlock(createBlock(ITEM_GAP - 6, []));
 }

@@ -10,7 +10,7 @@ import {drawImage} from './reportShapes';
 export const CROP_ASPECT_RATIO = 4 / 3;
 
 // On a letter-size page; larger sheets show proportionally more.
-const MIN_CROP_WIDTH = 240;
+const MIN_CROP_WIDTH = 300;
 const CROP_PADDING_FACTOR = 1.35;
 
 /** Returns a region around `bounds`, in display space, that stays on the sheet where it fits. */

@@ -94,10 +94,10 @@ export function renderWithPdfjs(bytes) {
 
 export function getPixel({width, data}, x, y) {
   const offset = (Math.floor(y) * width + Math.floor(x)) * 4;
-  return [...data.subarray(offset, offset + 3)];
+  return [data[offset], data[offset + 1], data[offset + 2]];
 }
 
-/** Returns the [minX, minY, maxX, maxY] and `count` of the pixels in `bounds` for which `isMatch([r, g, b])` holds. */
+/** Returns the [minX, minY, maxX, maxY] and `count` of the pixels in `bounds` for which `isMatch([r, g, b], x, y)` holds. */
 export function findPixels(
   image,
   isMatch,
@@ -115,7 +115,7 @@ export function findPixels(
       x < Math.min(bounds[2], image.width);
       x++
     ) {
-      if (isMatch(getPixel(image, x, y))) {
+      if (isMatch(getPixel(image, x, y), x, y)) {
         count++;
         found[0] = Math.min(found[0], x);
         found[1] = Math.min(found[1], y);

@@ -25,7 +25,7 @@ function FileRow({documentId, annotation, fileIndex}) {
     <ListRow
       icon={Paperclip}
       title={name}
-      subtitle={formatFileSize(sizeBytes)}
+      subtitle={sizeBytes === null ? null : formatFileSize(sizeBytes)}
       aria-label={exportText.openFile(name)}
       trailing={isBusy && <ActivityIndicator color={colors.accent} />}
       onPress={canSave ? run : undefined}

@@ -1,11 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
 import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import FormField from 'common/FormField';
+import SectionLabel from 'common/SectionLabel';
 import SegmentedControl from 'common/SegmentedControl';
 import {exportText} from 'localization/export';
 import {
@@ -14,6 +16,7 @@ import {
   MAX_REPORT_ITEM_COUNT,
 } from 'store/export/listExports';
 import {selectStructure} from 'store/records/selectors';
+import {spacing} from 'theme';
 import ExportDialog from './ExportDialog';
 import FormatOptions from './FormatOptions';
 
@@ -101,14 +104,21 @@ export default function ReportDialog({documentId, rows, columns, onClose}) {
             label={exportText.reportTitle}
             maxLength={MAX_TITLE_LENGTH}
           />
-          <SegmentedControl
-            label={exportText.paperSize}
-            options={PAPER_SIZE_OPTIONS}
-            value={values.paperSize}
-            onChange={value => setValue('paperSize', value)}
-          />
+          <View style={styles.section}>
+            <SectionLabel>{exportText.paperSize}</SectionLabel>
+            <SegmentedControl
+              label={exportText.paperSize}
+              options={PAPER_SIZE_OPTIONS}
+              value={values.paperSize}
+              onChange={value => setValue('paperSize', value)}
+            />
+          </View>
         </>
       )}
     </ExportDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+});

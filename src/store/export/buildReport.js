@@ -1,6 +1,6 @@
 import {reportText} from 'localization/export';
 import {formatDate} from 'localization/format';
-import {reviewText} from 'localization/review';
+import {getMarkupTitle, reviewText} from 'localization/review';
 import {selectUser} from 'store/account/selectors';
 import {selectDocument} from 'store/documents/selectors';
 import {selectAttachments} from 'store/media/selectors';
@@ -46,7 +46,8 @@ function buildItem(row, number, columns, attachments) {
   return {
     markup,
     number,
-    subject: row.title,
+    // Without its properties the title has no punch number, which is printed beside it.
+    subject: getMarkupTitle({type: markup.type, subject: markup.subject}),
     status: row.status.value,
     byline: formatByline(row.authorName, markup.createdAt),
     comment: markup.comment.trim(),

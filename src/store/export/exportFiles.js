@@ -5,8 +5,22 @@ import {fetchMedia} from 'store/media/fetchMedia';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
+const EXPORT_DIRECTORY = 'cache/exports';
+
+/** When an account opens or closes, removes what an interrupted export left: a print job is not encrypted. */
+export const watchExportFiles =
+  () =>
+  (dispatch, getState, {crashReporter, fileSystem}) => {
+    const removeFiles = () =>
+      fileSystem
+        .remove(EXPORT_DIRECTORY)
+        .catch(error => crashReporter.notify(error));
+    removeFiles();
+    return removeFiles;
+  };
+
 export function createExportPath(extension) {
-  return `cache/exports/${createId()}.${extension}`;
+  return `${EXPORT_DIRECTORY}/${createId()}.${extension}`;
 }
 
 /** `capability` is a key of `selectDocumentAccess`. */
