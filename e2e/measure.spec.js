@@ -158,3 +158,21 @@ test('fault case 9: an enlarged plan is measured at the sheet’s scale, which i
     page.getByText(`The PDF says this view is at ${QUARTER_INCH}`),
   ).toBeVisible();
 });
+
+test('dragging a vertex updates the length', async ({page, account}) => {
+  await openInViewer(page, account, await createBlankSheets(1));
+  await calibrateByLine(page, traceLine(100), '1 m');
+  await dragOnSheet(page, traceLine(250));
+  await chooseTool(page, 'Select');
+  await tapSheet(page, [230, 400]);
+
+  await dragOnSheet(page, [
+    [450, 400],
+    [400, 400],
+  ]);
+
+  await expect(getLabel(page, '2.00 m')).toBeVisible();
+  await expect(page.getByRole('group', {name: 'Measurement'})).toContainText(
+    '2.00 m',
+  );
+});

@@ -51,7 +51,7 @@ const SVG_FEATURE_NAMES = {
   pattern: 'a pattern fill',
   image: 'a photo',
   mask: 'a mask',
-  clip: 'a clipping path',
+  clipPath: 'a clipping path',
   filter: 'a shadow or blur',
   marker: 'arrowhead markers',
   color: 'a color that Keelmark can’t read',

@@ -15,6 +15,7 @@ export const measureText = {
   changeScale: label => `Scale ${label}. Change scale`,
   sheetSummary: (label, {width, height, unit}) =>
     `Sheet ${label} · ${width} × ${height} ${unit}`,
+  start: 'Start',
   startMeasuring: 'Start measuring',
   scaleSet: (label, pageCount) =>
     pageCount === 1

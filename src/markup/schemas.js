@@ -98,8 +98,12 @@ const fieldsShape = {
   geometry: coordinatesSchema,
 };
 
-function hasRequiredProperties({type, properties}) {
-  return TYPE_DEFINITIONS[type].hasRequiredProperties?.(properties) ?? true;
+function hasValidProperties({type, properties}) {
+  const hasCloudProperty = properties.isRectangular || properties.hasNote;
+  return (
+    (type === 'cloud' || !hasCloudProperty) &&
+    (TYPE_DEFINITIONS[type].hasRequiredProperties?.(properties) ?? true)
+  );
 }
 
 function hasValidGeometry({type, geometry, properties}) {
@@ -120,14 +124,21 @@ function hasValidGeometry({type, geometry, properties}) {
 }
 
 function isDrawable(markup) {
-  return hasRequiredProperties(markup) && hasValidGeometry(markup);
+  return hasValidProperties(markup) && hasValidGeometry(markup);
 }
 
 const NOT_DRAWABLE = 'geometry and properties do not match the markup type';
 
 export const templateSchema = z
-  .object(templateShape)
-  .refine(hasRequiredProperties, 'properties do not match the markup type');
+  .object({
+    ...templateShape,
+    // These describe one placed markup's geometry.
+    properties: propertiesSchema.omit({
+      strokeOffsets: true,
+      notePosition: true,
+    }),
+  })
+  .refine(hasValidProperties, 'properties do not match the markup type');
 
 /** The fields that a tool produces, before the app adds the id, author and dates. */
 export const markupFieldsSchema = z

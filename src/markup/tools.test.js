@@ -36,6 +36,12 @@ test.each([
   expect(createMarkupFields(tool, points, context)).toBeNull();
 });
 
+test('the template schema refuses a note on a type that cannot show one', () => {
+  const template = {...arrow.template, properties: {hasNote: true}};
+
+  expect(templateSchema.safeParse(template).success).toBe(false);
+});
+
 test('a tap with a saved rectangle places one of the saved size', () => {
   const template = createTemplate(
     drawMarkup(rectangle, [0, 0, 80, 40]),

@@ -3,9 +3,16 @@ import {useDispatch, useSelector} from 'react-redux';
 import {createPageChoiceSchema} from 'common/PageChooser/pageChoice';
 import {useActionForm} from 'hooks/useActionForm';
 import {measureText} from 'localization/measure';
-import {createLineCalibration} from 'markup/measurement/calibration';
+import {
+  changeLengthUnit,
+  createLineCalibration,
+  inheritDisplayUnits,
+} from 'markup/measurement/calibration';
 import {BUILT_IN_TOOLS} from 'markup/tools';
-import {selectDefaultLengthFormat} from 'store/measure/selectors';
+import {
+  selectCalibration,
+  selectDefaultLengthFormat,
+} from 'store/measure/selectors';
 import {calibrationLineChanged} from 'store/measure/slice';
 import {endLineCalibration} from 'store/measure/thunks';
 import {selectPages} from 'store/records/selectors';
@@ -33,6 +40,9 @@ export default function KnownLengthDialog({documentId, page, lengthPoints}) {
   const format = useSelector(state =>
     selectDefaultLengthFormat(state, documentId),
   );
+  const previousCalibration = useSelector(state =>
+    selectCalibration(state, documentId, page.id),
+  );
   const applyScale = useApplyScale(documentId, page);
   const form = useActionForm({
     schema: createPageChoiceSchema(pages, {realLength: lengthInputSchema}),
@@ -42,8 +52,12 @@ export default function KnownLengthDialog({documentId, page, lengthPoints}) {
       pageRange: '',
     },
     async onSubmit(values) {
+      const scale = createCalibration(values.realLength, lengthPoints, page);
       await applyScale(
-        createCalibration(values.realLength, lengthPoints, page),
+        changeLengthUnit(
+          inheritDisplayUnits(scale, previousCalibration),
+          scale,
+        ),
         listChosenPages(values, pages, page),
       );
       await dispatch(endLineCalibration(BUILT_IN_TOOLS.length));

@@ -9,7 +9,6 @@ import {createRatioCalibration} from 'markup/measurement/calibration';
 import {getPaperSize} from 'markup/measurement/paperSize';
 import {SCALE_PRESETS} from 'markup/measurement/scalePresets';
 import {spacing} from 'theme';
-import ChoiceChips from './ChoiceChips';
 import {isImperialFormat} from './lengthInput';
 
 const GROUP_OPTIONS = Object.keys(SCALE_PRESETS).map(group => ({
@@ -35,11 +34,6 @@ export default function PresetPicker({
   const presets = SCALE_PRESETS[group];
   const chipStyle = group === 'architectural' ? styles.wideChip : styles.chip;
 
-  function choosePreset(label) {
-    const preset = presets.find(candidate => candidate.label === label);
-    onChoose(createRatioCalibration(preset, page));
-  }
-
   return (
     <View style={styles.section}>
       <SectionLabel>{measureText.presets}</SectionLabel>
@@ -49,18 +43,26 @@ export default function PresetPicker({
         value={group}
         onChange={setGroup}
       />
-      <ChoiceChips
-        label={measureText.presets}
-        options={presets.map(({label}) => ({value: label, label}))}
-        value={scaleLabel}
-        chipStyle={chipStyle}
-        onChange={choosePreset}>
+      <View
+        role="radiogroup"
+        aria-label={measureText.presets}
+        style={styles.chips}>
+        {presets.map(preset => (
+          <Chip
+            key={preset.label}
+            role="radio"
+            label={preset.label}
+            isSelected={preset.label === scaleLabel}
+            onPress={() => onChoose(createRatioCalibration(preset, page))}
+            style={chipStyle}
+          />
+        ))}
         <Chip
           label={measureText.customScale}
           onPress={onChooseCustom}
           style={chipStyle}
         />
-      </ChoiceChips>
+      </View>
       <Text variant="caption" isSecondary>
         {measureText.presetCaution(getPaperSize(page))}
       </Text>
@@ -70,6 +72,7 @@ export default function PresetPicker({
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   // Equal widths line the presets up in two or three columns of the side panel.
   chip: {minWidth: 94},
   wideChip: {minWidth: 145},

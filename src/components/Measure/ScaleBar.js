@@ -13,12 +13,20 @@ import {SCALE_PANEL} from 'store/measure/slice';
 import {panelOpened} from 'store/viewer/slice';
 import {colors, sizes, spacing, tones} from 'theme';
 
-/** A volume has no depth while its outline is being drawn, so it shows its area. */
-function formatValue(markup, calibration) {
+function Value({markup, calibration}) {
   const {problem, area} = getQuantities(markup, calibration);
-  return problem === 'noDepth'
-    ? area.text
-    : formatMeasurement(markup, calibration);
+  const isCrossed = problem === 'crossedOutline';
+  return (
+    <Text
+      variant={isCrossed ? 'caption' : 'subheading'}
+      color={isCrossed ? tones.warning.text : colors.text}
+      style={styles.value}>
+      {/* A volume has no depth while its outline is being drawn. */}
+      {problem === 'noDepth'
+        ? area.text
+        : formatMeasurement(markup, calibration)}
+    </Text>
+  );
 }
 
 /** Shows the value of `markup` (which may be null) beside the scale that it is measured at. */
@@ -34,9 +42,7 @@ export default function ScaleBar({markup, calibration}) {
     <FloatingBar label={measureText.measurement} style={styles.bar}>
       {markup && calibration && (
         <>
-          <Text variant="subheading" style={styles.value}>
-            {formatValue(markup, calibration)}
-          </Text>
+          <Value markup={markup} calibration={calibration} />
           <View style={styles.divider} />
         </>
       )}

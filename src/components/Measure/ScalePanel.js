@@ -5,6 +5,7 @@ import Button from 'common/Button';
 import Panel from 'common/Panel';
 import SegmentedControl from 'common/SegmentedControl';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
+import {useLayout} from 'hooks/useLayout';
 import {measureText} from 'localization/measure';
 import {getPaperSize} from 'markup/measurement/paperSize';
 import {selectDocumentAccess} from 'store/documents/access';
@@ -26,6 +27,7 @@ const TABS = [
 export default function ScalePanel({documentId}) {
   const dispatch = useDispatch();
   const dispatchEdit = useEditDispatch();
+  const {isPhone} = useLayout();
   const page = useSelector(state => selectCurrentPage(state, documentId));
   const calibration = useSelector(state =>
     selectCurrentCalibration(state, documentId),
@@ -37,20 +39,22 @@ export default function ScalePanel({documentId}) {
   const canMeasure = canMarkup && calibration !== null;
   const changeCalibration = next =>
     dispatchEdit(calibratePages(documentId, next, page, [page.id]));
+  // A phone's bottom sheet has no room for a footer.
+  const startButton = canMeasure && (
+    <Button
+      label={isPhone ? measureText.start : measureText.startMeasuring}
+      aria-label={measureText.startMeasuring}
+      onPress={() => dispatch(startMeasuring())}
+    />
+  );
 
   return (
     <Panel
       title={measureText.panelTitle}
       subtitle={measureText.sheetSummary(page.label, getPaperSize(page))}
       onClose={() => dispatch(panelClosed())}
-      footer={
-        canMeasure && (
-          <Button
-            label={measureText.startMeasuring}
-            onPress={() => dispatch(startMeasuring())}
-          />
-        )
-      }>
+      actions={isPhone && startButton}
+      footer={!isPhone && startButton}>
       {calibration ? (
         <CurrentScale
           documentId={documentId}

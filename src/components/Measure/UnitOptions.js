@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import SectionLabel from 'common/SectionLabel';
+import SegmentedControl from 'common/SegmentedControl';
 import {measureText} from 'localization/measure';
 import {changeLengthUnit} from 'markup/measurement/calibration';
 import {
@@ -9,7 +10,6 @@ import {
   getVolumeUnits,
 } from 'markup/measurement/units';
 import {spacing} from 'theme';
-import ChoiceChips from './ChoiceChips';
 import {getFormat, LENGTH_FORMAT_OPTIONS, parseFormat} from './lengthInput';
 
 const FRACTION_OPTIONS = FRACTION_DENOMINATORS.map(value => ({
@@ -25,7 +25,7 @@ function Option(props) {
   return (
     <View style={styles.option}>
       <SectionLabel>{props.label}</SectionLabel>
-      <ChoiceChips {...props} />
+      <SegmentedControl {...props} />
     </View>
   );
 }

@@ -17,6 +17,7 @@ import {
   changeLengthUnit,
   createLineCalibration,
   createRatioCalibration,
+  inheritDisplayUnits,
   transferCalibration,
 } from './calibration';
 import {
@@ -99,6 +100,19 @@ test('a millimetre sheet shows lengths in mm and areas in m²', () => {
   );
   expect(formatMeasurement(draw('area', METRIC_ROOM), calibration)).toBe(
     '50.00 m²',
+  );
+});
+
+test('a new scale keeps the units that the sheet was shown in', () => {
+  const previous = changeLengthUnit(calibrate('1:50'), {
+    unit: 'mm',
+    isFractional: false,
+  });
+
+  const calibration = inheritDisplayUnits(calibrate('1:100'), previous);
+
+  expect(formatMeasurement(draw('length', traceLine(100)), calibration)).toBe(
+    '3527.78 mm',
   );
 });
 

@@ -98,6 +98,12 @@ test('makes a picture of one colour recolourable, starting in that colour', () =
   ]);
 });
 
+test('leaves out what lies beside the page', () => {
+  const text = PLAIN.replace('</svg>', '<circle cx="-90" r="9"/></svg>');
+
+  expect(parseSvgSymbol(text)).toEqual(parseSvgSymbol(PLAIN));
+});
+
 test('keeps text, centred where the file anchors it', () => {
   const {symbol} = parseSvgSymbol(
     wrapSvg(
@@ -165,7 +171,7 @@ test.each([
   ],
   ['mask', `<mask id="a"/><g mask="url(#a)">${SQUARE}</g>`],
   [
-    'clip',
+    'clipPath',
     `<clipPath id="a"><circle r="4"/></clipPath><g clip-path="url(#a)">${SQUARE}</g>`,
   ],
 ])(

@@ -1,16 +1,11 @@
-import {
-  calculateBounds,
-  expandBounds,
-  getBoundsSize,
-  isPointInBounds,
-} from '../../geometry/bounds';
+import {doBoundsIntersect, transformBounds} from '../../geometry/bounds';
 import {getMatrixScale, multiplyMatrices} from '../../geometry/matrix';
-import {flattenPath, transformPath} from '../../geometry/path';
-import {calculateSignedArea, getVertices} from '../../geometry/polyline';
+import {transformPath} from '../../geometry/path';
 import {createPathPrimitive} from '../../primitives';
 import {SymbolError} from '../SymbolError';
 import {drawSvgText} from './drawSvgText';
-import {listElements, TEXT_NODE} from './parseSvgTree';
+import {isInsideRectangle} from './isInsideRectangle';
+import {HREF_ATTRIBUTE, listElements, TEXT_NODE} from './parseSvgTree';
 import {
   createElementPath,
   getViewBoxMatrix,
@@ -35,12 +30,9 @@ export const SVG_TO_USER_MATRIX = [1, 0, 0, -1, 0, 0];
 const MAX_ELEMENT_COUNT = 5000;
 const MAX_DEPTH = 40;
 const MAX_COORDINATE_COUNT = 100_000;
-// Content may exceed a rectangular clip by this fraction of the clip's size.
-const CLIP_TOLERANCE = 0.02;
 
 const GROUP_ELEMENTS = ['svg', 'g', 'a', 'switch'];
 const EFFECT_PROPERTIES = [
-  'mask',
   'filter',
   'marker',
   'marker-start',
@@ -105,10 +97,10 @@ function enterViewport(attributes, state, svg) {
 }
 
 function drawUse({attributes}, state, svg) {
-  const target = findReferencedElement(
-    attributes.href ?? attributes['xlink:href'],
-    svg,
+  const hrefName = Object.keys(attributes).find(name =>
+    HREF_ATTRIBUTE.test(name),
   );
+  const target = findReferencedElement(attributes[hrefName], svg);
   if (target.name !== 'symbol') {
     return drawElement(target, enterViewport(attributes, state, svg), svg);
   }
@@ -136,30 +128,13 @@ function drawContent(element, state, svg) {
     : drawShape(element, state, svg);
 }
 
-/** Figma and Illustrator clip to the artboard. A rectangle that hides nothing can be left out. */
-function assertClipHidesNothing(reference, primitives, state, svg) {
-  const clipElement = {...findReferencedElement(reference, svg), name: 'g'};
+/** Figma and Illustrator clip or mask to the artboard. A rectangle that hides nothing can be left out. */
+function assertNothingHidden(reference, primitives, state, svg) {
+  const clip = findReferencedElement(reference, svg);
   const clipState = {...state, style: INITIAL_STYLE};
-  const clipPaths = drawElement(clipElement, clipState, svg).flatMap(
-    ({path}) => (path ? flattenPath(path) : []),
-  );
-  const [outline = []] = clipPaths;
-  const bounds = calculateBounds(outline);
-  const {width, height} = getBoundsSize(bounds);
-  const isRectangle =
-    clipPaths.length === 1 &&
-    Math.abs(calculateSignedArea(outline)) >=
-      width * height * (1 - CLIP_TOLERANCE);
-  const visibleBounds = expandBounds(
-    bounds,
-    Math.max(width, height) * CLIP_TOLERANCE,
-  );
-  const isContentInside = primitives
-    .flatMap(({path}) => (path ? flattenPath(path) : []))
-    .flatMap(getVertices)
-    .every(([x, y]) => isPointInBounds(visibleBounds, x, y));
-  if (!isRectangle || !isContentInside) {
-    throw createUnsupportedError('clip');
+  const clipPrimitives = drawElement({...clip, name: 'g'}, clipState, svg);
+  if (!isInsideRectangle(primitives, clipPrimitives)) {
+    throw createUnsupportedError(clip.name);
   }
 }
 
@@ -194,8 +169,8 @@ function drawElement(element, parentState, svg) {
     style: inheritStyle(parentState.style, declaredStyle),
   };
   const primitives = drawContent(element, state, svg);
-  if (hasReference('clip-path')) {
-    assertClipHidesNothing(declaredStyle['clip-path'], primitives, state, svg);
+  for (const property of ['clip-path', 'mask'].filter(hasReference)) {
+    assertNothingHidden(declaredStyle[property], primitives, state, svg);
   }
   return primitives;
 }
@@ -208,7 +183,7 @@ export function drawSvg(root) {
     .flatMap(({children}) => children.map(({text}) => text))
     .join('');
   const {viewBox, width, height} = root.attributes;
-  const [, , boxWidth, boxHeight] = parseNumberList(viewBox);
+  const [boxX, boxY, boxWidth, boxHeight] = parseNumberList(viewBox);
   const svg = {
     rules: parseStyleSheet(css),
     elementsById: new Map(
@@ -229,5 +204,16 @@ export function drawSvg(root) {
     opacity: 1,
     style: INITIAL_STYLE,
   };
-  return drawElement(root, state, svg);
+  const primitives = drawElement(root, state, svg);
+  if (boxHeight === undefined) {
+    return primitives;
+  }
+  // Inkscape saves whatever was left beside the page.
+  const pageBounds = transformBounds(SVG_TO_USER_MATRIX, [
+    boxX,
+    boxY,
+    boxX + boxWidth,
+    boxY + boxHeight,
+  ]);
+  return primitives.filter(({bounds}) => doBoundsIntersect(bounds, pageBounds));
 }

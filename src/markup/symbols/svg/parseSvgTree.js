@@ -1,23 +1,23 @@
 import {XMLParser} from 'fast-xml-parser';
 import {SymbolError} from '../SymbolError';
 
-// The last five draw nothing unless an element refers to them, which drawSvg refuses.
-const ALLOWED_ELEMENTS = new Set(
-  `svg g a switch defs symbol use style clipPath path rect circle ellipse line polyline
-  polygon text tspan linearGradient radialGradient filter marker mask`.split(
-    /\s+/,
-  ),
-);
+// These draw nothing unless an element refers to them, which drawSvg refuses.
 const UNDRAWN_DEFINITIONS = new Set([
   'linearGradient',
   'radialGradient',
   'filter',
   'marker',
-  'mask',
+]);
+const ALLOWED_ELEMENTS = new Set([
+  ...['svg', 'g', 'a', 'switch', 'defs', 'symbol', 'use', 'style'],
+  ...['path', 'rect', 'circle', 'ellipse', 'line', 'polyline', 'polygon'],
+  ...['text', 'tspan', 'clipPath', 'mask'],
+  ...UNDRAWN_DEFINITIONS,
 ]);
 const DESCRIPTIVE_ELEMENTS = new Set(['title', 'desc', 'metadata']);
 const EXTERNAL_CSS = /@import|url\((?!\s*['"]?#)/i;
 
+export const HREF_ATTRIBUTE = /(^|:)href$/;
 export const TEXT_NODE = '#text';
 
 const parser = new XMLParser({
@@ -46,7 +46,7 @@ function assertSelfContained(name, attributes, children) {
     Object.entries(attributes).some(
       ([key, value]) =>
         /^on/i.test(key) ||
-        (/(^|:)href$/.test(key) &&
+        (HREF_ATTRIBUTE.test(key) &&
           name !== 'image' &&
           !value.startsWith('#')) ||
         EXTERNAL_CSS.test(value),
