@@ -51,7 +51,6 @@ export const accountText = {
     purple: 'Purple',
     pink: 'Pink',
     red: 'Red',
-    brown: 'Brown',
     slate: 'Slate',
   },
   saveProfile: 'Save profile',

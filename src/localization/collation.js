@@ -1,28 +1,34 @@
 const NON_ASCII = /[^ -~]/;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const FOLDED_CHARACTERS = /[\u0300-\u036f\t\n\r‘’“”]/g;
+const REPLACEMENTS = {
+  '\t': ' ',
+  '\n': ' ',
+  '\r': ' ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
 const DIGIT_RUN = /0*(\d+)/g;
 
-/** Removes case, accents and compatibility forms, so that "cafe" finds "Café". */
+/** Removes case, accents, typographic quotes and compatibility forms, so that "cafe" finds "Café". */
 export function foldText(text) {
   const plainText = NON_ASCII.test(text)
     ? text
         .normalize('NFKD')
-        .replace(COMBINING_MARKS, '')
-        .replace(/\s/g, ' ')
-        .replace(/[‘’]/g, "'")
-        .replace(/[“”]/g, '"')
+        .replace(FOLDED_CHARACTERS, character => REPLACEMENTS[character] ?? '')
     : text;
   return plainText.toLowerCase();
 }
 
 /**
- * Returns a key that orders "Item 2" before "Item 10" under `<`. Intl.Collator
- * crosses into native code for every comparison on Hermes.
+ * Returns a key that orders "Item 2" before "Item 10" under `<`, by prefixing each number with
+ * its length. Intl.Collator crosses into native code for every comparison on Hermes.
  */
 export function getNaturalSortKey(text) {
   return foldText(text.trim()).replace(
     DIGIT_RUN,
-    (run, digits) => String(digits.length).padStart(3, '0') + digits,
+    (run, digits) => `0${String.fromCharCode(digits.length)}${digits}`,
   );
 }
 

@@ -5,6 +5,9 @@ import Text from 'common/Text';
 import {spacing, tones} from 'theme';
 import SheetIllustration from './SheetIllustration';
 
+const LEADING_TEXT = {variant: 'subheading', weight: 'medium'};
+const SUPPORTING_TEXT = {isSecondary: true};
+
 /** Also serves error and offline states, through `icon` and `tone`. The actions are Button props. */
 export default function EmptyState({
   icon = FileText,
@@ -33,7 +36,9 @@ export default function EmptyState({
           </Text>
         ) : null}
         {message ? (
-          <Text isSecondary align="center">
+          <Text
+            {...(title || isCompact ? SUPPORTING_TEXT : LEADING_TEXT)}
+            align="center">
             {message}
           </Text>
         ) : null}
@@ -59,7 +64,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   compact: {gap: spacing.md, padding: spacing.lg},
-  texts: {maxWidth: 400, gap: spacing.xs},
+  texts: {maxWidth: 360, gap: spacing.xs},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

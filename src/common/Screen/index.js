@@ -1,6 +1,7 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import FieldScrollView from 'common/FieldScrollView';
 import IconButton from 'common/IconButton';
 import Text from 'common/Text';
 import {useLayout} from 'hooks/useLayout';
@@ -37,7 +38,7 @@ export default function Screen({
         style={[
           styles.header,
           sidePadding,
-          {paddingTop: Math.max(gutter, insets.top + spacing.sm)},
+          {paddingTop: Math.max(gutter, insets.top + spacing.lg)},
         ]}>
         <View style={styles.titleBar}>
           {onBack && (
@@ -63,8 +64,7 @@ export default function Screen({
         {header}
       </View>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           contentContainerStyle={[
             styles.content,
             sidePadding,
@@ -72,7 +72,7 @@ export default function Screen({
             contentStyle,
           ]}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       ) : (
         <View style={[styles.fixedBody, sidePadding, contentStyle]}>
           {children}

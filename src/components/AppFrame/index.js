@@ -1,4 +1,4 @@
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Logo from 'common/Logo';
 import {ToastHost} from 'common/Toast';
@@ -9,6 +9,7 @@ import {colors} from 'theme';
 import ErrorBoundary from './ErrorBoundary';
 import IncomingFileRedirect from './IncomingFileRedirect';
 import LaunchFailure from './LaunchFailure';
+import StatusBarBackground from './StatusBarBackground';
 import {useIncomingFiles} from './useIncomingFiles';
 import {useNoticeToasts} from './useNoticeToasts';
 
@@ -21,7 +22,6 @@ export default function AppFrame() {
 
   return (
     <View style={styles.frame}>
-      <StatusBar barStyle="dark-content" />
       <ErrorBoundary>
         {status === 'starting' && (
           <View
@@ -38,6 +38,7 @@ export default function AppFrame() {
           </RootNavigator>
         )}
       </ErrorBoundary>
+      <StatusBarBackground />
       <ToastHost />
     </View>
   );

@@ -122,6 +122,7 @@ export default function Documents({navigation, route}) {
         </>
       }>
       <DocumentGrid
+        key={`${directoryId} ${filterId} ${sortId}`}
         {...entries}
         onOpenDirectory={showDirectory}
         onOpenDocument={showDocument}

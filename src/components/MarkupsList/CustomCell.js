@@ -12,7 +12,13 @@ import {colors, sizes, spacing} from 'theme';
 import CustomValueInput from './CustomValueInput';
 
 /** A custom column's value, edited in place. */
-export default function CustomCell({documentId, row, column, canEdit}) {
+export default function CustomCell({
+  documentId,
+  row,
+  column,
+  canEdit,
+  onEditRow,
+}) {
   const dispatchEdit = useEditDispatch();
   const [isEditing, setIsEditing] = useState(false);
   const {id, kind, choices} = column.definition;
@@ -64,7 +70,10 @@ export default function CustomCell({documentId, row, column, canEdit}) {
       />
     );
   }
-  return renderValue(() => setIsEditing(true));
+  return renderValue(() => {
+    onEditRow?.(row.id);
+    setIsEditing(true);
+  });
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,9 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Chip from 'common/Chip';
+import IconButton from 'common/IconButton';
 import Text from 'common/Text';
+import {useLayout} from 'hooks/useLayout';
 import {listText} from 'localization/markupsList';
 import {getTotalTexts} from 'store/markupsList/selectors';
 import {colors, spacing} from 'theme';
@@ -17,6 +19,7 @@ export default function Footer({
   onToggleSheetFilter,
   onClearFilters,
 }) {
+  const {isPhone} = useLayout();
   const totalTexts = useMemo(() => getTotalTexts(rows), [rows]);
   const texts = [
     isFiltered && listText.shownCount(rows.length, totalCount),
@@ -37,16 +40,26 @@ export default function Footer({
         {texts.join(' · ')}
       </Text>
       {isFiltered && (
-        <View style={styles.controls}>
-          <Chip
-            role="checkbox"
-            icon={EyeOff}
-            label={listText.hideOthers}
-            isSelected={isSheetFiltered}
-            onPress={onToggleSheetFilter}
-          />
+        <>
+          {isPhone ? (
+            <IconButton
+              icon={EyeOff}
+              size={20}
+              label={listText.hideOthers}
+              isActive={isSheetFiltered}
+              onPress={onToggleSheetFilter}
+            />
+          ) : (
+            <Chip
+              role="checkbox"
+              icon={EyeOff}
+              label={listText.hideOthers}
+              isSelected={isSheetFiltered}
+              onPress={onToggleSheetFilter}
+            />
+          )}
           <Chip label={listText.clearFilters} onPress={onClearFilters} />
-        </View>
+        </>
       )}
     </View>
   );
@@ -55,14 +68,12 @@ export default function Footer({
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: 20,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  summary: {flexGrow: 1, flexShrink: 1, paddingVertical: 6},
-  controls: {flexDirection: 'row', gap: spacing.sm},
+  summary: {flex: 1, paddingVertical: 6},
 });

@@ -3,18 +3,18 @@ import {useDispatch, useSelector} from 'react-redux';
 import IconButton from 'common/IconButton';
 import {useLayout} from 'hooks/useLayout';
 import {listText} from 'localization/markupsList';
-import {listToggled, panelClosed} from 'store/viewer/slice';
+import {DETAILS_PANEL, listToggled, panelClosed} from 'store/viewer/slice';
 
 export default function ListButton() {
   const dispatch = useDispatch();
   const {isLandscape} = useLayout();
   const isOpen = useSelector(state => state.viewer.isListOpen);
+  const panel = useSelector(state => state.viewer.panel);
   // Outside landscape, a panel takes the list's dock.
-  const isCovered =
-    useSelector(state => state.viewer.panel !== null) && !isLandscape;
+  const isCovered = panel !== null && !isLandscape;
 
   function toggleList() {
-    if (isCovered) {
+    if (isCovered || (!isOpen && panel === DETAILS_PANEL)) {
       dispatch(panelClosed());
     }
     if (!isCovered || !isOpen) {

@@ -93,6 +93,7 @@ function ListContent({documentId, width}) {
       )}
       {rows.length > 0 ? (
         <RowList
+          sort={preferences.sort}
           documentId={documentId}
           width={width}
           rows={rows}

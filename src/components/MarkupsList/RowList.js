@@ -18,7 +18,7 @@ import {
   TRAILING_WIDTH,
 } from './tableLayout';
 import TableRow from './TableRow';
-import {useRevealRow} from './useRevealRow';
+import {useRowScrolling} from './useRowScrolling';
 
 const TABLE_ROW_HEIGHT = 48;
 const CARD_HEIGHT = 90;
@@ -27,6 +27,7 @@ const CARD_HEIGHT = 90;
 export default function RowList({
   rows,
   width,
+  sort,
   selectedIds,
   checkedIds,
   ...rowProps
@@ -38,10 +39,15 @@ export default function RowList({
     MAX_FONT_SCALE,
   );
   const height = Math.round(
-    (isPhone ? CARD_HEIGHT : TABLE_ROW_HEIGHT) * Math.sqrt(fontScale),
+    (isPhone ? CARD_HEIGHT : TABLE_ROW_HEIGHT) * fontScale,
   );
   const isChecking = checkedIds !== null;
-  const scrollProps = useRevealRow(rows, selectedIds[0], height);
+  const {scrollProps, keepRowInView} = useRowScrolling({
+    rows,
+    rowHeight: height,
+    selectedId: selectedIds[0],
+    sort,
+  });
 
   const widths = useMemo(() => {
     const leadingWidth = isChecking ? CHECKBOX_WIDTH : LEADING_WIDTH;
@@ -68,7 +74,7 @@ export default function RowList({
     return isPhone ? (
       <MarkupCard {...props} />
     ) : (
-      <TableRow {...props} widths={widths} />
+      <TableRow {...props} widths={widths} onEditRow={keepRowInView} />
     );
   }
 
@@ -107,6 +113,7 @@ export default function RowList({
       <View role="table" aria-label={listText.title} style={styles.grow}>
         <TableHeader
           documentId={documentId}
+          sort={sort}
           columns={columns}
           widths={widths}
         />

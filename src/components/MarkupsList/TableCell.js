@@ -11,7 +11,7 @@ function TextCell({row, column}) {
     <Text
       weight={column.id === 'subject' ? 'medium' : 'regular'}
       isSecondary={column.id === 'date'}
-      numberOfLines={1}
+      numberOfLines={2}
       style={styles.text}>
       {column.getText(row)}
     </Text>
@@ -29,7 +29,7 @@ function TypeCell({row, column}) {
 function CommentCell({row}) {
   return (
     <View style={styles.comment}>
-      <Text numberOfLines={1} style={styles.text}>
+      <Text numberOfLines={2} style={styles.text}>
         {row.summary}
       </Text>
       <CountBadges row={row} />
@@ -57,6 +57,6 @@ export default function TableCell(props) {
 
 const styles = StyleSheet.create({
   cell: {paddingRight: spacing.md},
-  text: {flexShrink: 1, fontSize: 13},
+  text: {flexShrink: 1, fontSize: 13, lineHeight: 18},
   comment: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -2,13 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {Row} from 'react-native-table-component';
-import {useSelector} from 'react-redux';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
 import {listText} from 'localization/markupsList';
-import {selectListPreferences} from 'store/markupsList/selectors';
 import {toggleSort} from 'store/markupsList/thunks';
 import {colors, sizes, spacing} from 'theme';
 
@@ -49,11 +47,8 @@ function HeaderCell({column, sort, onPress}) {
   );
 }
 
-export default function TableHeader({documentId, columns, widths}) {
+export default function TableHeader({documentId, columns, widths, sort}) {
   const dispatchEdit = useEditDispatch();
-  const sort = useSelector(
-    state => selectListPreferences(state, documentId).sort,
-  );
   const cells = columns.map(column => (
     <HeaderCell
       key={column.id}

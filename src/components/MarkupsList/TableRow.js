@@ -7,7 +7,14 @@ import RowFrame from './RowFrame';
 import TableCell from './TableCell';
 
 /** `widths` covers the leading cell, the `columns` and the trailing cell. */
-function TableRow({documentId, columns, widths, onOpenThread, ...frameProps}) {
+function TableRow({
+  documentId,
+  columns,
+  widths,
+  onOpenThread,
+  onEditRow,
+  ...frameProps
+}) {
   const {row, canEdit, isChecking, isChecked, onToggle} = frameProps;
   const cells = [
     isChecking ? (
@@ -27,6 +34,7 @@ function TableRow({documentId, columns, widths, onOpenThread, ...frameProps}) {
         row={row}
         column={column}
         canEdit={canEdit}
+        onEditRow={onEditRow}
       />
     )),
     <ThreadButton key="thread" row={row} onOpenThread={onOpenThread} />,

@@ -3,21 +3,25 @@ import {useSelector} from 'react-redux';
 import BottomDock from 'components/Viewer/BottomDock';
 import {useMeasuredSize} from 'components/Viewer/Sheet/useMeasuredSize';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
+import {useLayout} from 'hooks/useLayout';
 import {listText} from 'localization/markupsList';
 import {selectListPreferences} from 'store/markupsList/selectors';
 import {updateListPreferences} from 'store/markupsList/thunks';
 import ListContent from './ListContent';
+
+const DEFAULT_HEIGHT_FRACTIONS = {landscape: 0.46, portrait: 0.4, phone: 0.58};
 
 export default function MarkupsList({documentId, ...dockProps}) {
   const dispatchEdit = useEditDispatch();
   const heightFraction = useSelector(
     state => selectListPreferences(state, documentId).heightFraction,
   );
+  const {layout} = useLayout();
   const [size, measureSize] = useMeasuredSize();
 
   return (
     <BottomDock
-      initialFraction={heightFraction}
+      initialFraction={heightFraction ?? DEFAULT_HEIGHT_FRACTIONS[layout]}
       onResized={fraction =>
         dispatchEdit(
           updateListPreferences(documentId, {heightFraction: fraction}),

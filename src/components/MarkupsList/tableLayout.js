@@ -6,17 +6,17 @@ export const TRAILING_WIDTH = sizes.touchTarget + spacing.sm;
 
 const DEFAULT_WIDTH = 132;
 const WIDTHS = {
-  type: 60,
-  subject: 124,
-  comment: 160,
-  author: 104,
-  date: 132,
+  type: 52,
+  subject: 104,
+  comment: 144,
+  author: 92,
+  date: 130,
   status: 100,
-  page: 64,
+  page: 58,
   attachments: 112,
   replies: 84,
 };
-const GROWTH_WEIGHTS = {subject: 1, comment: 7, author: 1};
+const GROWTH_WEIGHTS = {subject: 2, comment: 8, author: 1};
 
 const sum = values => values.reduce((total, value) => total + value, 0);
 
@@ -25,7 +25,7 @@ export function calculateColumnWidths(columns, availableWidth, fontScale) {
   const widths = columns.map(
     ({id}) => (WIDTHS[id] ?? DEFAULT_WIDTH) * fontScale,
   );
-  const weights = columns.map(({id}) => GROWTH_WEIGHTS[id] ?? 0.2);
+  const weights = columns.map(({id}) => GROWTH_WEIGHTS[id] ?? 0.35);
   const widthPerWeight =
     Math.max(0, availableWidth - sum(widths)) / sum(weights);
   return widths.map((width, index) =>

@@ -1,11 +1,6 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import FieldScrollView from 'common/FieldScrollView';
 import Logo from 'common/Logo';
 import Text from 'common/Text';
 import {useLayout} from 'hooks/useLayout';
@@ -15,6 +10,8 @@ import {colors, spacing} from 'theme';
 import PlanArtwork from './PlanArtwork';
 
 const HERO_HEIGHTS = {phone: 200, portrait: 520};
+// Where the hero is short, the artwork stays clear of the slogan.
+const ARTWORK_OFFSETS = {phone: '60%', portrait: '50%', landscape: 0};
 
 function Hero() {
   const {layout, isPhone} = useLayout();
@@ -29,12 +26,8 @@ function Hero() {
           ? styles.heroBeside
           : {minHeight: HERO_HEIGHTS[layout] + insets.top},
       ]}>
-      <View
-        style={[
-          styles.artwork,
-          layout !== 'landscape' && styles.artworkBehindText,
-        ]}>
-        <PlanArtwork />
+      <View style={[styles.artwork, {left: ARTWORK_OFFSETS[layout]}]}>
+        <PlanArtwork isCropped={isPhone} />
       </View>
       <View
         style={[
@@ -76,11 +69,9 @@ export default function AuthLayout({title, children}) {
 
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle={isLandscape ? 'dark-content' : 'light-content'} />
       {isLandscape && <Hero />}
       <KeyboardAvoidingView behavior="padding" style={styles.formColumn}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           bounces={false}
           contentContainerStyle={styles.scrollContent}>
           {!isLandscape && <Hero />}
@@ -96,7 +87,7 @@ export default function AuthLayout({title, children}) {
               {children}
             </View>
           </View>
-        </ScrollView>
+        </FieldScrollView>
       </KeyboardAvoidingView>
     </View>
   );
@@ -106,8 +97,7 @@ const styles = StyleSheet.create({
   screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.surface},
   hero: {overflow: 'hidden', backgroundColor: colors.rail},
   heroBeside: {width: '55%'},
-  artwork: {position: 'absolute', inset: 0},
-  artworkBehindText: {left: '34%', opacity: 0.7},
+  artwork: {position: 'absolute', top: 0, right: 0, bottom: 0},
   heroContent: {flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg},
   brand: {flexDirection: 'row', alignItems: 'center', gap: 14},
   slogan: {gap: spacing.md},

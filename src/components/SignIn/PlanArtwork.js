@@ -55,14 +55,14 @@ const LABELS = [
   ['15\' - 0"', 510, 130],
 ];
 
-/** A floor plan with a revision cloud, a punch item and a measurement. */
-export default function PlanArtwork() {
+/** A floor plan with a revision cloud, a punch item and a measurement. `isCropped` shows only the cloud's surroundings. */
+export default function PlanArtwork({isCropped}) {
   return (
     <Svg
       aria-hidden
       width="100%"
       height="100%"
-      viewBox="0 0 660 834"
+      viewBox={isCropped ? '270 150 290 370' : '0 0 660 834'}
       preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}>
       <Defs>

@@ -13,7 +13,6 @@ export const PROFILE_COLORS = {
   purple: '#7B3FC4',
   pink: '#BE2272',
   red: '#C62A1E',
-  brown: '#8A5200',
   slate: '#4A5461',
 };
 

@@ -1,5 +1,6 @@
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
 import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
 import {isProjectDocument} from 'store/records/pendingRecords';
@@ -98,7 +99,7 @@ export const deleteDocument =
     for (const kind of RECORD_KINDS) {
       await recordStorage.removeCollection(getCollectionName(kind, documentId));
     }
-    await fileSystem.remove(`accounts/${userId}/documents/${documentId}`);
+    await fileSystem.remove(`${getDocumentsDirectory(userId)}/${documentId}`);
   };
 
 export const hasProjectWork = document =>

@@ -6,6 +6,7 @@ import {reviewText} from 'localization/review';
 import {STATUSES} from 'store/review/selectors';
 import {getCustomField} from './customColumns';
 import {getMeasurementSortKey} from './measurementSortKey';
+import {memoizeByRow} from './memoizeByRow';
 import {parseNumber} from './parseNumber';
 
 // The start of a long comment decides its order, and keeps the cost of a sort bounded.
@@ -20,7 +21,7 @@ function createColumn({id, getText, ...fields}) {
     id,
     label: listText.columnLabels[id],
     getText,
-    getSortKey: row => getTextSortKey(getText(row)),
+    getSortKey: memoizeByRow(row => getTextSortKey(getText(row))),
     isOptional: false,
     ...fields,
   };
@@ -68,7 +69,7 @@ export const BUILT_IN_COLUMNS = [
 ].map(createColumn);
 
 export function createCustomColumn(definition) {
-  const getText = row => row.customValues[definition.id] ?? '';
+  const getText = row => row.customValues[definition.id];
   return createColumn({
     id: getCustomField(definition.id),
     label: definition.name,

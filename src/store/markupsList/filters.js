@@ -1,5 +1,6 @@
 import {createTextMatcher, foldText, sortByKey} from 'localization/collation';
 import {BUILT_IN_COLUMNS} from './columns';
+import {memoizeByRow} from './memoizeByRow';
 
 const getColumn = id => BUILT_IN_COLUMNS.find(column => column.id === id);
 
@@ -11,23 +12,13 @@ export const FACETS = [
   {...getColumn('page'), getValue: row => row.page.id},
 ];
 
-const searchTextByRow = new WeakMap();
-
-function getSearchText(row) {
-  if (!searchTextByRow.has(row)) {
-    const texts = [
-      row.title,
-      row.markup.comment,
-      row.authorName,
-      row.page.label,
-      row.measurementText,
-      ...Object.values(row.customValues),
-      ...row.replies.map(reply => reply.text),
-    ];
-    searchTextByRow.set(row, foldText(texts.join(' ')));
-  }
-  return searchTextByRow.get(row);
-}
+const getSearchText = memoizeByRow(row => {
+  const ownText = `${row.title} ${row.markup.comment} ${row.authorName} ${row.page.label} ${row.measurementText}`;
+  const otherTexts = Object.values(row.customValues).concat(
+    row.replies.map(reply => reply.text),
+  );
+  return foldText(`${ownText} ${otherTexts.join(' ')}`);
+});
 
 /** `facetValues` maps a facet's id to the values that pass; a facet without values passes every row. */
 export function filterRows(rows, {facetValues, pageId, query}) {

@@ -1,4 +1,5 @@
-const IGNORED_CHARACTERS = /[\s$€£¥%']/g;
+const SYMBOLS = /[$€£¥%]/g;
+const GROUP_SEPARATORS = /[\s'](?=\d{3}\b)/g;
 const COMMA_GROUPED = /^[-+]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const DOT_GROUPED = /^[-+]?[1-9]\d{0,2}(\.\d{3})+,\d*$/;
 const UNGROUPED = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -7,7 +8,9 @@ const UNGROUPED = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 export function parseNumber(text) {
   const compactText = text
     .normalize('NFKC')
-    .replace(IGNORED_CHARACTERS, '')
+    .replace(SYMBOLS, '')
+    .trim()
+    .replace(GROUP_SEPARATORS, '')
     .replace('−', '-');
   if (COMMA_GROUPED.test(compactText)) {
     return Number(compactText.replaceAll(',', ''));

@@ -11,7 +11,7 @@ import {
   selectRepliesByMarkup,
 } from 'store/records/selectors';
 import {listReplies, resolveStatus} from 'store/review/selectors';
-import {CUSTOM_FIELD_PREFIX} from './customColumns';
+import {getCustomField, selectCustomColumns} from './customColumns';
 
 const MAX_SUMMARY_LENGTH = 200;
 const NO_CHANGES = Object.freeze({});
@@ -36,12 +36,11 @@ const selectSheetsByPageId = createSelector(
     new Map(pages.map((page, pageIndex) => [page.id, {page, pageIndex}])),
 );
 
-function resolveCustomValues(markup, changes) {
-  const values = {...markup.customValues};
-  for (const {field, value} of Object.values(changes)) {
-    if (field.startsWith(CUSTOM_FIELD_PREFIX) && value !== null) {
-      values[field.slice(CUSTOM_FIELD_PREFIX.length)] = value;
-    }
+function resolveCustomValues(markup, changes, customColumns) {
+  const values = {};
+  for (const {id} of customColumns) {
+    values[id] =
+      changes[getCustomField(id)]?.value ?? markup.customValues?.[id] ?? '';
   }
   return values;
 }
@@ -57,7 +56,7 @@ function getMeasurementText(markup, calibration) {
 
 function createRow(
   markup,
-  {sheet, calibration, changes, replies, attachments},
+  {sheet, calibration, changes, replies, attachments, customColumns},
 ) {
   const measurementText = getMeasurementText(markup, calibration);
   return {
@@ -78,7 +77,7 @@ function createRow(
       measurementText,
     replies: listReplies(markup, replies),
     attachmentCount: (markup.files?.length ?? 0) + (attachments?.length ?? 0),
-    customValues: resolveCustomValues(markup, changes),
+    customValues: resolveCustomValues(markup, changes, customColumns),
   };
 }
 
@@ -88,6 +87,7 @@ const cacheByMarkup = new WeakMap();
 function areInputsEqual(a, b) {
   return (
     a.sheet === b.sheet &&
+    a.customColumns === b.customColumns &&
     a.calibration === b.calibration &&
     a.replies === b.replies &&
     a.attachments === b.attachments &&
@@ -114,8 +114,17 @@ export const selectRows = createSelector(
     selectChangesByTarget,
     selectRepliesByMarkup,
     selectAttachmentsByMarkup,
+    selectCustomColumns,
   ],
-  (annotations, markups, sheets, changes, replies, attachments) =>
+  (
+    annotations,
+    markups,
+    sheets,
+    changes,
+    replies,
+    attachments,
+    customColumns,
+  ) =>
     annotations.concat(markups).map(markup =>
       getRow(markup, {
         sheet: sheets.get(markup.pageId),
@@ -123,6 +132,7 @@ export const selectRows = createSelector(
         changes: changes.get(markup.id) ?? NO_CHANGES,
         replies: replies.get(markup.id),
         attachments: attachments.get(markup.id),
+        customColumns,
       }),
     ),
 );

@@ -15,7 +15,7 @@ const DEFAULT_PREFERENCES = {
   sort: {columnId: 'page', isDescending: false},
   ...NO_FILTERS,
   isSheetFiltered: false,
-  heightFraction: 0.42,
+  heightFraction: null,
 };
 
 export const selectListPreferences = (state, documentId) =>

@@ -29,7 +29,7 @@ export default function ImportPasswordDialog({job, onSkip}) {
     <Dialog
       title={documentsText.passwordTitle}
       width={440}
-      hasUnsavedInput
+      hasUnsavedInput={formState.isDirty}
       onClose={onSkip}
       actions={[
         {label: documentsText.skip, variant: 'secondary', onPress: onSkip},
