@@ -58,3 +58,22 @@ jest.mock('react-native-inappbrowser-reborn', () => ({openAuth: jest.fn()}));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 jest.mock('react-native-print', () => ({print: jest.fn()}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('react-native-blob-util', () => require('./blobUtil'));
+jest.mock('react-native-video', () => 'Video');
+
+jest.mock('react-native-compressor', () => ({
+  Image: {compress: jest.fn()},
+  Video: {compress: jest.fn()},
+  createVideoThumbnail: jest.fn(),
+  getImageMetaData: jest.fn(),
+  getVideoMetaData: jest.fn(),
+}));
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
