@@ -105,10 +105,6 @@ export const projectsText = {
   you: name => `${name} (you)`,
   unknownMember: 'Member',
   invalidEmail: 'Enter an email address like name@company.com.',
-  passwordTitle: 'Password required',
-  passwordMessage: name => `“${name}” is protected.`,
-  password: 'Password',
-  unlock: 'Open',
   conflictName: name => `${name} (conflict)`,
   checkedIn: (name, version) =>
     `“${name}” is checked in as version ${version}.`,

@@ -1,13 +1,10 @@
 import {useState} from 'react';
-import {z} from 'zod';
-import PromptDialog from 'common/PromptDialog';
+import PasswordDialog from 'common/PasswordDialog';
 import {showErrorToast} from 'common/Toast';
 import {useAsyncAction} from 'hooks/useAsyncAction';
-import {commonText} from 'localization/common';
-import {projectErrors, projectsText} from 'localization/projects';
+import {projectErrors} from 'localization/projects';
 
 const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
-const passwordSchema = z.string().min(1, commonText.required);
 
 /**
  * `run(action)` awaits `action(password)`, which may download a PDF. If the PDF is protected,
@@ -28,13 +25,8 @@ export function useDownloadAction(fileName, errorMessages = projectErrors) {
   });
 
   const passwordDialog = lockedAction && (
-    <PromptDialog
-      title={projectsText.passwordTitle}
-      message={projectsText.passwordMessage(fileName)}
-      label={projectsText.password}
-      submitLabel={projectsText.unlock}
-      schema={passwordSchema}
-      fieldProps={{isPassword: true}}
+    <PasswordDialog
+      name={fileName}
       errorMessages={errorMessages}
       onSubmit={lockedAction}
       onClose={() => setLockedAction(null)}
