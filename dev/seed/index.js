@@ -12,11 +12,12 @@ import {createFloorPlanEdit} from './sampleMarkups';
 // One record for each sample that the account has received, so that a deleted sample stays deleted.
 const SEEDED_COLLECTION = 'seededSamples';
 
+// Documents lists the latest import first.
 const SAMPLES = [
-  {name: 'Alder Street Clinic', isMarkedUp: true},
   {name: 'Elevations', sheetNumbers: ['A201']},
   {name: 'Power plan', sheetNumbers: ['E101']},
   {name: 'Site plan', sheetNumbers: ['C101']},
+  {name: 'Alder Street Clinic', isMarkedUp: true},
 ];
 
 const importSample =

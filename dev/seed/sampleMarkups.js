@@ -29,7 +29,7 @@ const FLOOR_PLAN_MARKUPS = [
   {
     toolId: 'symbol:punchDW',
     style: PUNCH_STYLE,
-    points: [[43.4, 4.2]],
+    points: [[4.8, 23.4]],
     comment:
       'Corner bead cracked beside the window. Patch, sand and prime before final paint.',
     status: 'accepted',
@@ -38,7 +38,7 @@ const FLOOR_PLAN_MARKUPS = [
   {
     toolId: 'symbol:punchEL',
     style: PUNCH_STYLE,
-    points: [[55.2, 26.2]],
+    points: [[42, 24.2]],
     comment: 'The receptacle beside the sink is not GFCI protected.',
   },
   {
@@ -58,7 +58,7 @@ const FLOOR_PLAN_MARKUPS = [
     ],
     comment: 'Clear width for the procedure light track.',
   },
-  {toolId: 'stamp:FIELD VERIFY', style: {size: 180}, points: [[53, 45]]},
+  {toolId: 'stamp:FIELD VERIFY', style: {size: 180}, points: [[13, 45.5]]},
 ];
 
 function convertPlanPoint(page, [x, y]) {

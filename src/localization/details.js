@@ -11,7 +11,7 @@ export const detailsText = {
   selectionTitle: count => formatCount(count, 'markup'),
   mixedSubjects: 'Several subjects',
   partlyEditable: (editableCount, count) =>
-    `Changes apply to ${editableCount} of ${count}. The rest are locked or belong to someone else.`,
+    `Subject and style apply to ${editableCount} of ${count}. The rest are locked or belong to someone else.`,
   noneEditable: 'These markups are locked or belong to someone else.',
   otherAuthor: name =>
     `Only ${name} can edit this markup. You can reply and change its status.`,

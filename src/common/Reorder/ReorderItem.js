@@ -8,6 +8,12 @@ import {ReorderContext} from './ReorderContext';
 
 const HOLD_DURATION_MS = 300;
 
+/** Spread on a Pressable inside an item: once it has counted a long press, the drop does not also press it. */
+export const DRAGGABLE_PRESS_PROPS = {
+  delayLongPress: HOLD_DURATION_MS - 50,
+  onLongPress() {},
+};
+
 /**
  * One item of a `ReorderArea`. An item that is not draggable is still a drop target; with `isPlaceholder` it stands for
  * the gap at `index`, as in an empty group.

@@ -6,7 +6,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import EmptyState from 'common/EmptyState';
 import Icon from 'common/Icon';
 import ReorderArea from 'common/Reorder/ReorderArea';
-import ReorderItem from 'common/Reorder/ReorderItem';
+import ReorderItem, {DRAGGABLE_PRESS_PROPS} from 'common/Reorder/ReorderItem';
 import ToolGrid from 'common/ToolGrid';
 import ToolTile from 'common/ToolGrid/ToolTile';
 import {toolsText} from 'localization/tools';
@@ -71,6 +71,7 @@ export default function ToolSetList({
             tool={tool}
             width={width}
             onPress={() => setEditing({tool, setId: toolSet.id})}
+            {...DRAGGABLE_PRESS_PROPS}
             {...getTileProps?.(tool)}
           />
         )}
