@@ -3,70 +3,40 @@ import {once} from 'node:events';
 import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
-import {createRemoteAccount} from '../../dev/storageProviders/createRemoteAccount';
 import {describeStorageAdapterContract} from '../../test/contracts/storageAdapterContract';
-import {requireNatively} from '../../test/requireNatively';
 import {startApache} from '../../test/startApache';
-
-const {describeProviders} = requireNatively('functions/storage/providers.js');
-const {ProviderState} = requireNatively(
-  'dev/storageProviders/ProviderState.js',
-);
-const {startProviderServers} = requireNatively(
-  'dev/storageProviders/startStorageProviders.js',
-);
-
-const SHAREFILE_QUERY = {
-  subdomain: 'builder',
-  apicp: 'sf-api.com',
-  appcp: 'sharefile.com',
-};
+import {
+  describeProviders,
+  SHAREFILE_QUERY,
+  startFakeProviders,
+} from '../../test/storageSync/startFakeProviders';
 
 const createWebdavAdapter = (account, environment) =>
   describeProviders(environment).webdav.createAdapter({account});
 
 describe('against the fake providers', () => {
-  const state = new ProviderState();
-  let servers;
+  let providers;
 
   beforeAll(async () => {
-    servers = await startProviderServers({port: 0, state});
+    providers = await startFakeProviders();
   });
 
-  afterAll(() => servers.close());
-
-  function createSubject(provider) {
-    const remote = createRemoteAccount(provider, servers.origin);
-    const drive = state.getDrive(provider, remote.login);
-    const token = state.createGrant('access', drive, {expiresAt: Infinity});
-    const {createAdapter, parseAccount} = describeProviders(
-      servers.environment,
-    )[provider];
-    const adapter = createAdapter({
-      account: parseAccount?.(SHAREFILE_QUERY) ?? remote.webdavLogin,
-      getAccessToken: () => token,
-    });
-    const writeFiles = (paths, content) =>
-      paths.forEach(name =>
-        drive.writeByPath(name.split('/'), Buffer.from(content)),
-      );
-    return {adapter, remote: {...remote, writeFiles}};
-  }
+  afterAll(() => providers.close());
 
   describe.each(['dropbox', 'box', 'sharefile', 'webdav'])('%s', provider => {
     const upload = {parentId: null, name: 'A101.pdf', bytes: Buffer.from('x')};
 
-    describeStorageAdapterContract(() => createSubject(provider));
+    describeStorageAdapterContract(() => providers.createAccount(provider));
 
     test('repeats a rate-limited request', async () => {
-      const {adapter, remote} = createSubject(provider);
+      const {adapter, remote} = providers.createAccount(provider);
       await remote.setFaults({rateLimitedCount: 2});
 
       expect(await adapter.listEntries(null)).toEqual([]);
     });
 
     test('reports a rate limit that persists', async () => {
-      const {adapter, remote} = createSubject(provider);
+      const {adapter, remote} = providers.createAccount(provider);
       await remote.setFaults({rateLimitedCount: 100});
 
       await expect(adapter.listEntries(null)).rejects.toMatchObject({
@@ -75,7 +45,7 @@ describe('against the fake providers', () => {
     });
 
     test('reports a full account', async () => {
-      const {adapter, remote} = createSubject(provider);
+      const {adapter, remote} = providers.createAccount(provider);
       await remote.setFaults({isFull: true});
 
       await expect(adapter.createFile(upload)).rejects.toMatchObject({
@@ -89,7 +59,7 @@ describe('against the fake providers', () => {
     ['box', /^PUT .*upload_sessions/],
     ['sharefile', /upload-streaming/],
   ])('%s receives 21 MiB in three chunks', async (provider, chunkRequest) => {
-    const {adapter, remote} = createSubject(provider);
+    const {adapter, remote} = providers.createAccount(provider);
     const bytes = Buffer.alloc(21 * 1024 * 1024);
 
     await adapter.createFile({parentId: null, name: 'Set.pdf', bytes});

@@ -6,6 +6,7 @@ import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
 import {getDocumentName} from 'store/imports/thunks';
 import {selectContent} from 'store/records/selectors';
+import {hasLostAllMarkups} from './hasLostAllMarkups';
 import {createDocumentLink, updateLink} from './links';
 import {assertSyncableSize, getPasswordKey, removeStagedMedia} from './staging';
 import {DISCARDED_REVISION} from './status';
@@ -72,7 +73,7 @@ export const selectIsInUse = (state, documentId) =>
 /**
  * Replaces an unedited document with the remote version. The old one goes last, so an interruption
  * loses nothing. Resolves false, and keeps the old one, if the new version has lost all markups:
- * somebody has saved a clean sheet over the file, and the user has to decide.
+ * somebody has saved a new sheet over the file, and the user has to decide.
  */
 export const replaceDocument =
   (run, document, file) => async (dispatch, getState) => {
@@ -94,9 +95,8 @@ export const replaceDocument =
         downloadDocument(run, file, keptFields),
       );
       const losesMarkups =
-        document.markupCount > 0 &&
-        replacement.markupCount === 0 &&
-        document.remote.revision !== DISCARDED_REVISION;
+        document.remote.revision !== DISCARDED_REVISION &&
+        (await dispatch(hasLostAllMarkups(id, replacement.id)));
       if (canReplace() && !losesMarkups) {
         await dispatch(deleteDocument(id));
         return true;
