@@ -6,7 +6,7 @@ const formatPages = count => formatCount(count, 'page');
 export const pagesText = {
   title: 'Pages',
   pageCount: formatPages,
-  unsavedSubtitle: count => `${formatPages(count)} · Changes not saved`,
+  unsavedSubtitle: count => `${formatPages(count)} · Edited`,
   hint: 'Tap a page to open it. Hold and drag to reorder.',
   editingHint: 'Tap pages to select them. Hold and drag to reorder.',
   selectedCount: count => `${count} selected`,
@@ -15,6 +15,7 @@ export const pagesText = {
   tileName: (number, label) =>
     label ? `Page ${number}, ${label}` : `Page ${number}`,
   pageNumber: number => `Page ${number}`,
+  shortPageNumber: number => `#${number}`,
   selectPage: number => `Select page ${number}`,
   markupCount: count => formatCount(count, 'markup'),
   noMarkups: 'No markups',

@@ -12,6 +12,7 @@ import Panel from 'common/Panel';
 import PromptDialog from 'common/PromptDialog';
 import SearchField from 'common/SearchField';
 import Text from 'common/Text';
+import {useLayout} from 'hooks/useLayout';
 import {bookmarksText} from 'localization/bookmarks';
 import {pdfErrors} from 'localization/pdf';
 import {selectDocumentAccess} from 'store/documents/access';
@@ -38,6 +39,8 @@ export default function Bookmarks({documentId}) {
   const canEdit = useSelector(
     state => selectDocumentAccess(state, documentId).canEditPages,
   );
+  // A phone's panel is too short to show the empty state's button.
+  const {isPhone} = useLayout();
   const [query, setQuery] = useState('');
   const tree = useBookmarkTree(outline, query);
   const actions = useBookmarkActions({documentId, outline, currentPage, tree});
@@ -80,7 +83,7 @@ export default function Bookmarks({documentId}) {
             ? bookmarksText.emptyMessage
             : bookmarksText.emptyReadOnlyMessage
         }
-        action={canEdit && addAction}
+        action={canEdit && !isPhone && addAction}
       />
     );
 
@@ -97,7 +100,7 @@ export default function Bookmarks({documentId}) {
               color={colors.accent}
             />
           )}
-          {canEdit && outline.length > 0 && (
+          {canEdit && (outline.length > 0 || isPhone) && (
             <IconButton color={colors.accentText} {...addAction} />
           )}
         </>

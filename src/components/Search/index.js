@@ -10,6 +10,8 @@ import Panel from 'common/Panel';
 import ProgressBar from 'common/ProgressBar';
 import SearchField from 'common/SearchField';
 import Skeleton from 'common/Skeleton';
+import Text from 'common/Text';
+import {useLayout} from 'hooks/useLayout';
 import {commonText} from 'localization/common';
 import {pdfErrors} from 'localization/pdf';
 import {searchText} from 'localization/search';
@@ -55,11 +57,21 @@ function CoverageNotes({summary: {scanLabels, unreadableLabels}}) {
   );
 }
 
+/** A phone's panel, above its keyboard, has no room for an illustration. */
+function Message({message, ...emptyStateProps}) {
+  const {isPhone} = useLayout();
+  return isPhone ? (
+    <Text isSecondary align="center" style={styles.message}>
+      {message}
+    </Text>
+  ) : (
+    <EmptyState isCompact message={message} {...emptyStateProps} />
+  );
+}
+
 function NoHits({query, isSearching}) {
   if (query === '') {
-    return (
-      <EmptyState isCompact icon={SearchIcon} message={searchText.prompt} />
-    );
+    return <Message icon={SearchIcon} message={searchText.prompt} />;
   }
   if (isSearching) {
     return (
@@ -71,8 +83,7 @@ function NoHits({query, isSearching}) {
     );
   }
   return (
-    <EmptyState
-      isCompact
+    <Message
       icon={SearchX}
       title={searchText.noResultsTitle}
       message={searchText.noResults(query)}
@@ -147,5 +158,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
   },
+  message: {padding: spacing.lg},
   skeletons: {gap: spacing.lg, padding: spacing.sm},
 });

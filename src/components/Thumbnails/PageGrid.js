@@ -1,12 +1,13 @@
-import {useEffect, useRef, useState} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import ReorderArea from 'common/Reorder/ReorderArea';
 import ReorderItem from 'common/Reorder/ReorderItem';
 import {splitIntoBatches} from 'services/splitIntoBatches';
 import {spacing} from 'theme';
+import PageRows from './PageRows';
 import PageTile, {getTileHeight} from './PageTile';
 
-const MIN_TILE_WIDTH = 200;
+const MIN_TILE_WIDTH = 220;
 const MIN_COLUMN_COUNT = 2;
 const GAP = spacing.md;
 // Leaves room for the drop indicator beside the outer tiles.
@@ -47,32 +48,7 @@ export default function PageGrid({
 }) {
   const {size, columnCount, tileWidth, tileHeight, rowHeight, measure} =
     useGridLayout();
-  const listRef = useRef(null);
-  const visibleRowsRef = useRef([]);
-  const [viewability] = useState(() => ({
-    viewabilityConfig: {itemVisiblePercentThreshold: 30},
-    onViewableItemsChanged({viewableItems}) {
-      visibleRowsRef.current = viewableItems.map(({index}) => index);
-    },
-  }));
-  const revealedRow = Math.floor(
-    stagedPages.findIndex(({id}) => id === revealedId) / columnCount,
-  );
-  const isMeasured = size !== null;
-
-  useEffect(() => {
-    if (
-      isMeasured &&
-      revealedRow >= 0 &&
-      !visibleRowsRef.current.includes(revealedRow)
-    ) {
-      listRef.current.scrollToIndex({
-        index: revealedRow,
-        viewPosition: 0.5,
-        animated: false,
-      });
-    }
-  }, [isMeasured, revealedRow]);
+  const revealedIndex = stagedPages.findIndex(({id}) => id === revealedId);
 
   const renderRow = ({item: row, index: rowIndex}) => (
     <View style={[styles.row, {height: rowHeight}]}>
@@ -102,26 +78,16 @@ export default function PageGrid({
 
   return (
     <View onLayout={measure} style={styles.grid}>
-      {isMeasured && (
+      {size && (
         <ReorderArea onMove={onDrop} style={styles.area}>
-          {({ref: scrollRef, ...scrollProps}) => (
-            <FlatList
-              {...scrollProps}
-              {...viewability}
-              ref={list => {
-                listRef.current = list;
-                scrollRef.current = list;
-              }}
-              data={splitIntoBatches(stagedPages, columnCount)}
-              renderItem={renderRow}
-              keyExtractor={(row, index) => String(index)}
-              getItemLayout={(rows, index) => ({
-                length: rowHeight,
-                offset: rowHeight * index,
-                index,
-              })}
-              initialNumToRender={Math.ceil(size.height / rowHeight)}
-              windowSize={3}
+          {scrollProps => (
+            <PageRows
+              rows={splitIntoBatches(stagedPages, columnCount)}
+              renderRow={renderRow}
+              rowHeight={rowHeight}
+              height={size.height}
+              revealedRow={Math.floor(revealedIndex / columnCount)}
+              scrollProps={scrollProps}
             />
           )}
         </ReorderArea>

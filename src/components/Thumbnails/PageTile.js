@@ -8,6 +8,7 @@ import Touchable from 'common/Touchable';
 import {pagesText} from 'localization/pages';
 import {countStagedMarkups} from 'store/pages/selectors';
 import {isNewPage} from 'store/pages/stagedPages';
+import {selectPages} from 'store/records/selectors';
 import {colors, radii, sizes, spacing, tones} from 'theme';
 import PageImage from './PageImage';
 
@@ -23,11 +24,14 @@ export function getTileHeight(width, fontScale) {
 }
 
 /** Returns null for a page whose label is only its number, which reordering changes. */
-function getOwnLabel({page, origin}) {
+function selectOwnLabel(state, {page, origin}) {
   if (!origin) {
     return pagesText.blankPage;
   }
-  return /^\d+$/.test(page.label) ? null : page.label;
+  const pageAtLabel = selectPages(state, origin.documentId)[
+    Number(page.label) - 1
+  ];
+  return pageAtLabel?.id === page.id ? null : page.label;
 }
 
 function getBadge(stagedPage, isCurrent) {
@@ -55,7 +59,7 @@ function PageTile({
   const markupCount = useSelector(state =>
     countStagedMarkups(state, [stagedPage]),
   );
-  const label = getOwnLabel(stagedPage);
+  const label = useSelector(state => selectOwnLabel(state, stagedPage));
   const badge = getBadge(stagedPage, isCurrent);
   const previewHeight = Math.round(width / PREVIEW_ASPECT_RATIO);
   const markupText =
@@ -80,7 +84,9 @@ function PageTile({
             {label ?? pagesText.pageNumber(number)}
           </Text>
           <Text variant="caption" isSecondary numberOfLines={1}>
-            {label ? `${number} · ${markupText}` : markupText}
+            {label
+              ? `${pagesText.shortPageNumber(number)} · ${markupText}`
+              : markupText}
           </Text>
         </View>
       </Touchable>

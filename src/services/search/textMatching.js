@@ -74,20 +74,25 @@ export function findMatches(foldedText, pattern, limit) {
   return matches;
 }
 
+/** Lines of a drawing are separate labels more often than parts of a sentence, so their breaks stay visible. */
 function cleanText(text) {
   return text
     .replace(LINE_END_HYPHEN, '')
+    .replace(/\s*[\r\n]\s*/g, ' · ')
     .replace(/[^!-~\u00a1-\uffff]+/g, ' ');
 }
 
-/** Returns `{before, match, after}`: a match with the text around it, on one line. */
+/** Returns `{before, match, after}`: a match, the words before it on its line, and the text after it. */
 export function createSnippet(text, {start, length}) {
   const end = start + length;
-  const contextStart = Math.max(0, start - CONTEXT_BEFORE_LENGTH);
+  const lineStart = text.lastIndexOf('\n', start) + 1;
+  const contextStart = Math.max(lineStart, start - CONTEXT_BEFORE_LENGTH);
   const before = cleanText(text.slice(contextStart, start));
   return {
     before:
-      contextStart > 0 ? `…${before.replace(/^\S* /, '')}` : before.trimStart(),
+      contextStart > lineStart
+        ? `…${before.replace(/^\S* /, '')}`
+        : before.trimStart(),
     match: cleanText(text.slice(start, end)),
     after: cleanText(text.slice(end, end + CONTEXT_AFTER_LENGTH)),
   };

@@ -46,14 +46,14 @@ test('folding keeps the length of any text', () => {
   );
 });
 
-test('a snippet starts at a word and stays on one line', () => {
-  const text = 'GENERAL NOTES: PROVIDE BLOCKING AT\r\nKITCHEN\r\nCABINETS';
+test('a snippet starts at a word and shows line breaks as separators', () => {
+  const text = 'GENERAL NOTES: PROVIDE BLOCKING AT KITCHEN\r\nCABINETS';
 
   expect(
     createSnippet(text, {start: text.indexOf('KITCHEN'), length: 7}),
   ).toEqual({
     before: '…PROVIDE BLOCKING AT ',
     match: 'KITCHEN',
-    after: ' CABINETS',
+    after: ' · CABINETS',
   });
 });
