@@ -116,7 +116,7 @@ function isStrokeTouched(stroke, eraserPoints, distance) {
   );
 }
 
-export function isInkType(type) {
+function isInkType(type) {
   return type === 'pen' || type === 'highlighter';
 }
 

@@ -13,6 +13,7 @@ import {calculateBounds, getBoundsSize} from './geometry/bounds';
 import {multiplyMatrices} from './geometry/matrix';
 import {translateCoordinates} from './geometry/polyline';
 import {
+  getAdjacentVertex,
   getHandles,
   getMarkupBounds,
   getPrimitives,
@@ -182,6 +183,14 @@ describe('handles', () => {
     expect(
       moveHandle(triangle, 'insert:1', [100, -50], context).geometry,
     ).toEqual([0, 0, 100, -50, 200, 0, 100, 200]);
+  });
+
+  test.each([
+    ['vertex:0', [200, 0]],
+    ['insert:3', [100, 200]],
+    ['rotate', null],
+  ])('handle %s snaps its direction from %j', (handleId, expectedVertex) => {
+    expect(getAdjacentVertex(triangle, handleId)).toEqual(expectedVertex);
   });
 
   test('removes a vertex', () => {

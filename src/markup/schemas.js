@@ -33,7 +33,7 @@ const coordinatesSchema = z.custom(
 
 const lengthSchema = z.number().positive().max(MAX_COORDINATE);
 
-export const styleSchema = z
+const styleSchema = z
   .object({
     color: colorSchema,
     width: lengthSchema.max(STYLE_RANGES.width.max),

@@ -2,6 +2,7 @@
 import {markupText} from 'localization/markup';
 import {normalizeDegrees} from './geometry/frame';
 import {getStyleOptions} from './markupTypes';
+import {isMeasurementType} from './measurement/measure';
 import {
   calculateSheetScale,
   DEFAULT_STYLE,
@@ -139,6 +140,16 @@ export function createMarkupFields(tool, points, context) {
     subject,
     comment,
   };
+}
+
+/** As createMarkupFields, but an outline that has only two vertices so far shows its first side. */
+export function createDraftFields(tool, points, context) {
+  if (getToolGesture(tool) !== 'vertices' || points.length !== 4) {
+    return createMarkupFields(tool, points, context);
+  }
+  const type = isMeasurementType(tool.template.type) ? 'length' : 'line';
+  const template = {...tool.template, type, properties: {}};
+  return createMarkupFields({template}, points, context);
 }
 
 function getShapeSize(markup, pageRotation) {

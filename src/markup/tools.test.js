@@ -7,7 +7,12 @@ import {
 import {getMarkupBounds, getPrimitives} from './markupTypes';
 import {markupFieldsSchema, templateSchema} from './schemas';
 import {getDrawnStyle} from './style';
-import {BUILT_IN_TOOLS, createMarkupFields, createTemplate} from './tools';
+import {
+  BUILT_IN_TOOLS,
+  createDraftFields,
+  createMarkupFields,
+  createTemplate,
+} from './tools';
 
 const {arrow, callout, cloud, cloudWithNote, pen, polygon, rectangle, text} =
   BUILT_IN_TOOLS;
@@ -40,6 +45,12 @@ test('the template schema refuses a note on a type that cannot show one', () => 
   const template = {...arrow.template, properties: {hasNote: true}};
 
   expect(templateSchema.safeParse(template).success).toBe(false);
+});
+
+test('the draft of an area with two vertices is the length of its first side', () => {
+  expect(
+    createDraftFields(BUILT_IN_TOOLS.area, [0, 0, 90, 0], context),
+  ).toMatchObject({type: 'length', geometry: [0, 0, 90, 0]});
 });
 
 test('a tap with a saved rectangle places one of the saved size', () => {

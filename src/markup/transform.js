@@ -11,7 +11,7 @@ export function withProperties(markup, properties) {
 }
 
 /** Applies `convert` to every stored position: the geometry and the note box's corner. */
-export function mapPositions(markup, convert) {
+function mapPositions(markup, convert) {
   const {notePosition} = markup.properties;
   const result = {...markup, geometry: convert(markup.geometry)};
   return notePosition

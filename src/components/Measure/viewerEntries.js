@@ -16,7 +16,7 @@ import {
   CALIBRATION_TOOL,
   chooseMeasureTool,
   completeCalibrationLine,
-  placeMeasurement,
+  addMeasurement,
   requireCalibration,
 } from 'store/measure/thunks';
 import {panelOpened} from 'store/viewer/slice';
@@ -55,7 +55,7 @@ export const MEASURE_RAIL_ENTRY = {
 const measurementBehavior = {
   canStart: ({documentId}) => requireCalibration(documentId),
   complete: ({documentId, fields, hasRoomForDetails}) =>
-    placeMeasurement(documentId, fields, {hasRoomForDetails}),
+    addMeasurement(documentId, fields, {hasRoomForDetails}),
   snapPoint,
   hasMagnifier: true,
 };

@@ -2,9 +2,9 @@ import {z} from 'zod';
 import {parsePath} from '../geometry/path';
 import {CURRENT_COLOR} from './shapes';
 
-export const MAX_SYMBOL_SHAPE_COUNT = 400;
+const MAX_SYMBOL_SHAPE_COUNT = 400;
 // A symbol is stored in each markup that shows it.
-export const MAX_SYMBOL_JSON_LENGTH = 100_000;
+const MAX_SYMBOL_JSON_LENGTH = 100_000;
 
 const MAX_COORDINATE = 100_000;
 

@@ -104,7 +104,7 @@ export const endLineCalibration = fallbackTool => (dispatch, getState) => {
 };
 
 /** A volume is stored before its depth is asked for, so that cancelling loses no outline. */
-export const placeMeasurement = (documentId, fields, options) => dispatch => {
+export const addMeasurement = (documentId, fields, options) => dispatch => {
   const id = createId();
   const saving = dispatch(
     addMarkups(documentId, [{...fields, id}], {coalesceKey: id}),

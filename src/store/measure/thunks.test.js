@@ -11,7 +11,7 @@ import {
   calibratePages,
   chooseMeasureTool,
   endLineCalibration,
-  placeMeasurement,
+  addMeasurement,
   setDepth,
   startLineCalibration,
 } from './thunks';
@@ -51,7 +51,7 @@ beforeEach(async () => {
     getBoundsCorners([0, 0, 1000, 500]),
     {page: TEST_PAGE},
   );
-  await store.dispatch(placeMeasurement(DOCUMENT_ID, fields, {}));
+  await store.dispatch(addMeasurement(DOCUMENT_ID, fields, {}));
   await store.dispatch(setDepth(DOCUMENT_ID, getMarkups()[0].id, 2, 'm'));
 });
 

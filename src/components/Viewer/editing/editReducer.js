@@ -1,4 +1,4 @@
-import {createMarkupFields, getToolGesture} from 'markup/tools';
+import {createDraftFields, getToolGesture} from 'markup/tools';
 import {clampValue} from '../camera/viewTransform';
 import {reduceDrawing} from './drawing';
 import {reduceErasing} from './erasing';
@@ -57,7 +57,7 @@ export function reduceEdit(draft, event, environment) {
 /** Returns the markups that the draft layer draws in place of, or in addition to, the stored ones. */
 export function getDraftMarkups(draft, {tool, context}) {
   if (draft?.kind === 'drawing') {
-    const fields = createMarkupFields(tool, draft.points, context);
+    const fields = createDraftFields(tool, draft.points, context);
     return fields ? [fields] : [];
   }
   return [...(draft?.replacements?.values() ?? [])].filter(Boolean);
