@@ -47,6 +47,15 @@ test('a document reopens at the sheet and view where it was left', async ({
   });
 });
 
+test('a swipe across the whole sheet turns the page', async ({page}) => {
+  await dragOnSheet(page, [
+    [1400, 600],
+    [200, 600],
+  ]);
+
+  await expectSheet(page, 'A102');
+});
+
 test('a link leads to its sheet and offers the way back', async ({page}) => {
   await tapSheet(page, ELEVATION_MARKER);
   await expectSheet(page, 'A201');

@@ -1,15 +1,19 @@
 import {useState} from 'react';
-import {FlatList, useWindowDimensions} from 'react-native';
+import {FlatList} from 'react-native';
 import {spacing} from 'theme';
 import PdfPageView from './PdfPageView';
 
 export default function PdfDocumentView({path, password, onError}) {
   const [pageCount, setPageCount] = useState(1);
-  const {width, height} = useWindowDimensions();
+  const [size, setSize] = useState(null);
 
   return (
     <FlatList
-      data={Array.from({length: pageCount}, (_, pageIndex) => pageIndex)}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      data={Array.from(
+        {length: size ? pageCount : 0},
+        (_, pageIndex) => pageIndex,
+      )}
       keyExtractor={String}
       initialNumToRender={1}
       windowSize={3}
@@ -19,8 +23,8 @@ export default function PdfDocumentView({path, password, onError}) {
           path={path}
           password={password}
           pageIndex={pageIndex}
-          width={width}
-          height={height}
+          width={size.width}
+          height={size.height}
           onError={onError}
           onPageCount={setPageCount}
         />

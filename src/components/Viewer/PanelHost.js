@@ -26,6 +26,7 @@ function selectShownPanel(state, documentId) {
  */
 export default function PanelHost({
   documentId,
+  hasToolStrip,
   areaTop,
   areaHeight,
   onVisibleAreaLayout,
@@ -44,7 +45,7 @@ export default function PanelHost({
   const SidePanel = isLandscape ? Panel : null;
   const DockedPanel = isLandscape ? null : Panel;
   const showsList = isListOpen && !DockedPanel;
-  const bottomInset = isPhone ? 0 : insets.bottom;
+  const bottomInset = hasToolStrip ? 0 : insets.bottom;
   const dockProps = {areaHeight, isRounded: isPhone, bottomInset};
 
   return (

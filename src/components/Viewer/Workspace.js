@@ -37,6 +37,7 @@ export default function Workspace({documentId, rail, canMarkup}) {
       )}
       <PanelHost
         documentId={documentId}
+        hasToolStrip={isPhone && canMarkup}
         areaTop={top}
         areaHeight={size?.height ?? 0}
         onVisibleAreaLayout={measureVisibleSize}>

@@ -65,7 +65,9 @@ function DocumentViewer({documentId, onBack}) {
             canMarkup={canMarkup}
           />
         )}
-        {isPhone && <ToolRail isHorizontal rail={rail} canMarkup={canMarkup} />}
+        {isPhone && canMarkup && (
+          <ToolRail isHorizontal rail={rail} canMarkup />
+        )}
       </View>
     </View>
   );

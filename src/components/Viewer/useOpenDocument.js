@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {isPasswordError} from 'store/pdf/source';
-import {closePdf, openPdf} from 'store/pdf/thunks';
+import {isPasswordError, reportBackgroundError} from 'store/pdf/source';
+import {closePdf, openPdf, prefetchOpeningPage} from 'store/pdf/thunks';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {viewerClosed} from 'store/viewer/slice';
 import {openViewer} from 'store/viewer/thunks';
@@ -16,6 +16,9 @@ export function useOpenDocument(documentId) {
 
   useEffect(() => {
     let isActive = true;
+    dispatch(prefetchOpeningPage(documentId)).catch(error =>
+      dispatch(reportBackgroundError(error)),
+    );
     const loading = dispatch(loadDocument(documentId));
     loading
       .then(() => isActive && dispatch(openPdf(documentId)))

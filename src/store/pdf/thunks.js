@@ -5,6 +5,7 @@ import {
   THUMBNAIL_PIXELS,
 } from 'services/pdfFiles/imageAreas';
 import {PRIORITIES} from 'services/pdfWorker/priorities';
+import {selectDocument} from 'store/documents/selectors';
 import {structureReplaced} from 'store/records/reducer';
 import {selectPages, selectStructure} from 'store/records/selectors';
 import {searchCleared} from 'store/search/slice';
@@ -74,7 +75,7 @@ export const openPdf =
 export const closePdf =
   documentId =>
   (dispatch, getState, {pdfTasks}) => {
-    for (const task of ['index', 'prefetch', 'region']) {
+    for (const task of ['index', 'opening', 'prefetch', 'region']) {
       pdfTasks.abortTask(`${task}/${documentId}`);
     }
     dispatch(searchCleared());
@@ -106,6 +107,32 @@ const prefetchNeighbours =
         renderWholePage(documentId, id, PAGE_IMAGE_PIXELS, options),
       ).catch(error => dispatch(reportBackgroundError(error)));
     }
+  };
+
+/** Starts the image of the page that a document opens at, so that it renders while the records load. */
+export const prefetchOpeningPage =
+  documentId =>
+  async (dispatch, getState, {fileSystem, pageFiles, pdfTasks}) => {
+    const signal = pdfTasks.startTask(`opening/${documentId}`);
+    const {structurePath, lastViewport} = selectDocument(
+      getState(),
+      documentId,
+    );
+    const source = dispatch(getPdfSource(documentId));
+    const {pages, requiresPassword} = JSON.parse(
+      await fileSystem.readText(structurePath),
+    );
+    if (requiresPassword) {
+      return;
+    }
+    const lastIndex = pages.findIndex(({id}) => id === lastViewport?.pageId);
+    const pageIndex = Math.max(lastIndex, 0);
+    const page = pages[pageIndex];
+    await pageFiles.getImage(
+      {source, page, pageIndex},
+      calculatePageArea(page, PAGE_IMAGE_PIXELS),
+      {priority: PRIORITIES.visible, signal},
+    );
   };
 
 /** Resolves `{uri, pixelWidth, pixelHeight, region}` for a whole page; `region` is in display space. */

@@ -4,6 +4,7 @@ import {selectMarkup, selectPages} from 'store/records/selectors';
 import {addMarkups} from 'store/records/thunks';
 import {createId} from 'services/createId';
 import {selectIsToolKept} from 'store/tools/selectors';
+import {selectCurrentPage} from './selectors';
 import {
   DETAILS_PANEL,
   focusRequested,
@@ -47,6 +48,16 @@ export const openViewer = documentId => (dispatch, getState) => {
 export const goToPage = pageId => dispatch => {
   dispatch(markupsSelected([]));
   dispatch(focusRequested({pageId}));
+};
+
+/** `pageStep` is 1 or -1. Nothing happens past the first or last page. */
+export const turnPage = (documentId, pageStep) => (dispatch, getState) => {
+  const pages = selectPages(getState(), documentId);
+  const pageIndex = pages.indexOf(selectCurrentPage(getState(), documentId));
+  const page = pages[pageIndex + pageStep];
+  if (page) {
+    dispatch(goToPage(page.id));
+  }
 };
 
 /** A toast's action can outlive the document that it came from. */

@@ -50,7 +50,7 @@ export default function Header({documentId, mode, hasActions, onBack}) {
           </>
         )}
       </View>
-      {isPhone && (
+      {isPhone && (hasActions || mode === 'opening') && (
         <View style={styles.actionRow}>
           {renderRegistry(HEADER_ACTIONS)}
           {renderRegistry(HEADER_PRIMARY_ACTIONS)}

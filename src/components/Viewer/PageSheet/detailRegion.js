@@ -7,14 +7,18 @@ export function getVisibleRegion(transform, size) {
   ];
 }
 
-/** Returns what to render for one image pixel per screen pixel, or null when `pageImage` already has that many. */
+// An image shown at under half its size loses thin lines.
+const MAX_REDUCTION = 2;
+
+/** Returns what to render for one image pixel per screen pixel, or null when `pageImage` serves. */
 export function planDetailRequest(
   {transform, size, pageSize},
   pageImage,
   pixelRatio,
 ) {
   const scale = transform.scale * pixelRatio;
-  if (pageSize.width * scale <= pageImage.pixelWidth) {
+  const reduction = pageImage.pixelWidth / (pageSize.width * scale);
+  if (reduction >= 1 && reduction <= MAX_REDUCTION) {
     return null;
   }
   return {region: getVisibleRegion(transform, size), scale};

@@ -3,7 +3,12 @@ import {showToast} from 'common/Toast';
 import {useLayout} from 'hooks/useLayout';
 import {updateMarkups} from 'store/records/thunks';
 import {stylusModeChanged} from 'store/viewer/slice';
-import {finishPlacement, placeMarkup, selectOnSheet} from 'store/viewer/thunks';
+import {
+  finishPlacement,
+  placeMarkup,
+  selectOnSheet,
+  turnPage,
+} from 'store/viewer/thunks';
 import {useEditDispatch} from '../useEditDispatch';
 
 /** Connects the Sheet's handlers to the store. */
@@ -31,6 +36,7 @@ export function useSheetHandlers({documentId, page, tool, behavior}) {
     onSelect: ids => dispatch(selectOnSheet(ids, layoutOptions)),
     onTextPlaced: id =>
       dispatch(finishPlacement(documentId, id, {hasRoomForDetails: false})),
+    onSwipe: pageStep => dispatch(turnPage(documentId, pageStep)),
     onStylusDetected: () => dispatch(stylusModeChanged(true)),
   };
 }

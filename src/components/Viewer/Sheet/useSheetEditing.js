@@ -32,15 +32,21 @@ export function useSheetEditing({
   handlers,
 }) {
   const {page, pageSize, visibleSize, live} = camera;
-  const [draft, setDraft] = useState(null);
+  const toolId = environment.tool?.id;
+  const [stored, setStored] = useState({draft: null});
+  // The effect below discards another tool's draft only after this render.
+  const draft = stored.toolId === toolId ? stored.draft : null;
   // Several events can arrive before React renders.
   const draftRef = useRef(null);
   const text = useTextEditing(handlers);
 
-  const storeDraft = useCallback(next => {
-    draftRef.current = next;
-    setDraft(next);
-  }, []);
+  const storeDraft = useCallback(
+    next => {
+      draftRef.current = next;
+      setStored({draft: next, toolId});
+    },
+    [toolId],
+  );
 
   function zoomAt(point, transform) {
     const screenPoint = convertDisplayToScreen(
@@ -90,6 +96,12 @@ export function useSheetEditing({
       handlers.onStylusDetected?.();
       return;
     }
+    if (event.type === 'swipe') {
+      if (!draftRef.current && !text.markup) {
+        handlers.onSwipe?.(event.pageStep);
+      }
+      return;
+    }
     const isStarting = STARTING_EVENTS.has(event.type) && !draftRef.current;
     if (isStarting) {
       handlers.onTouch?.();
@@ -110,13 +122,12 @@ export function useSheetEditing({
 
   // Another tool, a lost permission or another page ends whatever is in progress.
   const endText = useLatestCallback(text.end);
-  const toolId = environment.tool?.id;
   useEffect(
     () => () => {
       storeDraft(null);
       endText();
     },
-    [toolId, isEditable, storeDraft, endText],
+    [isEditable, storeDraft, endText],
   );
 
   useEffect(() => {

@@ -4,7 +4,13 @@ import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {colors, radii} from 'theme';
 
-export default function RailButton({entry, isActive, isRaised, onPress}) {
+export default function RailButton({
+  entry,
+  isActive,
+  isRaised,
+  isNarrow,
+  onPress,
+}) {
   const color = isActive || isRaised ? colors.textInverse : colors.railContent;
   return (
     <Touchable
@@ -13,6 +19,7 @@ export default function RailButton({entry, isActive, isRaised, onPress}) {
       onPress={event => onPress(entry, event.nativeEvent.pageY ?? 0)}
       style={[
         styles.button,
+        isNarrow && styles.narrow,
         isRaised && styles.raised,
         isActive && styles.active,
       ]}>
@@ -38,6 +45,8 @@ const styles = StyleSheet.create({
     paddingTop: 3,
     borderRadius: radii.card,
   },
+  // At this width a phone shows part of the next tool, which tells that the strip scrolls.
+  narrow: {width: 58},
   raised: {backgroundColor: colors.railRaised},
   active: {backgroundColor: colors.accent},
 });

@@ -21,6 +21,7 @@ export default function ToolRail({rail, canMarkup, isHorizontal, onBack}) {
       entry={entry}
       isActive={entry === rail.activeEntry}
       isRaised={isRaised}
+      isNarrow={isHorizontal}
       onPress={rail.pressEntry}
     />
   );

@@ -13,6 +13,7 @@ const MIN_FLING_SPEED = 150;
 const FLING_DURATION_MS = 690;
 const FLING_PROJECTION_SECONDS = FLING_DURATION_MS / 3000;
 const REBOUND_DURATION_MS = 220;
+const PAGE_TURN_FRACTION = 0.25;
 const DOUBLE_TAP_FACTOR = 3;
 const DOUBLE_TAP_MAX_ZOOM = 8;
 
@@ -33,7 +34,10 @@ export function applyNavigation(transform, event, pageSize, viewSize) {
   };
 }
 
-/** Returns where the page comes to rest after the last finger lifts, and how long that takes. */
+/**
+ * Returns where the page comes to rest after the last finger lifts, and how long that takes.
+ * `pageStep` is 1 or -1 when one finger threw a fitted page sideways out of view, and otherwise 0.
+ */
 export function planRelease(transform, event, pageSize, viewSize) {
   'worklet';
   const {velocityX, velocityY} = event;
@@ -46,10 +50,20 @@ export function planRelease(transform, event, pageSize, viewSize) {
   };
   const target = constrainTransform(projected, pageSize, viewSize);
   if (isSameTransform(target, transform)) {
-    return {target, duration: 0};
+    return {target, duration: 0, pageStep: 0};
   }
   const isAtEdge = !isSameTransform(target, projected);
-  return {target, duration: isAtEdge ? REBOUND_DURATION_MS : FLING_DURATION_MS};
+  const overshootX = target.offsetX - projected.offsetX;
+  const isPageTurn =
+    event.isSwipe &&
+    pageSize.width * transform.scale <= viewSize.width &&
+    Math.abs(overshootX) > viewSize.width * PAGE_TURN_FRACTION &&
+    Math.abs(overshootX) > Math.abs(target.offsetY - projected.offsetY);
+  return {
+    target,
+    duration: isAtEdge ? REBOUND_DURATION_MS : FLING_DURATION_MS,
+    pageStep: isPageTurn ? Math.sign(overshootX) : 0,
+  };
 }
 
 /** Each double tap zooms in about the tapped point; from a close view it returns to the whole page. */

@@ -101,6 +101,25 @@ test('a fling continues in its direction', () => {
   expect(target.offsetX - transform.offsetX).toBeGreaterThan(300);
 });
 
+test.each([
+  ['a fitted page left turns to the next', 1, -3000, true, 1],
+  ['a fitted page right turns to the previous', 1, 3000, true, -1],
+  ['a fitted page gently stays on it', 1, -600, true, 0],
+  ['a zoomed page stays on it', 3, -30_000, true, 0],
+  ['with two fingers stays on the page', 1, -3000, false, 0],
+])('throwing %s', (_, zoom, velocityX, isSwipe, expected) => {
+  const transform = showViewport({x: 1728, y: 1296, zoom});
+
+  const plan = planRelease(
+    transform,
+    {velocityX, velocityY: 0, isSwipe},
+    PAGE_SIZE,
+    VIEW_SIZE,
+  );
+
+  expect(plan.pageStep).toBe(expected);
+});
+
 test('a double tap in a close view returns to the whole page', () => {
   const transform = showViewport({x: 100, y: 100, zoom: 16});
 

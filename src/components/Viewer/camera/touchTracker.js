@@ -12,6 +12,7 @@ export const INITIAL_TOUCH_STATE = {
   phase: 'idle',
   contacts: [],
   samples: [],
+  hasPinched: false,
   lastTap: null,
 };
 
@@ -72,6 +73,7 @@ export function addContact(state, contact) {
       ...state,
       phase: 'navigating',
       contacts: [...state.contacts, added],
+      hasPinched: true,
       samples: [],
     },
     events: state.phase === 'editing' ? [{type: 'dragCancel'}] : [],
@@ -164,7 +166,11 @@ export function removeContacts(state, touches, time) {
   const event =
     state.phase === 'editing'
       ? {type: 'dragEnd', x: contact.x, y: contact.y}
-      : {type: 'navigationEnd', ...calculateVelocity(state.samples, time)};
+      : {
+          type: 'navigationEnd',
+          isSwipe: !state.hasPinched,
+          ...calculateVelocity(state.samples, time),
+        };
   return {state: INITIAL_TOUCH_STATE, events: [event]};
 }
 

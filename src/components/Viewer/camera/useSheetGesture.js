@@ -49,6 +49,9 @@ export function useSheetGesture({
       } else if (event.type === 'navigationEnd') {
         const plan = planRelease(transform, event, pageSize, visibleSize);
         live.settleAt(plan.target, plan.duration);
+        if (plan.pageStep !== 0) {
+          scheduleOnRN(onEditEvent, {type: 'swipe', pageStep: plan.pageStep});
+        }
       } else {
         scheduleOnRN(onEditEvent, event, transform);
       }

@@ -4,6 +4,7 @@ import {colors, tones} from 'theme';
 import {formatCircle} from './screenSpace';
 
 const RADIUS = 9.5;
+const MAX_INSET = 3;
 const MIN_SCALE = 0.6;
 const FULL_SIZE_MARKUP_LENGTH = 32;
 
@@ -30,7 +31,7 @@ function placeBadge({bounds, index}, matrix) {
     Math.max(length / FULL_SIZE_MARKUP_LENGTH, MIN_SCALE),
     1,
   );
-  const inset = Math.min(length * 0.08, RADIUS);
+  const inset = Math.min(length * 0.08, MAX_INSET);
   return {x: right - inset - index * 2 * RADIUS * scale, y: top + inset, scale};
 }
 

@@ -1,0 +1,124 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  GestureHandlerRootView,
+  PointerType,
+} from 'react-native-gesture-handler';
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {getAnimatedStyle} from 'react-native-reanimated';
+import {BUILT_IN_TOOLS} from 'markup/tools';
+import {LETTER_PAGE} from '../../../../test/markupFixtures';
+import {useCamera} from '../camera/useCamera';
+import Sheet from '.';
+
+const SIZE = {width: 612, height: 792};
+const NONE = [];
+
+// Under Jest no native gesture exists whose state could be set.
+beforeAll(() => {
+  global._setGestureStateAsync = () => {};
+});
+beforeEach(() => jest.useFakeTimers());
+
+function TestSheet({visibleSize = SIZE, ...props}) {
+  const camera = useCamera({
+    page: LETTER_PAGE,
+    size: SIZE,
+    visibleSize,
+    getInitialTransform: () => ({scale: 1, offsetX: 0, offsetY: 0}),
+  });
+  return (
+    <GestureHandlerRootView>
+      <Sheet
+        camera={camera}
+        images={NONE}
+        markups={NONE}
+        canEdit={() => true}
+        {...props}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+function sendTouch(callbackName, x, y) {
+  const {config} = getByGestureTestId('sheet-gesture');
+  return act(async () => {
+    config[callbackName]({
+      pointerType: PointerType.TOUCH,
+      numberOfTouches: callbackName === 'onTouchesUp' ? 0 : 1,
+      changedTouches: [{id: 0, x, y}],
+    });
+    await jest.advanceTimersByTimeAsync(20);
+  });
+}
+
+async function startDrag() {
+  await sendTouch('onTouchesDown', 100, 100);
+  await sendTouch('onTouchesMove', 300, 200);
+}
+
+test('a drag reports a line in user space', async () => {
+  const onCreate = jest.fn();
+  render(<TestSheet tool={BUILT_IN_TOOLS.line} onCreate={onCreate} />);
+
+  await startDrag();
+  await sendTouch('onTouchesUp', 300, 200);
+
+  expect(onCreate.mock.calls[0][0].geometry).toEqual([100, 692, 300, 592]);
+});
+
+test('losing the permission in mid-drag draws nothing', async () => {
+  const onCreate = jest.fn();
+  render(<TestSheet tool={BUILT_IN_TOOLS.line} onCreate={onCreate} />);
+  await startDrag();
+
+  screen.rerender(
+    <TestSheet tool={null} isEditable={false} onCreate={onCreate} />,
+  );
+  await sendTouch('onTouchesUp', 300, 200);
+
+  expect(onCreate).not.toHaveBeenCalled();
+});
+
+test('a veto stops a drawing before it starts', async () => {
+  render(<TestSheet tool={BUILT_IN_TOOLS.line} canStart={() => false} />);
+
+  await startDrag();
+
+  expect(screen.queryByTestId('draft-layer')).toBeNull();
+});
+
+describe('typing on the sheet', () => {
+  async function placeText(props) {
+    render(<TestSheet tool={BUILT_IN_TOOLS.text} {...props} />);
+    await sendTouch('onTouchesDown', 100, 700);
+    await sendTouch('onTouchesUp', 100, 700);
+  }
+
+  test('reports each keystroke as part of one undo step', async () => {
+    const onChange = jest.fn();
+    await placeText({onChange});
+
+    fireEvent.changeText(screen.getByLabelText('Markup text'), 'O');
+    fireEvent.changeText(screen.getByLabelText('Markup text'), 'OK');
+
+    const [[[created], options], secondCall] = onChange.mock.calls;
+    expect(secondCall).toEqual([[{id: created.id, comment: 'OK'}], options]);
+  });
+
+  test('moves the text above the keyboard', async () => {
+    await placeText();
+
+    screen.rerender(
+      <TestSheet
+        tool={BUILT_IN_TOOLS.text}
+        visibleSize={{...SIZE, height: 400}}
+      />,
+    );
+    await act(() => jest.advanceTimersByTimeAsync(500));
+
+    const [, {translateY}] = getAnimatedStyle(
+      screen.getByTestId('sheet-page'),
+    ).transform;
+    expect(700 + translateY).toBeLessThan(400 - 28);
+  });
+});
