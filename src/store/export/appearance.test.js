@@ -34,7 +34,7 @@ beforeAll(async () => {
 });
 
 /** Resolves a document with one markup of `tool`, centred on the display point `center`. */
-async function placeMarkup(sheetOptions, tool, center, overrides) {
+async function insertMarkup(sheetOptions, tool, center, overrides) {
   const document = await testStore.importBytes(await createSheet(sheetOptions));
   const page = testStore.getPage(document);
   const [x, y] = convertToUser(page, ...center);
@@ -50,7 +50,9 @@ async function placeMarkup(sheetOptions, tool, center, overrides) {
 
 async function exportText(sheetOptions, comment) {
   return testStore.exportBytes(
-    await placeMarkup(sheetOptions, BUILT_IN_TOOLS.text, [100, 200], {comment}),
+    await insertMarkup(sheetOptions, BUILT_IN_TOOLS.text, [100, 200], {
+      comment,
+    }),
   );
 }
 
@@ -141,7 +143,7 @@ test.each([
 });
 
 test('names the characters that no font has', async () => {
-  const document = await placeMarkup({}, BUILT_IN_TOOLS.text, [100, 200], {
+  const document = await insertMarkup({}, BUILT_IN_TOOLS.text, [100, 200], {
     comment: 'OK ক',
   });
   const file = await testStore.store.dispatch(
@@ -157,7 +159,7 @@ describe('an image markup, 200 pt long', () => {
       ...(await testStore.addMedia(imageBytes)),
       ...size,
     });
-    const document = await placeMarkup({}, tool, [200, 200], overrides);
+    const document = await insertMarkup({}, tool, [200, 200], overrides);
     return renderWithPoppler(await testStore.exportBytes(document), {
       area: [0, 0, 400, 400],
     });

@@ -5,7 +5,7 @@ import {
 } from 'markup/tools';
 import {applyStyle} from 'store/tools/applyStyle';
 import {selectToolStyles} from 'store/tools/selectors';
-import {finishPlacement, placeMarkup} from 'store/viewer/thunks';
+import {finishPlacement, insertMarkup} from 'store/viewer/thunks';
 import {addAttachments} from './captures';
 import {mediaUnpinned} from './slice';
 import {importItems} from './sources';
@@ -32,7 +32,7 @@ export const placeImages =
     async function placeImage(media) {
       const tool = createImageTool(media, baseTool);
       const fields = createMarkupFields(tool, point, {page});
-      await dispatch(placeMarkup(documentId, fields, layoutOptions));
+      await dispatch(insertMarkup(documentId, fields, layoutOptions));
       dispatch(mediaUnpinned([media.id]));
     }
 

@@ -29,7 +29,7 @@ import {
   restackMarkups,
   undoDeletion,
 } from './editThunks';
-import {placePenStroke} from './placePenStroke';
+import {insertPenStroke} from './insertPenStroke';
 import {selectSheetBadges, selectSheetMarkups} from './selectors';
 import {
   focusRequested,
@@ -173,7 +173,7 @@ test('only a completed markup has the completed badge', async () => {
 describe('pen strokes', () => {
   const drawStrokeAt = x =>
     store.dispatch(
-      placePenStroke({
+      insertPenStroke({
         documentId: DOCUMENT_ID,
         fields: drawFields(BUILT_IN_TOOLS.pen, [x, 100, x + 20, 130]),
       }),

@@ -105,7 +105,7 @@ export const finishPlacement =
     }
   };
 
-export const placeMarkup = (documentId, fields, options) => dispatch => {
+export const insertMarkup = (documentId, fields, options) => dispatch => {
   const id = createId();
   // The store has the markup at once; the tool must not wait for the write.
   const saving = dispatch(addMarkups(documentId, [{...fields, id}]));

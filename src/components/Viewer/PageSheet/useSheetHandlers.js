@@ -5,7 +5,7 @@ import {updateMarkups} from 'store/records/thunks';
 import {stylusModeChanged} from 'store/viewer/slice';
 import {
   finishPlacement,
-  placeMarkup,
+  insertMarkup,
   selectOnSheet,
   turnPage,
 } from 'store/viewer/thunks';
@@ -23,7 +23,7 @@ export function useSheetHandlers({documentId, page, tool, behavior}) {
     onCreate: (fields, points) =>
       dispatchEdit(
         behavior?.complete?.({...target, ...layoutOptions, fields, points}) ??
-          placeMarkup(documentId, fields, layoutOptions),
+          insertMarkup(documentId, fields, layoutOptions),
         behavior?.errorMessages,
       ),
     onEmptyDrawing() {

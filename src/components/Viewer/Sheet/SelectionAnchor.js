@@ -5,7 +5,7 @@ import {mergeBounds, transformBounds} from 'markup/geometry/bounds';
 import {isSameTransform} from '../camera/viewTransform';
 import {getSelectionBounds, getSelectionHandles} from '../editing/selection';
 import {getScreenMatrix} from '../layers/screenSpace';
-import {placeToolbar} from './placeToolbar';
+import {calculateToolbarPosition} from './calculateToolbarPosition';
 import {useSheet} from './SheetContext';
 
 /** Holds its children beside the selection, and hides them while the page moves. */
@@ -25,7 +25,7 @@ export default function SelectionAnchor({environment, children}) {
     ...getSelectionHandles(environment).map(({x, y}) => [x, y, x, y]),
   ]);
   const screenBounds = transformBounds(getScreenMatrix(camera), bounds);
-  const position = placeToolbar(screenBounds, size, visibleSize);
+  const position = calculateToolbarPosition(screenBounds, size, visibleSize);
 
   return (
     position && (

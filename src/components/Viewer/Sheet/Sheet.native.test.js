@@ -88,7 +88,7 @@ test('a veto stops a drawing before it starts', async () => {
 });
 
 describe('typing on the sheet', () => {
-  async function placeText(props) {
+  async function startTyping(props) {
     render(<TestSheet tool={BUILT_IN_TOOLS.text} {...props} />);
     await sendTouch('onTouchesDown', 100, 700);
     await sendTouch('onTouchesUp', 100, 700);
@@ -96,7 +96,7 @@ describe('typing on the sheet', () => {
 
   test('reports each keystroke as part of one undo step', async () => {
     const onChange = jest.fn();
-    await placeText({onChange});
+    await startTyping({onChange});
 
     fireEvent.changeText(screen.getByLabelText('Markup text'), 'O');
     fireEvent.changeText(screen.getByLabelText('Markup text'), 'OK');
@@ -106,7 +106,7 @@ describe('typing on the sheet', () => {
   });
 
   test('moves the text above the keyboard', async () => {
-    await placeText();
+    await startTyping();
 
     screen.rerender(
       <TestSheet

@@ -24,7 +24,7 @@ const BADGE_KINDS = {
 };
 
 /** Badges stack leftwards from the markup's top right corner, and shrink with a small markup. */
-function placeBadge({bounds, index}, matrix) {
+function calculateBadgePosition({bounds, index}, matrix) {
   const [left, top, right, bottom] = transformBounds(matrix, bounds);
   const length = Math.max(right - left, bottom - top);
   const scale = Math.min(
@@ -46,7 +46,7 @@ export default function Badges({badges, matrix, screenBounds}) {
   return Object.entries(BADGE_KINDS).map(([kind, {color, glyph}]) => {
     const positions = badges
       .filter(badge => badge.kind === kind)
-      .map(badge => placeBadge(badge, matrix))
+      .map(badge => calculateBadgePosition(badge, matrix))
       .filter(({x, y}) => isPointInBounds(screenBounds, x, y));
     return (
       positions.length > 0 && (

@@ -1,5 +1,6 @@
 // Every SVG element is a native view, so a crowded sheet trades exact stacking for a bounded count.
 import {transformCoordinates} from 'markup/geometry/matrix';
+import {colors} from 'theme';
 import {formatPolygon} from './screenSpace';
 
 const MAX_ELEMENT_COUNT = 440;
@@ -10,7 +11,6 @@ const MAX_IMAGE_COUNT = 20;
 const ELEMENTS_PER_IMAGE = 4;
 const SIMPLIFIED_STYLE_COUNT = 27;
 const MIN_TEXT_HEIGHT = 2.5;
-const PLACEHOLDER_COLOR = '#808080';
 
 const styleKeyCache = new WeakMap();
 const placeholderCache = new WeakMap();
@@ -37,7 +37,7 @@ function createPlaceholder({kind, matrix, width, fontSize, color}) {
   return {
     kind: 'path',
     d: formatPolygon(transformCoordinates(matrix, corners)),
-    fill: color ?? PLACEHOLDER_COLOR,
+    fill: color ?? colors.textSecondary,
     fillOpacity: 0.45,
   };
 }

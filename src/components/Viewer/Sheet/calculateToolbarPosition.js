@@ -8,7 +8,7 @@ const EDGE_MARGIN = 8;
 const BOTTOM_CONTROLS_HEIGHT = 68;
 
 /** Returns {left, top} below `bounds`, or above when there is no room, or null when `bounds` is out of view. */
-export function placeToolbar(bounds, toolbarSize, viewSize) {
+export function calculateToolbarPosition(bounds, toolbarSize, viewSize) {
   if (!doBoundsIntersect(bounds, getViewBounds(viewSize))) {
     return null;
   }

@@ -10,7 +10,7 @@ import {selectUser} from 'store/account/selectors';
 import {updateMarkups} from 'store/records/thunks';
 import {selectIsToolKept} from 'store/tools/selectors';
 import {selectCurrentPageMarkups} from './selectors';
-import {placeMarkup} from './thunks';
+import {insertMarkup} from './thunks';
 
 const CONTINUATION_TIMEOUT_MS = 2500;
 // Keeps the markup well under the size limit of a stored record.
@@ -38,7 +38,7 @@ function isContinuation(previous, fields, userId) {
 }
 
 /** Strokes drawn close together in quick succession, as in handwriting, join one markup. */
-export const placePenStroke =
+export const insertPenStroke =
   ({documentId, fields, hasRoomForDetails}) =>
   (dispatch, getState) => {
     const state = getState();
@@ -47,7 +47,7 @@ export const placePenStroke =
       !selectIsToolKept(state) ||
       !isContinuation(previous, fields, selectUser(state).id)
     ) {
-      return dispatch(placeMarkup(documentId, fields, {hasRoomForDetails}));
+      return dispatch(insertMarkup(documentId, fields, {hasRoomForDetails}));
     }
     // The stroke is already simplified for the zoom at which it was drawn.
     const {id, geometry, properties} = appendStroke(previous, fields.geometry, {
