@@ -20,7 +20,7 @@ const omitTool = (sets, toolId) =>
 /** `toolSet` is `{id, name}`; it is created when it does not exist. */
 function insertTool(sets, toolSet, tool, index = Infinity) {
   if (!sets.some(set => set.id === toolSet.id)) {
-    return [...sets, {id: toolSet.id, name: toolSet.name, tools: [tool]}];
+    return [{id: toolSet.id, name: toolSet.name, tools: [tool]}, ...sets];
   }
   return sets.map(set =>
     set.id === toolSet.id
@@ -47,7 +47,7 @@ function findTool(state, toolId) {
   return {toolSet, tool, index: toolSet.tools.indexOf(tool)};
 }
 
-/** Adds a set with new ids and a name that no other set has, so that it replaces nothing. Resolves the set. */
+/** Adds a set at the top, with new ids and a name that no other set has, so that it replaces nothing. Resolves the set. */
 export const addToolSet =
   ({name, tools = []}) =>
   async (dispatch, getState) => {
@@ -59,8 +59,8 @@ export const addToolSet =
     }));
     await dispatch(
       updateToolSets(sets => [
-        ...sets,
         {id, name: createUniqueName(name, sets), tools: newTools},
+        ...sets,
       ]),
     );
     return selectToolSet(getState(), id);
