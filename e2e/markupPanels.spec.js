@@ -135,3 +135,20 @@ test('an own stamp shows its text and its author on the sheet', async ({
   await expect(getSheet(page)).toContainText('HOLD FOR RFI');
   await expect(getSheet(page)).toContainText(account.displayName);
 });
+
+test('the tool editor keeps its input when the selection leaves the visible area', async ({
+  page,
+}) => {
+  await chooseTool(page, 'Shapes', 'Ellipse');
+  await dragOnSheet(page, [
+    [300, 1000],
+    [420, 1100],
+  ]);
+  await getButton(page, 'Save as tool').click();
+  await getField(page, 'Name').fill('Core hole');
+
+  await page.setViewportSize({width: 1194, height: 420});
+  await waitForSheet(page);
+
+  await expect(getField(page, 'Name')).toHaveValue('Core hole');
+});

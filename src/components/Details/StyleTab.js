@@ -4,11 +4,11 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import {StyleSheet, View} from 'react-native';
 import Button from 'common/Button';
 import StyleEditor from 'common/StyleEditor';
-import {useSaveMarkups} from 'components/ToolCollection/useSaveMarkups';
 import CropButton from 'components/Media/CropButton';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
 import {detailsText} from 'localization/details';
-import {toolsText} from 'localization/tools';
+import {toolsErrorText, toolsText} from 'localization/tools';
+import {startSymbolDraft} from 'store/toolSets/drafts';
 import {
   flipSymbol,
   restyleMarkups,
@@ -22,7 +22,6 @@ const ROTATABLE_TYPES = ['symbol', 'stamp', 'image', 'text'];
 export default function StyleTab({documentId, markups}) {
   const dispatchEdit = useEditDispatch();
   const markup = markups.length === 1 ? markups[0] : null;
-  const {saveAsSymbol, dialog} = useSaveMarkups(documentId, markups);
 
   return (
     <>
@@ -64,10 +63,11 @@ export default function StyleTab({documentId, markups}) {
           variant="secondary"
           icon={Shapes}
           label={toolsText.saveAsSymbol}
-          onPress={saveAsSymbol}
+          onPress={() =>
+            dispatchEdit(startSymbolDraft(documentId, markups), toolsErrorText)
+          }
         />
       )}
-      {dialog}
     </>
   );
 }

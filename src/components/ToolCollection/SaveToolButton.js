@@ -1,26 +1,28 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import IconButton from 'common/IconButton';
-import {toolsText} from 'localization/tools';
-import {useSaveMarkups} from './useSaveMarkups';
+import {useEditDispatch} from 'components/Viewer/useEditDispatch';
+import {toolsErrorText, toolsText} from 'localization/tools';
+import {startSymbolDraft, startToolDraft} from 'store/toolSets/drafts';
 
 /** Saves one selected markup as a tool, and several as a symbol. */
 export default function SaveToolButton({documentId, selection}) {
+  const dispatchEdit = useEditDispatch();
   const markups = selection.filter(markup => !markup.isForeign);
-  const {saveAsTool, saveAsSymbol, dialog} = useSaveMarkups(
-    documentId,
-    markups,
-  );
   const isSingle = markups.length === 1;
 
+  function startDraft() {
+    const thunk = isSingle
+      ? startToolDraft(documentId, markups[0])
+      : startSymbolDraft(documentId, markups);
+    dispatchEdit(thunk, toolsErrorText);
+  }
+
   return (
-    <>
-      <IconButton
-        icon={BriefcaseBusiness}
-        size={20}
-        label={isSingle ? toolsText.saveAsTool : toolsText.saveAsSymbol}
-        onPress={isSingle ? saveAsTool : saveAsSymbol}
-      />
-      {dialog}
-    </>
+    <IconButton
+      icon={BriefcaseBusiness}
+      size={20}
+      label={isSingle ? toolsText.saveAsTool : toolsText.saveAsSymbol}
+      onPress={startDraft}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 export const selectToolSets = state => state.toolSets.sets;
+export const selectToolDraft = state => state.toolSets.draft;
 
 export const selectToolSet = (state, setId) =>
   selectToolSets(state).find(set => set.id === setId);

@@ -2,6 +2,7 @@ import MeasureDialogs from 'components/Measure/MeasureDialogs';
 import MeasureOverlay from 'components/Measure/MeasureOverlay';
 import SheetMediaHost from 'components/Media/SheetMediaHost';
 import Thumbnails from 'components/Thumbnails';
+import ToolDraftDialog from 'components/ToolCollection/ToolDraftDialog';
 import ToolOptionsBar from 'components/ToolOptions';
 import PageNavigator from '../PageNavigator';
 import PasteBar from '../PasteBar';
@@ -14,6 +15,7 @@ export const OVERLAYS = {
   PageNavigator,
   ReadOnlyNotice,
   Thumbnails,
+  ToolDraftDialog,
   ToolOptionsBar,
 };
 
