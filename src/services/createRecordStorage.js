@@ -20,6 +20,7 @@ function serializeRecord(key, record) {
 /** Stores one JSON record per key, as `USER_ID/COLLECTION/RECORD_ID`. */
 export function createRecordStorage(keyValueStorage) {
   let userId = null;
+  let scheduledKeyRead = null;
 
   function getKey(collection, id) {
     if (userId === null) {
@@ -28,8 +29,17 @@ export function createRecordStorage(keyValueStorage) {
     return `${userId}/${collection}/${id}`;
   }
 
+  // Every key crosses from native code on each read, so the loads of one tick share a read.
+  function readAllKeys() {
+    scheduledKeyRead ??= Promise.resolve().then(() => {
+      scheduledKeyRead = null;
+      return keyValueStorage.getAllKeys();
+    });
+    return scheduledKeyRead;
+  }
+
   async function listKeys(prefix) {
-    const keys = await keyValueStorage.getAllKeys();
+    const keys = await readAllKeys();
     return keys.filter(key => key.startsWith(prefix));
   }
 
