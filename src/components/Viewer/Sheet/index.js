@@ -127,12 +127,16 @@ export default function Sheet({
     return {transform: [{translateX: offsetX}, {translateY: offsetY}, {scale}]};
   });
 
-  const scene = buildDraftScene(draft, text.markup, environment);
+  const draftMarkups = getDraftMarkups(draft, environment);
+  const scene = buildDraftScene(
+    {draft, draftMarkups, textMarkup: text.markup},
+    environment,
+  );
   const draftLayer = <DraftLayer camera={camera} scene={scene} />;
   const sheet = {
     camera,
     draft,
-    draftMarkups: getDraftMarkups(draft, environment),
+    draftMarkups,
     context,
     isTyping,
   };

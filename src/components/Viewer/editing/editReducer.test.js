@@ -64,6 +64,12 @@ describe('drawing', () => {
     ]);
   });
 
+  test('a stroke that leaves the page stops at its edge', () => {
+    expect(collectGeometries('line', drag([10, 10], [900, -50]))).toEqual([
+      [10, 10, 612, 0],
+    ]);
+  });
+
   test('a cancelled stroke draws nothing', () => {
     const [start, move, end] = drag([10, 10], [200, 90]);
 
@@ -177,6 +183,16 @@ describe('selecting', () => {
     ]);
   });
 
+  test('a tap on a selected annotation from other software deselects it', () => {
+    const selection = [
+      {id: 'large', isForeign: true, bounds: [0, 0, 600, 700]},
+    ];
+
+    expect(
+      collectEffects([tap(50, 50)], {foreignAnnotations: selection, selection}),
+    ).toEqual([{type: 'select', ids: []}]);
+  });
+
   test('a tap on a selected text edits it', () => {
     const text = buildMarkup('text', 'text', [100, 100], {
       comment: 'Check this',
@@ -207,12 +223,6 @@ describe('selecting', () => {
     });
 
     expect(replacements.get('callout').geometry).toEqual([100, 100]);
-  });
-
-  test('a stroke that leaves the page stops at its edge', () => {
-    expect(collectGeometries('line', drag([10, 10], [900, -50]))).toEqual([
-      [10, 10, 612, 0],
-    ]);
   });
 
   test('dragging a selection leaves its locked markups in place', () => {

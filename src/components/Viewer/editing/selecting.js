@@ -47,7 +47,8 @@ function resolveTap({point, isDoubleTap}, environment) {
   if (isDoubleTap) {
     return {type: 'zoom', point};
   }
-  if (target) {
+  // A foreign annotation is hit anywhere in its bounds, which can fill the screen.
+  if (target && !(isSelected && target.isForeign)) {
     return {type: 'select', ids: [target.id]};
   }
   return selection.length > 0

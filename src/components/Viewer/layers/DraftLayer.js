@@ -9,6 +9,7 @@ import {
 } from 'markup/geometry/bounds';
 import {transformCoordinates, transformPoint} from 'markup/geometry/matrix';
 import {colors} from 'theme';
+import {batchPrimitives} from './batchPrimitives';
 import {
   clipBounds,
   formatCircle,
@@ -78,7 +79,9 @@ export default function DraftLayer({camera, scene}) {
         transform={camera.transform}
         screenBounds={screenBounds}>
         <G transform={formatMatrix(matrix)}>
-          <MarkupShapes primitives={primitives} />
+          <MarkupShapes
+            primitives={batchPrimitives(primitives, camera.transform.scale)}
+          />
         </G>
         {outlines.length > 0 && (
           <Path

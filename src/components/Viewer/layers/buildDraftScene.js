@@ -1,7 +1,6 @@
 import {calculateBounds, getBoundsCorners} from 'markup/geometry/bounds';
 import {getPrimitives, getSelectionOutline} from 'markup/markupTypes';
 import {getToolGesture} from 'markup/tools';
-import {getDraftMarkups} from '../editing/editReducer';
 import {getSelectionHandles} from '../editing/selection';
 
 function getOutline(markup) {
@@ -45,7 +44,10 @@ function listOutlines(draft, {selection}) {
 }
 
 /** Returns what the draft layer draws, in user space. `textMarkup` is the markup being typed in. */
-export function buildDraftScene(draft, textMarkup, environment) {
+export function buildDraftScene(
+  {draft, draftMarkups, textMarkup},
+  environment,
+) {
   const {context} = environment;
   if (textMarkup) {
     // The text field draws the characters.
@@ -55,9 +57,7 @@ export function buildDraftScene(draft, textMarkup, environment) {
     return {primitives, outlines: [], handles: []};
   }
   return {
-    primitives: getDraftMarkups(draft, environment).flatMap(markup =>
-      getPrimitives(markup, context),
-    ),
+    primitives: draftMarkups.flatMap(markup => getPrimitives(markup, context)),
     outlines: listOutlines(draft, environment),
     handles: listHandles(draft, environment),
     isMarquee: draft?.kind === 'marquee',
