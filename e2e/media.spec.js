@@ -6,6 +6,7 @@ import {
   createCornerPng,
 } from '../test/export/sampleImages.js';
 import {openSection, submitSignIn} from './support/account';
+import {WINDOW_SIZES} from './support/browser';
 import {getEntry, openDocument} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {
@@ -244,6 +245,19 @@ test.describe('on a selected markup', () => {
         arrowPoint,
       ),
     ).toBe('other');
+  });
+
+  test('rotating the tablet keeps the Attachments sheet open', async ({
+    page,
+  }) => {
+    await attachFiles(page, await createSmallPhotos(1));
+    await getTile(page, 'Photo 1 of 1').click();
+
+    await page.setViewportSize(WINDOW_SIZES.portrait);
+
+    await expect
+      .poll(async () => (await getAttachmentsSheet(page).boundingBox()).x)
+      .toBeLessThan(100);
   });
 
   test('a photo in Documents can be attached', async ({page}) => {

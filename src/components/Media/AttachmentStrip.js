@@ -1,16 +1,19 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import SectionLabel from 'common/SectionLabel';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {mediaText} from 'localization/media';
 import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
-import {selectAttachments, selectWaitingCount} from 'store/media/selectors';
+import {
+  selectAttachments,
+  selectMediaDialog,
+  selectWaitingCount,
+} from 'store/media/selectors';
+import {dialogChanged} from 'store/media/slice';
 import {colors, radii, spacing} from 'theme';
 import AddTile from './AddTile';
-import AttachmentsSheet from './AttachmentsSheet';
 import AttachmentTile from './AttachmentTile';
 import UploadBanner from './UploadBanner';
 import {useAttachmentSources} from './useAttachmentSources';
@@ -20,6 +23,7 @@ const MAX_TILE_COUNT = 6;
 
 /** The "Photos and videos" section of a markup's details. `onFirstPhoto` is called when its first photo is taken. */
 export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
+  const dispatch = useDispatch();
   const attachments = useSelector(state =>
     selectAttachments(state, documentId, markup.id),
   );
@@ -30,16 +34,18 @@ export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
     selectWaitingCount(state, documentId, markup.id),
   );
   const sources = useAttachmentSources(documentId, markup.id);
-  const [openIndex, setOpenIndex] = useState(null);
+  const isCovered = useSelector(selectMediaDialog) !== null;
   const user = useSelector(selectUser);
   useFirstPhotoListener(attachments, user.id, () => {
-    if (openIndex === null) {
+    if (!isCovered) {
       onFirstPhoto();
     }
   });
   const count = attachments.length;
   const capacity = canMarkup ? MAX_TILE_COUNT - 1 : MAX_TILE_COUNT;
   const shownCount = count > capacity ? capacity - 1 : count;
+  const openSheet = index =>
+    dispatch(dialogChanged({name: 'attachments', markupId: markup.id, index}));
 
   if (!canMarkup && count === 0) {
     return null;
@@ -57,14 +63,14 @@ export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
             attachment={attachment}
             documentId={documentId}
             label={mediaText.itemLabel(attachment.kind, index, count)}
-            onPress={() => setOpenIndex(index)}
+            onPress={() => openSheet(index)}
             style={styles.tile}
           />
         ))}
         {shownCount < count && (
           <Touchable
             aria-label={mediaText.showAll(count)}
-            onPress={() => setOpenIndex(shownCount)}
+            onPress={() => openSheet(shownCount)}
             style={[styles.tile, styles.more]}>
             <Text variant="subheading">
               {mediaText.moreCount(count - shownCount)}
@@ -79,14 +85,6 @@ export default function AttachmentStrip({documentId, markup, onFirstPhoto}) {
       )}
       <UploadBanner style={styles.banner} />
       {sources.dialog}
-      {openIndex !== null && (
-        <AttachmentsSheet
-          documentId={documentId}
-          markup={markup}
-          initialIndex={openIndex}
-          onClose={() => setOpenIndex(null)}
-        />
-      )}
     </View>
   );
 }

@@ -33,6 +33,7 @@ export default function AttachmentTile({
   isSmall = false,
   onPress,
   style,
+  ...touchableProps
 }) {
   const status = useUploadStatus(attachment.mediaId);
   const offersRetry = status?.state === 'failed' && !isSmall;
@@ -43,7 +44,8 @@ export default function AttachmentTile({
       aria-label={status ? `${label}, ${status.label}` : label}
       aria-selected={isSelected}
       onPress={offersRetry ? status.retry : onPress}
-      style={[styles.tile, style]}>
+      style={[styles.tile, style]}
+      {...touchableProps}>
       <MediaThumbnail
         item={attachment}
         documentId={documentId}

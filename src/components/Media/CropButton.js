@@ -1,37 +1,25 @@
-import {useState} from 'react';
+import {useDispatch} from 'react-redux';
 import Crop from 'lucide-react-native/icons/crop';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import {useMedia} from 'hooks/useMedia';
 import {mediaText} from 'localization/media';
-import CropDialog from './CropDialog';
+import {dialogChanged} from 'store/media/slice';
 
 /** Crops an image markup that the user may edit. */
 export default function CropButton({documentId, markup, isIconOnly, style}) {
-  const [isOpen, setIsOpen] = useState(false);
-  const {uri} = useMedia(markup.properties.mediaId, {documentId});
+  const dispatch = useDispatch();
+  const {media} = useMedia(markup.properties.mediaId, {documentId});
   const buttonProps = {
     icon: Crop,
     label: mediaText.crop,
-    isDisabled: !uri,
-    onPress: () => setIsOpen(true),
+    isDisabled: !media,
+    onPress: () => dispatch(dialogChanged({name: 'crop', markupId: markup.id})),
     style,
   };
-  return (
-    <>
-      {isIconOnly ? (
-        <IconButton size={20} {...buttonProps} />
-      ) : (
-        <Button variant="secondary" {...buttonProps} />
-      )}
-      {isOpen && (
-        <CropDialog
-          documentId={documentId}
-          markup={markup}
-          uri={uri}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+  return isIconOnly ? (
+    <IconButton size={20} {...buttonProps} />
+  ) : (
+    <Button variant="secondary" {...buttonProps} />
   );
 }

@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 import Dialog from 'common/Dialog';
 import {showErrorToast} from 'common/Toast';
 import {useMeasuredSize} from 'components/Viewer/Sheet/useMeasuredSize';
+import {useMedia} from 'hooks/useMedia';
 import {commonText} from 'localization/common';
 import {mediaText} from 'localization/media';
 import {FULL_CROP, cropImage} from 'markup/types/imageType';
@@ -12,8 +13,9 @@ import {colors, radii} from 'theme';
 import CropArea, {CROP_MARGIN} from './CropArea';
 import {fitSize} from './fitSize';
 
-export default function CropDialog({documentId, markup, uri, onClose}) {
+export default function CropDialog({documentId, markup, onClose}) {
   const dispatch = useDispatch();
+  const {uri} = useMedia(markup.properties.mediaId);
   const [stageSize, measureStage] = useMeasuredSize();
   const [crop, setCrop] = useState(markup.properties.crop ?? FULL_CROP);
   const imageSize =

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import ReorderArea from 'common/Reorder/ReorderArea';
-import ReorderItem from 'common/Reorder/ReorderItem';
+import ReorderItem, {DRAGGABLE_PRESS_PROPS} from 'common/Reorder/ReorderItem';
 import {showErrorToast} from 'common/Toast';
 import {mediaText} from 'localization/media';
 import {selectUser} from 'store/account/selectors';
@@ -33,6 +33,13 @@ export default function Filmstrip({
     <ReorderArea onMove={handleMove} style={styles.strip}>
       {() => (
         <>
+          {canMarkup && (
+            <AddTile
+              markupId={markupId}
+              sources={sources}
+              style={styles.tile}
+            />
+          )}
           {attachments.map((attachment, index) => (
             <ReorderItem
               key={attachment.id}
@@ -40,6 +47,7 @@ export default function Filmstrip({
               index={index}
               isDraggable={canMarkup && attachment.authorId === user.id}>
               <AttachmentTile
+                {...DRAGGABLE_PRESS_PROPS}
                 isSmall
                 attachment={attachment}
                 documentId={documentId}
@@ -54,13 +62,6 @@ export default function Filmstrip({
               />
             </ReorderItem>
           ))}
-          {canMarkup && (
-            <AddTile
-              markupId={markupId}
-              sources={sources}
-              style={styles.tile}
-            />
-          )}
         </>
       )}
     </ReorderArea>
@@ -69,5 +70,5 @@ export default function Filmstrip({
 
 const styles = StyleSheet.create({
   strip: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {width: 63, height: 63},
+  tile: {width: 60, height: 60},
 });

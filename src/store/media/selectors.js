@@ -10,6 +10,7 @@ export const selectMedia = (state, mediaId) => selectMediaById(state)[mediaId];
 export const selectAllMedia = createSelector(selectMediaById, Object.values);
 export const selectRemovalsById = state => state.media.removalsById;
 export const selectPinnedIds = state => state.media.pinnedIds;
+export const selectMediaDialog = state => state.media.dialog;
 export const selectSourceRequest = state => state.media.sourceRequest;
 
 export const selectMediaDirectory = state =>

@@ -1,11 +1,12 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {viewerClosed} from 'store/viewer/slice';
 
 /**
  * `mediaById` and `removalsById` (objects still to delete from the server) mirror storage.
  * `pinnedIds` protects media that its caller has yet to reference. `activeTask` is null or
  * `{mediaId, stage: 'compressing' | 'uploading', progress}`. `importCounts` is by markup id.
  * `sourceRequest` is null or `{source, target}`: a picker to open for an attachment target or, without
- * one, for an image markup.
+ * one, for an image markup. `dialog` is null or `{name: 'attachments' | 'crop', markupId, index}`.
  */
 const mediaSlice = createSlice({
   name: 'media',
@@ -16,6 +17,7 @@ const mediaSlice = createSlice({
     activeTask: null,
     importCounts: {},
     sourceRequest: null,
+    dialog: null,
   },
   reducers: {
     mediaLoaded(state, {payload: {records, removals}}) {
@@ -48,10 +50,18 @@ const mediaSlice = createSlice({
     sourceRequested(state, {payload: request}) {
       state.sourceRequest = request;
     },
+    dialogChanged(state, {payload: dialog}) {
+      state.dialog = dialog;
+    },
     importCountChanged({importCounts}, {payload: {markupId, difference}}) {
       importCounts[markupId] = (importCounts[markupId] ?? 0) + difference;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(viewerClosed, state => {
+      state.dialog = null;
+      state.sourceRequest = null;
+    }),
 });
 
 export const {
@@ -65,5 +75,6 @@ export const {
   activeTaskChanged,
   importCountChanged,
   sourceRequested,
+  dialogChanged,
 } = mediaSlice.actions;
 export default mediaSlice.reducer;

@@ -1,5 +1,6 @@
 import MeasureDialogs from 'components/Measure/MeasureDialogs';
 import MeasureOverlay from 'components/Measure/MeasureOverlay';
+import MediaDialogs from 'components/Media/MediaDialogs';
 import SheetMediaHost from 'components/Media/SheetMediaHost';
 import Thumbnails from 'components/Thumbnails';
 import ToolDraftDialog from 'components/ToolCollection/ToolDraftDialog';
@@ -12,6 +13,7 @@ import StylusBar from '../StylusBar';
 /** Components that position themselves over the uncovered part of the sheet. Each receives `{documentId}`. */
 export const OVERLAYS = {
   MeasureDialogs,
+  MediaDialogs,
   PageNavigator,
   ReadOnlyNotice,
   Thumbnails,
