@@ -21,6 +21,10 @@ function createNativeProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
+    // Firebase's React Native build is ES modules; its Node.js build needs no transform.
+    transformIgnorePatterns: [
+      `node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}|@?firebase/))`,
+    ],
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     testMatch: ['**/*.native.test.js'],
