@@ -194,14 +194,12 @@ service cloud.firestore {
       match /viewports/{userId} {
         allow get: if isAttendee(sessionId);
         allow create, update: if canParticipate(userId)
-          && hasOnlyKeys(['fileId', 'pageId', 'x', 'y', 'zoom', 'width', 'height', 'updatedAt'])
+          && hasOnlyKeys(['fileId', 'pageId', 'x', 'y', 'zoom', 'updatedAt'])
           && isText(request.resource.data.fileId, 1, 128)
           && isText(request.resource.data.pageId, 1, 128)
           && request.resource.data.x is number
           && request.resource.data.y is number
-          && request.resource.data.zoom is number
-          && request.resource.data.width is number
-          && request.resource.data.height is number;
+          && request.resource.data.zoom is number;
       }
 
       match /messages/{messageId} {

@@ -65,7 +65,9 @@ test('acceptance 9: a check-in made offline is queued, then raises the version a
   await shareProject(page, account, colleague);
   await checkOut(page, 'Plans');
   await setOnline(page, false);
-  await expect(page.getByText('Offline — reconnect to continue')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Offline — reconnect to continue'}),
+  ).toBeVisible();
   await page.getByRole('button', {name: 'Open Documents'}).click();
   await page.getByRole('button', {name: 'Checked out', exact: true}).click();
   await openDocument(page, 'Plans');

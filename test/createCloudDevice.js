@@ -3,8 +3,7 @@ import {startAccountWatchers} from 'store/account/lifecycle';
 import {runCommand} from 'store/cloud/callServer';
 import {selectDocument} from 'store/documents/selectors';
 import {connectivityChanged} from 'store/network/slice';
-import {syncDocument} from 'store/projectSync/syncDocument';
-import {addDocumentToProject} from 'store/projectSync/thunks';
+import {addDocumentToProject, waitUntilSynced} from 'store/projectSync/thunks';
 import {selectMarkups, selectPages} from 'store/records/selectors';
 import {addMarkups, withLoadedDocument} from 'store/records/thunks';
 import {createMemoryFileSystem} from '../dev/standIns/createMemoryFileSystem';
@@ -128,12 +127,6 @@ export async function addProjectFile(
   const fileId = await device.dispatch(
     addDocumentToProject(document.id, project, directoryNames),
   );
-  await waitUntil(() =>
-    device.dispatch(syncDocument(fileId)).then(
-      () => true,
-      error =>
-        error.code === 'uploadsPending' ? false : Promise.reject(error),
-    ),
-  );
+  await device.dispatch(waitUntilSynced(fileId));
   return {projectId: project.id, fileId};
 }

@@ -79,7 +79,9 @@ test('projects', async ({page, account, openDevice, capture}) => {
   await capture('projects');
 
   await setOnline(page, false);
-  await expect(page.getByText('Offline — reconnect to continue')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Offline — reconnect to continue'}),
+  ).toBeVisible();
   await capture('projects-offline');
   await openSection(page, 'Documents');
   await page.getByRole('button', {name: 'Recent'}).click();

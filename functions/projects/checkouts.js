@@ -80,7 +80,7 @@ export async function checkInFile(args, {userId}) {
         pageId => !pageIds.includes(pageId),
       );
       updateFile(transaction, fileReference, file, {...content, lock: null});
-      transaction.set(counter.ref, {
+      transaction.update(counter.ref, {
         value: Math.max(counter.get('value'), lastPunchNumber),
       });
       return createVersion(transaction, existingVersion.ref, {

@@ -40,6 +40,8 @@ export function createFile(
   transaction.create(fileReference, file);
   transaction.create(getPunchCounterReference(fileReference), {
     value: lastPunchNumber,
+    initialValue: lastPunchNumber,
+    creatorId,
   });
   createVersion(
     transaction,

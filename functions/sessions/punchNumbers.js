@@ -33,12 +33,15 @@ export function allocatePunchNumber(
       if (allocation.exists) {
         return allocation.data();
       }
-      // The markup was numbered during a checkout.
-      if (markup.exists) {
+      // The markup was numbered during a checkout, or before its author added the file.
+      const isFromCreator =
+        counter.get('creatorId') === userId &&
+        proposedNumber <= counter.get('initialValue');
+      if (markup.exists || isFromCreator) {
         return {punchNumber: proposedNumber};
       }
       const punchNumber = Math.max(counter.get('value') + 1, proposedNumber);
-      transaction.set(counter.ref, {value: punchNumber});
+      transaction.update(counter.ref, {value: punchNumber});
       transaction.create(allocation.ref, {punchNumber});
       return {punchNumber};
     },

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+export const MAX_NAME_LENGTH = 120;
 export const MAX_PROJECT_MEMBERS = 500;
 export const MAX_SESSION_FILES = 50;
 export const MAX_SESSION_ATTENDEES = 500;
@@ -9,7 +10,7 @@ export const PERMISSION_NAMES = ['markup', 'save', 'print', 'addDocuments'];
 // Ids become Firestore path segments, so they must not contain a slash.
 export const idSchema = z.string().regex(/^[\w-]{1,128}$/);
 const sessionId = z.string().regex(/^\d{9}$/);
-const name = z.string().trim().min(1).max(120);
+const name = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 const fileReference = {projectId: idSchema, fileId: idSchema};
 const checkoutReference = {...fileReference, checkoutId: idSchema};
 const fileContent = {

@@ -6,6 +6,7 @@ export const ROUTES = {
   projects: 'Projects',
   project: 'Project',
   sessions: 'Sessions',
+  sessionSetup: 'SessionSetup',
   tools: 'Tools',
   connections: 'Connections',
   account: 'Account',

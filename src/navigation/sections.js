@@ -2,11 +2,14 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Building from 'lucide-react-native/icons/building-2';
 import Files from 'lucide-react-native/icons/files';
 import Plug from 'lucide-react-native/icons/plug';
+import Users from 'lucide-react-native/icons/users-round';
 import Connections from 'components/Connections';
 import Documents from 'components/Documents';
 import MediaDocumentScreen from 'components/Media/MediaDocumentScreen';
 import Projects from 'components/Projects';
 import ProjectBrowser from 'components/Projects/ProjectBrowser';
+import Sessions from 'components/Sessions';
+import SessionSetup from 'components/Sessions/SessionSetup';
 import ToolCollection from 'components/ToolCollection';
 import Viewer from 'components/Viewer';
 import {navigationText} from 'localization/navigation';
@@ -27,6 +30,12 @@ export const SECTIONS = [
     component: Projects,
   },
   {
+    name: ROUTES.sessions,
+    label: navigationText.sessions,
+    icon: Users,
+    component: Sessions,
+  },
+  {
     name: ROUTES.tools,
     label: navigationText.tools,
     icon: BriefcaseBusiness,
@@ -42,6 +51,11 @@ export const SECTIONS = [
 
 /** Screens pushed from a section. One with `section` keeps the rail; any other fills the window. */
 export const DETAIL_SCREENS = [
+  {
+    name: ROUTES.sessionSetup,
+    component: SessionSetup,
+    section: ROUTES.sessions,
+  },
   {name: ROUTES.project, component: ProjectBrowser, section: ROUTES.projects},
   // A swipe from the edge draws or pans.
   {name: ROUTES.viewer, component: Viewer, options: {gestureEnabled: false}},

@@ -15,6 +15,7 @@ import network from './network/slice';
 import notices from './notices/slice';
 import projects from './projects/slice';
 import records from './records/reducer';
+import sessions from './sessions/slice';
 import review from './review/slice';
 import search from './search/slice';
 import tools from './tools/slice';
@@ -34,6 +35,7 @@ const combinedReducer = combineReducers({
   notices,
   projects,
   records,
+  sessions,
   review,
   search,
   tools,

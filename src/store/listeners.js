@@ -9,3 +9,19 @@ export const subscribeToSelector = (selector, listener) => dispatch =>
       effect: (action, {getState}) => listener(selector(getState())),
     }),
   );
+
+/** Resolves the selected value as soon as it is truthy, or undefined after `timeoutMs`, if that is given. */
+export const waitForState = (selector, timeoutMs) => (dispatch, getState) =>
+  selector(getState()) ||
+  new Promise(resolve => {
+    const timer = timeoutMs && setTimeout(finishWaiting, timeoutMs);
+    const unsubscribe = dispatch(
+      subscribeToSelector(selector, value => value && finishWaiting(value)),
+    );
+
+    function finishWaiting(value) {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(value);
+    }
+  });

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import LiveSession from 'components/SessionPanel/LiveSession';
 import {useLayout} from 'hooks/useLayout';
 import {usePdfWorkerStatus} from 'hooks/usePdfWorkerStatus';
 import {selectUser} from 'store/account/selectors';
@@ -91,11 +92,14 @@ export default function Viewer({route, navigation}) {
     return null;
   }
   return (
-    <DocumentViewer
-      key={documentId}
-      documentId={documentId}
-      onBack={navigation.goBack}
-    />
+    <>
+      <DocumentViewer
+        key={documentId}
+        documentId={documentId}
+        onBack={navigation.goBack}
+      />
+      <LiveSession documentId={documentId} />
+    </>
   );
 }
 

@@ -103,7 +103,7 @@ export function toCloudFields(kind, record, lockId) {
   const fields = {
     ...Object.fromEntries(keys.map(key => [key, record[key]])),
     // At the top level also for an image markup, where serveMedia looks for it.
-    mediaId: getRecordMediaId(record),
+    mediaId: record.deleted ? undefined : getRecordMediaId(record),
     deleted: Boolean(record.deleted),
     operationId: record.pendingOperationId,
     lockId,

@@ -13,6 +13,9 @@ import {
   watchProjectSync,
 } from 'store/projectSync/watchProjectSync';
 import {watchUnsavedRecords} from 'store/records/saveRecords';
+import {loadChatReadMarks} from 'store/sessions/chat';
+import {watchLiveSession} from 'store/sessions/watchLiveSession';
+import {watchSessions} from 'store/sessions/watchSessions';
 import {watchStorageSync} from 'store/storageSync/watchStorageSync';
 import {loadToolPreferences} from 'store/tools/thunks';
 import {loadToolSets} from 'store/toolSets/storage';
@@ -20,6 +23,7 @@ import {watchAuthSession} from './watchAuthSession';
 
 /** Thunks that read an account's stored records. They finish before its first screen, so they never use the network. */
 export const ACCOUNT_LOADERS = [
+  loadChatReadMarks,
   loadConnections,
   loadDocumentPreferences,
   loadDocuments,
@@ -35,9 +39,11 @@ export const ACCOUNT_WATCHERS = [
   watchMediaFiles,
   watchPdfFiles,
   watchFirestoreNetwork,
+  watchLiveSession,
   watchOpenProjectDocument,
   watchProjects,
   watchProjectSync,
+  watchSessions,
   watchStorageSync,
   watchUnsavedRecords,
   watchUploads,

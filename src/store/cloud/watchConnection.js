@@ -1,10 +1,13 @@
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
-import {selectIsSessionExpired} from 'store/account/selectors';
+import {selectIsSessionExpired, selectUser} from 'store/account/selectors';
 import {subscribeToSelector} from 'store/listeners';
 import {selectIsOnline} from 'store/network/slice';
 
 export const selectIsConnected = state =>
   selectIsOnline(state) && !selectIsSessionExpired(state);
+
+export const selectConnectedUserId = state =>
+  selectIsConnected(state) && selectUser(state)?.id;
 
 /** Firestore gets no connectivity events on a device, and would back off for up to a minute after a reconnect. */
 export const watchFirestoreNetwork =

@@ -12,7 +12,10 @@ const PATH_FIELDS = ['filePath', 'structurePath', 'thumbnailPath'];
 
 /** Copies a PDF with all its records into a local document, and resolves the copy. */
 export const duplicateDocument =
-  (documentId, {id = createId(), name, directoryId = null}) =>
+  (
+    documentId,
+    {id = createId(), name, directoryId = null, includesRecords = true},
+  ) =>
   (dispatch, getState, {fileSystem}) =>
     dispatch(
       withLoadedDocument(documentId, async () => {
@@ -39,7 +42,7 @@ export const duplicateDocument =
           remote: null,
         };
         const recordsByKind = mapRecords(
-          selectContent(getState(), documentId),
+          includesRecords ? selectContent(getState(), documentId) : {},
           clearPending,
         );
         return dispatch(

@@ -1,6 +1,6 @@
 import {AppError} from 'services/errors';
 import {selectDocument} from 'store/documents/selectors';
-import {subscribeToSelector} from 'store/listeners';
+import {waitForState} from 'store/listeners';
 import {selectPages} from 'store/records/selectors';
 
 export const isPasswordError = error =>
@@ -18,22 +18,8 @@ export const getPdfSource =
 export const selectIsAwaitingPdf = (state, documentId) =>
   selectDocument(state, documentId)?.filePath === null;
 
-const waitForPdf = documentId => (dispatch, getState) =>
-  new Promise(resolve => {
-    if (!selectIsAwaitingPdf(getState(), documentId)) {
-      resolve();
-      return;
-    }
-    const unsubscribe = dispatch(
-      subscribeToSelector(
-        state => selectIsAwaitingPdf(state, documentId),
-        () => {
-          unsubscribe();
-          resolve();
-        },
-      ),
-    );
-  });
+const waitForPdf = documentId =>
+  waitForState(state => !selectIsAwaitingPdf(state, documentId));
 
 /** Runs `task({source, page, pageIndex})`, and again if an edit replaced the file while the task was queued. */
 export const runPageTask =

@@ -2,7 +2,7 @@
 //   {kind: 'project', projectId, fileId, isGuest, revision, version, mediaId, lock}  the server's file, as last fetched
 //   syncedFilePath  the `filePath` that holds `mediaId`; a different `filePath` means edited pages or bookmarks
 //   checkout        null or {id, state, mediaId, conflictCopyId}; see CHECKOUT_STEPS
-//   session         null or {id, name, isActive, permissions}: the live session in which the user has the file
+//   session         null or {id, name, endsAt, isActive, permissions}: the live session in which the user has the file
 //   errorCode       why the last attempt to sync failed, if retrying alone will not help
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';

@@ -25,6 +25,8 @@ import {
 } from './remote';
 import {runExclusively, syncDocument} from './syncDocument';
 
+const UPLOAD_CHECK_INTERVAL_MS = 500;
+
 function assertIsOnline(state) {
   if (!selectIsOnline(state)) {
     throw new AppError('offline', 'The device is offline');
@@ -120,7 +122,7 @@ export const convertToProjectDocument =
     );
 
 /** Resolves the document's id, or that of a new local copy when the document is already synced somewhere. */
-export const ensureLocalDocument = documentId => async (dispatch, getState) => {
+const ensureLocalDocument = documentId => async (dispatch, getState) => {
   const {name, remote} = selectDocument(getState(), documentId);
   return remote
     ? (await dispatch(duplicateDocument(documentId, {name}))).id
@@ -147,3 +149,16 @@ export const addDocumentToProject =
     );
     return fileId;
   };
+
+/** Resolves when the document is in step with the server, which includes waiting for its attachments to upload. */
+export const waitUntilSynced = documentId => async dispatch => {
+  try {
+    await dispatch(syncDocument(documentId));
+  } catch (error) {
+    if (error.code !== 'uploadsPending') {
+      throw error;
+    }
+    await new Promise(resolve => setTimeout(resolve, UPLOAD_CHECK_INTERVAL_MS));
+    await dispatch(waitUntilSynced(documentId));
+  }
+};

@@ -3,7 +3,11 @@ import {
   subscribeToProjects,
 } from 'services/projects/projectGateway';
 import {selectUser} from 'store/account/selectors';
-import {runWhileSelected, selectIsConnected} from 'store/cloud/watchConnection';
+import {
+  runWhileSelected,
+  selectConnectedUserId,
+  selectIsConnected,
+} from 'store/cloud/watchConnection';
 import {selectDocuments} from 'store/documents/selectors';
 import {updateRemote} from 'store/projectSync/remote';
 import {isProjectDocument} from 'store/records/pendingRecords';
@@ -79,9 +83,6 @@ const listenToProjects =
       }
     };
   };
-
-const selectConnectedUserId = state =>
-  selectIsConnected(state) && selectUser(state)?.id;
 
 export const watchProjects = () => dispatch =>
   dispatch(

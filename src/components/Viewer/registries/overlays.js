@@ -2,6 +2,8 @@ import MeasureDialogs from 'components/Measure/MeasureDialogs';
 import MeasureOverlay from 'components/Measure/MeasureOverlay';
 import MediaDialogs from 'components/Media/MediaDialogs';
 import SheetMediaHost from 'components/Media/SheetMediaHost';
+import FollowOverlay from 'components/SessionPanel/FollowOverlay';
+import SessionOfflineNotice from 'components/SessionPanel/SessionOfflineNotice';
 import Thumbnails from 'components/Thumbnails';
 import ToolDraftDialog from 'components/ToolCollection/ToolDraftDialog';
 import ToolOptionsBar from 'components/ToolOptions';
@@ -16,6 +18,7 @@ export const OVERLAYS = {
   MediaDialogs,
   PageNavigator,
   ReadOnlyNotice,
+  SessionOfflineNotice,
   Thumbnails,
   ToolDraftDialog,
   ToolOptionsBar,
@@ -23,6 +26,7 @@ export const OVERLAYS = {
 
 /** The same, but mounted for each page inside Sheet, so that they can call `useSheet`. */
 export const SHEET_OVERLAYS = {
+  FollowOverlay,
   MeasureOverlay,
   PasteBar,
   SheetMediaHost,

@@ -1,0 +1,15 @@
+const SESSION_ID_LENGTH = 9;
+
+/** Returns the nine digits of an id typed with any spaces or dashes, or null. */
+export function parseSessionId(text) {
+  const digits = text
+    .normalize('NFKC')
+    .replace(/[\s\u2010-\u2015\u2212-]/g, '');
+  return digits.length === SESSION_ID_LENGTH && /^\d+$/.test(digits)
+    ? digits
+    : null;
+}
+
+export function formatSessionId(sessionId) {
+  return sessionId.match(/\d{3}/g).join(' ');
+}
