@@ -153,6 +153,16 @@ test('matches Bluebeam column values by array index, past a deleted column', asy
   expect(annotations[0].customValues).toEqual({[customColumns[0].id]: 'Tile'});
 });
 
+test('lists an annotation whose comment has 300,000 characters', async () => {
+  const [row] = await readRows(page =>
+    addAnnotation(page, {
+      Contents: PDFHexString.of(`FEFF${'00E9'.repeat(300_000)}`),
+    }),
+  );
+
+  expect(row.comment).toMatch(/^é{4000}/);
+});
+
 test('lists both annotations of a reply cycle', async () => {
   const rows = await readRows((page, {context}) => {
     const first = addAnnotation(page, {});

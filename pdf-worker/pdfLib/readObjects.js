@@ -1,12 +1,18 @@
 // Tolerant readers: each follows references and returns undefined (or []) for a missing or mistyped entry.
 import {
+  hasUtf16BOM,
   PDFArray,
   PDFDict,
+  pdfDocEncodingDecode,
   PDFHexString,
   PDFName,
   PDFNumber,
   PDFString,
+  utf16Decode,
 } from 'pdf-lib';
+
+// pdf-lib passes each character as an argument, so a longer string can overflow the stack.
+const MAX_TEXT_BYTES = 32_768;
 
 const UTF8_BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
 
@@ -82,11 +88,16 @@ export function decodeText(object) {
   if (!(object instanceof PDFString || object instanceof PDFHexString)) {
     return undefined;
   }
-  const bytes = object.asBytes();
+  const bytes = object.asBytes().subarray(0, MAX_TEXT_BYTES);
   const isUtf8 = UTF8_BYTE_ORDER_MARK.every(
     (byte, index) => bytes[index] === byte,
   );
-  const text = isUtf8 ? new TextDecoder().decode(bytes) : object.decodeText();
+  const decodeLegacyText = hasUtf16BOM(bytes)
+    ? utf16Decode
+    : pdfDocEncodingDecode;
+  const text = isUtf8
+    ? new TextDecoder().decode(bytes)
+    : decodeLegacyText(bytes);
   return text.replaceAll('\0', '');
 }
 

@@ -23,6 +23,7 @@ export const exportText = {
   },
   changesForbidden: 'This PDF’s author doesn’t allow changes to its pages.',
   printingForbidden: 'This PDF’s author doesn’t allow printing.',
+  printingNotPermitted: 'You don’t have permission to print this document.',
   pages: 'Pages',
   allPages: pageCount => `All ${pageCount}`,
   currentPage: 'This sheet',
@@ -101,8 +102,8 @@ export const reportText = {
 export const exportErrors = {
   ...pdfErrors,
   damagedAttachment: 'This file is damaged inside the PDF and can’t be opened.',
-  exportTooLarge: ({maxSizeBytes}) =>
-    `Photos and videos add up to more than ${formatFileSize(maxSizeBytes)}. Leave out the videos or choose fewer pages.`,
+  exportTooLarge: ({maxBytes}) =>
+    `With its photos and videos, this PDF would be over the ${formatFileSize(maxBytes)} limit. Leave out the videos or choose fewer pages.`,
   mediaUnavailable:
     'Some photos or videos aren’t on this device yet. Reconnect and try again.',
   unsupportedImage:

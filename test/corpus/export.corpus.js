@@ -87,6 +87,16 @@ describe.each(CORPUS_ENTRIES)('$file', entry => {
     test('the signature of the export verifies with pdfsig', () => {
       expect(isSignatureValid(exportedBytes)).toBe(true);
     });
+
+    test('the signature survives the import of an export that another program appended to', async () => {
+      const appendedBytes = Buffer.concat([exportedBytes, Buffer.from('\n')]);
+      const document = await importCorpusFile(recipient, entry, appendedBytes);
+
+      expect(document.markupCount).toBe(receivedDocument.markupCount);
+      expect(isSignatureValid(await recipient.exportBytes(document))).toBe(
+        true,
+      );
+    });
   }
 
   test('a flattened export of page 1 passes qpdf --check as well as the original', async () => {

@@ -10,6 +10,7 @@ import FormField from 'common/FormField';
 import SectionLabel from 'common/SectionLabel';
 import SegmentedControl from 'common/SegmentedControl';
 import {exportText} from 'localization/export';
+import {selectDocumentAccess} from 'store/documents/access';
 import {
   createCsvExport,
   createReportExport,
@@ -35,9 +36,12 @@ const PAPER_SIZE_OPTIONS = Object.entries(exportText.paperSizes).map(
   ([value, label]) => ({value, label}),
 );
 
-function getReportUnavailableReason(permissions, rowCount) {
+function getReportUnavailableReason(permissions, canPrint, rowCount) {
   if (!permissions.canPrint) {
     return exportText.printingForbidden;
+  }
+  if (!canPrint) {
+    return exportText.printingNotPermitted;
   }
   return rowCount > MAX_REPORT_ITEM_COUNT
     ? exportText.tooManyReportItems(MAX_REPORT_ITEM_COUNT)
@@ -49,8 +53,12 @@ export default function ReportDialog({documentId, rows, columns, onClose}) {
   const {permissions} = useSelector(state =>
     selectStructure(state, documentId),
   );
+  const {canPrint} = useSelector(state =>
+    selectDocumentAccess(state, documentId),
+  );
   const unavailableReason = getReportUnavailableReason(
     permissions,
+    canPrint,
     rows.length,
   );
   const formats = [

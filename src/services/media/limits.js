@@ -5,4 +5,5 @@ export const MAX_CAPTION_LENGTH = 500;
 
 /** Longer side in pixels. */
 export const PHOTO_SIZE = 2560;
-export const THUMBNAIL_SIZE = 480;
+// Reports print the thumbnail, at about 300 dpi.
+export const THUMBNAIL_SIZE = 720;

@@ -62,6 +62,13 @@ describe('a report of the filtered rows', () => {
       }),
       customizeTool(BUILT_IN_TOOLS.cloud, {comment: 'Filtered out'}),
     ]);
+    for (const name of ['Trade', 'Cost']) {
+      await setField(document, name.toLowerCase(), 'column', {
+        name,
+        kind: 'text',
+        choices: [],
+      });
+    }
     await setField(document, punch.id, 'status', 'completed');
     await setField(document, punch.id, 'custom.trade', 'Acme Walls');
     await setField(document, punch.id, 'custom.cost', 'Hidden cost');

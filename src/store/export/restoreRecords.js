@@ -66,7 +66,7 @@ function relinkMedia({markups, attachments, ...records}, mediaByFileId) {
  * Resolves null when it has none, and otherwise `{records, lastPunchNumber}`, which the caller stores.
  */
 export const restoreRecords =
-  ({source, structure, outputPath, signal}) =>
+  ({source, structure, outputPath, signal, onProgress}) =>
   async (dispatch, getState, {fileSystem, pdfWorker}) => {
     const {pages, isSigned} = structure;
     const mediaDirectory = `cache/restored/${createId()}`;
@@ -83,6 +83,7 @@ export const restoreRecords =
       for (const file of result.mediaFiles) {
         throwIfAborted(signal);
         mediaByFileId.set(file.id, await dispatch(restoreMedia(file)));
+        onProgress(mediaByFileId.size / result.mediaFiles.length);
       }
       return {
         records: relinkMedia(result.records, mediaByFileId),

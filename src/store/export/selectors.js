@@ -67,11 +67,14 @@ function sumAttachmentSizes(attachments) {
   return [...sizesByMediaId.values()].reduce((sum, size) => sum + size, 0);
 }
 
+export function estimatePagesSize({sizeBytes, pageCount}, pageIds) {
+  return (sizeBytes * pageIds.length) / pageCount;
+}
+
 /** Estimates the editable PDF of `pageIds`. */
 export function selectExportSummary(state, documentId, pageIds) {
   const content = selectExportContent(state, documentId, pageIds);
   const {markups, replies, changes} = content;
-  const {sizeBytes, pageCount} = selectDocument(state, documentId);
   // A video shrinks when it is compressed, after its attachment was written.
   const attachments = content.attachments.map(attachment => ({
     ...attachment,
@@ -80,7 +83,7 @@ export function selectExportSummary(state, documentId, pageIds) {
   }));
   return {
     sizeBytes:
-      (sizeBytes * content.pageIds.length) / pageCount +
+      estimatePagesSize(selectDocument(state, documentId), content.pageIds) +
       sumAttachmentSizes(attachments),
     videoSizeBytes: sumAttachmentSizes(
       attachments.filter(({kind}) => kind === 'video'),

@@ -1,6 +1,7 @@
 import {exportText} from 'localization/export';
 import {AppError} from 'services/errors';
 import {selectDocument} from 'store/documents/selectors';
+import {MAX_PDF_BYTES} from 'store/pdf/analyzePdfFile';
 import {getPdfSource} from 'store/pdf/source';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {selectStructure} from 'store/records/selectors';
@@ -12,10 +13,7 @@ import {
   PDF_MIME_TYPE,
   writeCompleteFile,
 } from './exportFiles';
-import {selectExportContent} from './selectors';
-
-// The worker holds every embedded file in memory at once.
-const MAX_MEDIA_BYTES = 500e6;
+import {estimatePagesSize, selectExportContent} from './selectors';
 
 function listExportedAttachments({attachments}, {format, omitVideos}) {
   if (format !== 'editable') {
@@ -24,16 +22,17 @@ function listExportedAttachments({attachments}, {format, omitVideos}) {
   return attachments.filter(({kind}) => !(omitVideos && kind === 'video'));
 }
 
-function assertMediaSize(mediaById) {
+/** Attachments must not make a file that Keelmark would refuse to import. */
+function assertExportSize(document, {pageIds}, mediaById) {
   const sizeBytes = Object.values(mediaById).reduce(
     (sum, media) => sum + media.sizeBytes,
-    0,
+    estimatePagesSize(document, pageIds),
   );
-  if (sizeBytes > MAX_MEDIA_BYTES) {
+  if (sizeBytes > MAX_PDF_BYTES) {
     throw new AppError(
       'exportTooLarge',
-      `Media of ${sizeBytes} bytes exceeds ${MAX_MEDIA_BYTES}`,
-      {maxSizeBytes: MAX_MEDIA_BYTES},
+      `sizeBytes ${sizeBytes} exceeds ${MAX_PDF_BYTES}`,
+      {maxBytes: MAX_PDF_BYTES},
     );
   }
 }
@@ -54,7 +53,11 @@ const writePdf =
     const mediaById = await dispatch(
       fetchExportMedia(documentId, mediaIds, signal),
     );
-    assertMediaSize(mediaById);
+    assertExportSize(
+      selectDocument(getState(), documentId),
+      records,
+      mediaById,
+    );
     const content = {...records, attachments, mediaById};
     return dispatch(
       writeCompleteFile(outputPath, () =>

@@ -1,6 +1,7 @@
 import {PDFDocument} from 'pdf-lib';
 import {BUILT_IN_TOOLS} from 'markup/tools';
 import {AppError} from 'services/errors';
+import {updateMedia} from 'store/media/thunks';
 import {addReply, releaseDocument} from 'store/records/thunks';
 import {
   getDictionaries,
@@ -245,6 +246,21 @@ describe('on a sheet at 1:100 in metres', () => {
     expect(getText(annotation, 'Contents')).toBe(
       `${squareMeters.toFixed(2)} m²`,
     );
+  });
+});
+
+test('attachments that exceed the import limit are refused', async () => {
+  const {document, markup} = await importMarkedSheet(await createSheet());
+  const {mediaId} = await testStore.attachBytes(
+    document,
+    markup.id,
+    Buffer.from('scan'),
+    {name: 'Scan.e57'},
+  );
+  await testStore.store.dispatch(updateMedia(mediaId, {sizeBytes: 301e6}));
+
+  await expect(testStore.exportBytes(document)).rejects.toMatchObject({
+    code: 'exportTooLarge',
   });
 });
 

@@ -11,13 +11,19 @@ export const MAX_PDF_BYTES = 300 * 1000 * 1000;
 
 /** Reads the structure, after moving Keelmark's own annotations out of the file and into records. */
 const readContent =
-  ({source, knownPages, strippedPath, signal}) =>
+  ({source, knownPages, strippedPath, signal, onProgress}) =>
   async dispatch => {
     const structure = await dispatch(
       readStructure(source, knownPages, {signal}),
     );
     const restored = await dispatch(
-      restoreRecords({source, structure, outputPath: strippedPath, signal}),
+      restoreRecords({
+        source,
+        structure,
+        outputPath: strippedPath,
+        signal,
+        onProgress,
+      }),
     );
     if (!restored) {
       return {source, structure, records: {markups: []}, lastPunchNumber: 0};
@@ -65,9 +71,15 @@ export const analyzePdfFile =
       onProgress?.(0.6);
       const knownPages = pageIds?.map(id => ({id}));
       const {source, structure, records, lastPunchNumber} = await dispatch(
-        readContent({source: validSource, knownPages, strippedPath, signal}),
+        readContent({
+          source: validSource,
+          knownPages,
+          strippedPath,
+          signal,
+          onProgress: fraction => onProgress?.(0.6 + 0.3 * fraction),
+        }),
       );
-      onProgress?.(0.7);
+      onProgress?.(0.9);
       const fields = {
         ...(await dispatch(
           writeRevision({documentId, source, structure, signal}),
