@@ -11,7 +11,7 @@ import {flattenPhoto} from './render/flattenPhoto';
 import {renderImage, writeImage} from './render/renderImage';
 import {createReport} from './report/createReport';
 import {restoreRecords} from './restore/restoreRecords';
-import {locateText, readPageText, writePageText} from './text/pageText';
+import {locateText, readPageText} from './text/pageText';
 
 /** Every method that the app can request. A handler is `async (params, host)`. */
 export const handlers = {
@@ -31,5 +31,4 @@ export const handlers = {
   restoreRecords,
   validateFile,
   writeImage,
-  writePageText,
 };

@@ -1,5 +1,9 @@
 // An incremental update (ISO 32000-1, 7.5.6) leaves the original bytes, and so their signatures, intact.
 import {mergeIntoTypedArray, PDFRef} from 'pdf-lib';
+import {
+  serializeIndirectObject,
+  serializeObject,
+} from '../pdfLib/serializeObjects';
 
 const TAIL_LENGTH = 1024;
 const XREF_OFFSET_BYTE_COUNT = 4;
@@ -66,20 +70,6 @@ export function beginIncrementalUpdate(pdfDocument, originalBytes) {
     originalLength: originalBytes.length,
     firstNewObjectNumber: context.largestObjectNumber + 1,
   };
-}
-
-function serializeObject(object) {
-  const bytes = new Uint8Array(object.sizeInBytes());
-  object.copyBytesInto(bytes, 0);
-  return bytes;
-}
-
-function serializeIndirectObject(ref, object) {
-  return mergeIntoTypedArray(
-    `${ref.objectNumber} ${ref.generationNumber} obj\n`,
-    serializeObject(object),
-    '\nendobj\n',
-  );
 }
 
 /** Groups entries, which are sorted by object number, into runs of consecutive numbers. */

@@ -1,23 +1,6 @@
-import {mergeIntoTypedArray} from 'pdf-lib';
-import {CHUNK_BYTES} from 'services/pdfWorker/protocol';
-import {savePdf} from '../pdfLib/savePdf';
+import {writePdf} from '../pdfLib/savePdf';
+import {groupIntoChunks} from '../pdfLib/serializeObjects';
 import {serializeIncrementalUpdate} from './incrementalUpdate';
-
-/** Joins small parts, since each write is a round trip to the app. */
-function* groupIntoChunks(parts) {
-  let pendingParts = [];
-  let pendingLength = 0;
-  for (const part of parts) {
-    pendingParts.push(part);
-    pendingLength += part.length;
-    if (pendingLength >= CHUNK_BYTES) {
-      yield mergeIntoTypedArray(...pendingParts);
-      pendingParts = [];
-      pendingLength = 0;
-    }
-  }
-  yield mergeIntoTypedArray(...pendingParts);
-}
 
 /**
  * Writes `pdf`, the result of `loadPdf(source)`, to `outputPath`. With `update`, the result of
@@ -27,7 +10,7 @@ export async function saveChanges(pdf, options, host) {
   const {source, outputPath, update, modifiedObjects, isRemovable, onProgress} =
     options;
   if (!update) {
-    await host.writeFile(outputPath, await savePdf(pdf, host), onProgress);
+    await writePdf(pdf, outputPath, host, onProgress);
     return;
   }
   await host.copyFile(source.path, outputPath);

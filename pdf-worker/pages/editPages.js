@@ -2,12 +2,12 @@ import {PDFName, PDFPageLeaf} from 'pdf-lib';
 import {writeOutline} from '../outline/writeOutline';
 import {loadPdf} from '../pdfLib/loadPdf';
 import {getDictionaries} from '../pdfLib/readObjects';
-import {savePdf} from '../pdfLib/savePdf';
+import {writePdf} from '../pdfLib/savePdf';
 import {arrangePages} from './arrangePages';
 import {copyPages} from './copyPages';
 import {readPageLabels} from './pageLabels';
 
-const WRITE_PROGRESS_START = 0.2;
+const WRITE_PROGRESS_START = 0.05;
 
 function createBlankPage({context}, box) {
   const node = PDFPageLeaf.withContextAndParent(context);
@@ -67,7 +67,7 @@ export async function editPages(
     writeOutline(pdfDocument, outline, references);
   }
   host.reportProgress(WRITE_PROGRESS_START);
-  await host.writeFile(outputPath, await savePdf(pdf, host), fraction =>
+  await writePdf(pdf, outputPath, host, fraction =>
     host.reportProgress(
       WRITE_PROGRESS_START + fraction * (1 - WRITE_PROGRESS_START),
     ),

@@ -6,9 +6,20 @@ import {restorePageTypes} from './restorePageTypes';
 
 const sharedPdfs = new WeakMap();
 
+/** pdf-lib calls `slice` for each stream, which would copy nearly the whole file. Like Node's Buffer, this shares it. */
+class SharedBytes extends Uint8Array {
+  slice(start, end) {
+    return new Uint8Array(this.buffer, this.byteOffset, this.length).subarray(
+      start,
+      end,
+    );
+  }
+}
+
 async function parsePdf(bytes, expectedPageCount) {
   try {
-    const pdfDocument = await PDFDocument.load(bytes, {
+    const input = new SharedBytes(bytes.buffer, bytes.byteOffset, bytes.length);
+    const pdfDocument = await PDFDocument.load(input, {
       updateMetadata: false,
       parseSpeed: ParseSpeeds.Fastest,
     });

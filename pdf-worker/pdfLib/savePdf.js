@@ -1,5 +1,6 @@
-import {PDFArray, PDFDict, PDFRef, PDFStream} from 'pdf-lib';
+import {PDFArray, PDFDict, PDFRef, PDFStream, PDFWriter} from 'pdf-lib';
 import {encryptPdf} from '../pdfium/encryption';
+import {groupIntoChunks, serializeFile} from './serializeObjects';
 
 function getChildObjects(object) {
   if (object instanceof PDFDict) {
@@ -31,15 +32,34 @@ export function deleteUnreachableObjects(context) {
   }
 }
 
-/** Resolves the bytes of a full save without unreachable objects, encrypted again if the source was. */
-export async function savePdf({pdfDocument, encryption}, host) {
+async function prepareContext(pdfDocument) {
   await pdfDocument.flush();
   deleteUnreachableObjects(pdfDocument.context);
-  const bytes = await pdfDocument.save({
-    addDefaultPage: false,
-    useObjectStreams: false,
-    updateFieldAppearances: false,
-    objectsPerTick: Infinity,
-  });
+  return pdfDocument.context;
+}
+
+/** Resolves the bytes of a full save without unreachable objects, encrypted again if the source was. */
+export async function savePdf({pdfDocument, encryption}, host) {
+  const context = await prepareContext(pdfDocument);
+  const bytes = await PDFWriter.forContext(
+    context,
+    Infinity,
+  ).serializeToBuffer();
   return encryption ? encryptPdf(bytes, encryption, host) : bytes;
+}
+
+/** Writes the same to `outputPath`. Unless it must be encrypted, the file is never whole in memory. */
+export async function writePdf(pdf, outputPath, host, onProgress) {
+  if (pdf.encryption) {
+    await host.writeFile(outputPath, await savePdf(pdf, host), onProgress);
+    return;
+  }
+  const context = await prepareContext(pdf.pdfDocument);
+  await host.writeFile(outputPath, new Uint8Array());
+  let progress = 0;
+  const parts = serializeFile(context, fraction => (progress = fraction));
+  for (const chunk of groupIntoChunks(parts)) {
+    await host.appendFile(outputPath, chunk);
+    onProgress?.(progress);
+  }
 }

@@ -2,7 +2,6 @@ import {calculateBounds} from 'markup/geometry/bounds';
 import {SHX_TEXT_AUTHOR} from '../annotations/annotationThreads';
 import {openDocument} from '../pdfium/documentCache';
 import {readUtf16String, readValues, withBuffer} from '../pdfium/memory';
-import {encodeBase64} from '../runtime/base64';
 
 const FPDF_ANNOT_SQUARE = 5;
 const REPLACEMENT_CHARACTER = 0xfffd;
@@ -72,14 +71,6 @@ export async function readPageText({source, pageIndex}, host) {
       isScan: !hasText && pdfium.FPDFPage_CountObjects(pageHandle) > 0,
     };
   });
-}
-
-export async function writePageText({outputPath, ...params}, host) {
-  const json = JSON.stringify(await readPageText(params, host));
-  await host.writeBase64(
-    outputPath,
-    encodeBase64(new TextEncoder().encode(json)),
-  );
 }
 
 function readRangeBounds(pdfium, textPage, {start, length}) {

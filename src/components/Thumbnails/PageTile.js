@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import CheckMark from 'common/Checkbox/CheckMark';
+import {DRAGGABLE_PRESS_PROPS} from 'common/Reorder/ReorderItem';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {pagesText} from 'localization/pages';
@@ -69,6 +70,7 @@ function PageTile({
     <View style={[styles.tile, isSelected && styles.selected, {width, height}]}>
       <Touchable
         aria-label={pagesText.tileName(number, label)}
+        {...DRAGGABLE_PRESS_PROPS}
         onPress={() => onPress(stagedPage)}
         style={styles.content}>
         <View style={[styles.preview, {height: previewHeight}]}>

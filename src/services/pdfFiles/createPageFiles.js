@@ -26,23 +26,21 @@ export function createPageFiles({fileSystem, pdfWorker}) {
     return isTransient ? regionCache : pageCache;
   }
 
-  /** Resolves the path of the file that the worker's `method` writes. `suffix` distinguishes it among the page's files. */
-  function getFile(
-    {source, page, pageIndex},
-    {method, params, suffix},
-    options,
-  ) {
+  /** Resolves the path of a page's file. If it is missing, `writeFile(path, request)` makes it with the worker's help. */
+  function getFile({source, page, pageIndex}, suffix, options, writeFile) {
     const {priority, signal, isTransient} = options;
     const name = `${page.contentId}-${page.rotation}-${suffix}`;
     // A page that is being prefetched when the user turns to it continues instead of starting again.
     pdfWorker.raisePriority(name, priority);
     return selectCache(source, isTransient).getFile(
       name,
-      (outputPath, writeSignal) =>
-        pdfWorker.request(
-          method,
-          {...params, source, pageIndex, outputPath},
-          {priority, signal: writeSignal, replaceKey: name},
+      (path, writeSignal) =>
+        writeFile(path, (method, params) =>
+          pdfWorker.request(
+            method,
+            {...params, source, pageIndex},
+            {priority, signal: writeSignal, replaceKey: name},
+          ),
         ),
       signal,
     );
@@ -52,8 +50,13 @@ export function createPageFiles({fileSystem, pdfWorker}) {
     const {pageWidth, left, top, width, height} = area;
     const suffix = `${pageWidth}-${left}-${top}-${width}x${height}.png`;
     try {
-      const job = {method: 'writeImage', params: {area}, suffix};
-      return fileSystem.getFileUri(await getFile(target, job, options));
+      const path = await getFile(
+        target,
+        suffix,
+        options,
+        (outputPath, request) => request('writeImage', {area, outputPath}),
+      );
+      return fileSystem.getFileUri(path);
     } catch (error) {
       if (error.code !== 'storageFull') {
         throw error;
@@ -66,7 +69,19 @@ export function createPageFiles({fileSystem, pdfWorker}) {
   }
 
   return {
-    getFile,
+    getPdfFile: (target, options) =>
+      getFile(target, 'page.pdf', options, (outputPath, request) =>
+        request('extractPage', {outputPath}),
+      ),
+
+    // The app stores the text, so that the worker can go on to the next page meanwhile.
+    getTextFile: (target, options) =>
+      getFile(target, 'text.json', options, async (path, request) =>
+        fileSystem.writeText(
+          path,
+          JSON.stringify(await request('readPageText')),
+        ),
+      ),
 
     async getImage(target, area, options) {
       return {

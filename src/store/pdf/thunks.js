@@ -176,11 +176,10 @@ export const extractPageFile =
   (dispatch, getState, {pageFiles}) =>
     dispatch(
       runPageTask(documentId, pageId, async target => ({
-        path: await pageFiles.getFile(
-          target,
-          {method: 'extractPage', suffix: 'page.pdf'},
-          {priority: PRIORITIES.prefetch, signal},
-        ),
+        path: await pageFiles.getPdfFile(target, {
+          priority: PRIORITIES.prefetch,
+          signal,
+        }),
         password: target.source.password,
       })),
     );

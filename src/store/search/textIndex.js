@@ -6,10 +6,9 @@ import {selectPages} from 'store/records/selectors';
 import {selectTextByContentId} from './selectors';
 import {pageTextLoaded} from './slice';
 
-const TEXT_FILE = {method: 'writePageText', suffix: 'text.json'};
 const UNREADABLE_PAGE = {text: '', shxTexts: [], isUnreadable: true};
 // Keeps the worker busy while the app stores and reads the previous pages' files.
-const CONCURRENT_PAGE_COUNT = 4;
+const CONCURRENT_PAGE_COUNT = 6;
 
 /** Writes each page's text to the cache while the worker has nothing else to do. Never rejects. */
 export const indexTextInBackground =
@@ -20,7 +19,7 @@ export const indexTextInBackground =
       for (const page of selectPages(getState(), documentId)) {
         await dispatch(
           runPageTask(documentId, page.id, target =>
-            pageFiles.getFile(target, TEXT_FILE, options),
+            pageFiles.getTextFile(target, options),
           ),
         );
       }
@@ -36,7 +35,7 @@ async function readPageText(
 ) {
   const options = {priority: PRIORITIES.userAction, signal};
   try {
-    const path = await pageFiles.getFile(target, TEXT_FILE, options);
+    const path = await pageFiles.getTextFile(target, options);
     return JSON.parse(await fileSystem.readText(path));
   } catch (error) {
     if (error.code === 'storageFull') {
