@@ -104,6 +104,20 @@ async function failUploads(page) {
   return () => page.unroute('**/serveMedia/**');
 }
 
+/** Resolves 'red', 'blue' or 'other' at the fractions `[x, y]` of an encoded image. */
+async function readColorName(image, [x, y]) {
+  const {data, info} = await sharp(image)
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  const pixelIndex =
+    Math.floor(y * info.height) * info.width + Math.floor(x * info.width);
+  const [red, green, blue] = data.subarray(pixelIndex * info.channels);
+  if (green < 90 && Math.abs(red - blue) > 120) {
+    return red > blue ? 'red' : 'blue';
+  }
+  return 'other';
+}
+
 module.exports = {
   attachFiles,
   attachRecording,
@@ -117,6 +131,7 @@ module.exports = {
   openAddMenu,
   pickFromMenu,
   pressShutter,
+  readColorName,
   setOnline,
   takePhoto,
 };

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -11,6 +12,14 @@ export const deviceDisk = {
   isFull: false,
   contentByUri: new Map(),
 };
+
+/** Writes a file where the libraries put their results, and returns its absolute path. */
+export function writeTemporaryFile(content) {
+  const filePath = path.join(containerDirectory, 'tmp', randomUUID());
+  fs.mkdirSync(path.dirname(filePath), {recursive: true});
+  fs.writeFileSync(filePath, content);
+  return filePath;
+}
 
 beforeEach(() => {
   deviceDisk.isFull = false;

@@ -4,7 +4,7 @@ import {getVisibleCenter} from 'components/Viewer/camera/getVisibleCenter';
 import {useSheet} from 'components/Viewer/Sheet/SheetContext';
 import {useLatestCallback} from 'hooks/useLatestCallback';
 import {useLayout} from 'hooks/useLayout';
-import {attachOnSheet, placeImages} from 'store/media/placement';
+import {attachOnSheet, insertImages} from 'store/media/placement';
 import {selectSourceRequest} from 'store/media/selectors';
 import {sourceRequested} from 'store/media/slice';
 import {useMediaSources} from './useMediaSources';
@@ -26,7 +26,7 @@ export default function SheetMediaHost({documentId}) {
     kinds: IMAGE_KINDS,
     allowMultiple: false,
     onItems: (items, position) =>
-      dispatch(placeImages(position, items, layoutOptions)),
+      dispatch(insertImages(position, items, layoutOptions)),
   });
 
   const serveRequest = useLatestCallback(({source, target}) => {

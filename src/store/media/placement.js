@@ -22,14 +22,14 @@ export const attachOnSheet =
     return refusals;
   };
 
-/** Places each picked photo as an image markup centred on `point` of `page`. Resolves the refusals. */
-export const placeImages =
+/** Inserts each picked photo as an image markup centred on `point` of `page`. Resolves the refusals. */
+export const insertImages =
   ({documentId, page, point}, items, layoutOptions) =>
   (dispatch, getState) => {
     const {image} = BUILT_IN_TOOLS;
     const baseTool = applyStyle(image, selectToolStyles(getState())[image.id]);
 
-    async function placeImage(media) {
+    async function insertImage(media) {
       const tool = createImageTool(media, baseTool);
       const fields = createMarkupFields(tool, point, {page});
       await dispatch(insertMarkup(documentId, fields, layoutOptions));
@@ -37,6 +37,6 @@ export const placeImages =
     }
 
     return dispatch(
-      importItems(items, {kinds: ['photo'], onMedia: placeImage}),
+      importItems(items, {kinds: ['photo'], onMedia: insertImage}),
     );
   };

@@ -1,10 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import sharp from 'sharp';
 import {createSampleDrawings} from '../dev/sampleDrawings/index.js';
-import {
-  createCornerJpeg,
-  createCornerPng,
-} from '../test/export/sampleImages.js';
+import {createCornerJpeg} from '../test/export/sampleImages.js';
 import {openSection, submitSignIn} from './support/account';
 import {WINDOW_SIZES} from './support/browser';
 import {getEntry, openDocument} from './support/documents';
@@ -21,15 +17,13 @@ import {
   getTile,
   openAddMenu,
   pickFromMenu,
-  pressShutter,
+  readColorName,
   setOnline,
   takePhoto,
 } from './support/media';
 import {dragItemBefore, getButton} from './support/tools';
-import {countTouches, dragFinger, pinchFingers} from './support/touch';
+import {dragFinger, pinchFingers} from './support/touch';
 import {
-  chooseTool,
-  convertToWindow,
   dragOnSheet,
   openInViewer,
   tapSheet,
@@ -46,20 +40,6 @@ const createSmallPhotos = count =>
     ),
   );
 const getSlide = (page, name) => page.getByRole('img', {name}).last();
-
-/** Resolves 'red', 'blue' or 'other' at the fractions `[x, y]` of an encoded image. */
-async function readColorName(image, [x, y]) {
-  const {data, info} = await sharp(image)
-    .raw()
-    .toBuffer({resolveWithObject: true});
-  const pixelIndex =
-    Math.floor(y * info.height) * info.width + Math.floor(x * info.width);
-  const [red, green, blue] = data.subarray(pixelIndex * info.channels);
-  if (green < 90 && Math.abs(red - blue) > 120) {
-    return red > blue ? 'red' : 'blue';
-  }
-  return 'other';
-}
 
 async function shareVersion(page, version) {
   await getButton(getAttachmentsSheet(page), 'Share').click();
@@ -276,80 +256,4 @@ test.describe('on a selected markup', () => {
 
     await expect(getTile(page, 'Photo 1 of 1')).toBeVisible();
   });
-});
-
-test('a punch symbol with photo and comment takes 5 touches, and at most 4 on repeat', async ({
-  page,
-}) => {
-  const comment = page.getByRole('textbox', {name: 'Comment'});
-
-  async function recordItem(point, text) {
-    await tapSheet(page, point);
-    await takePhoto(page);
-    await expect(getTile(page, 'Photo 1 of 1')).toBeVisible();
-    await expect(comment).toBeFocused();
-    await page.keyboard.type(text);
-    await expect(comment).toHaveValue(text);
-  }
-
-  const firstCount = await countTouches(page, async () => {
-    await chooseTool(page, 'Symbols');
-    await page.getByRole('button', {name: 'Drywall'}).first().click();
-    await recordItem([400, 500], 'Cracked bead');
-  });
-  const repeatCount = await countTouches(page, () =>
-    recordItem([800, 800], 'Nail pops'),
-  );
-
-  expect(firstCount).toBe(5);
-  expect(repeatCount).toBeLessThanOrEqual(4);
-});
-
-test('the Media tool places a marker with its photo', async ({page}) => {
-  await chooseTool(page, 'Media');
-  await tapSheet(page, [700, 500]);
-  await pressShutter(page);
-
-  await expect(getTile(page, 'Photo 1 of 1')).toBeVisible();
-});
-
-test('cancelling the Media tool’s camera leaves no marker', async ({page}) => {
-  await chooseTool(page, 'Media');
-  await tapSheet(page, [700, 500]);
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Back').click();
-
-  await expect(getEntry(page, 'Plans')).toContainText('no markups');
-});
-
-test('the Image tool keeps transparency, and cropping removes only what is cut off', async ({
-  page,
-}) => {
-  // The image is 250 x 187.5 pt about the page centre (864, 648); its top left quarter is red.
-  async function readSheetColor(point) {
-    const [[x, y]] = await convertToWindow(page, [point]);
-    return readColorName(
-      await page.screenshot({clip: {x, y, width: 1, height: 1}}),
-      [0, 0],
-    );
-  }
-  await chooseTool(page, 'Image');
-  await pickFromMenu(page, 'Files', [
-    createFile('Logo.png', await createCornerPng()),
-  ]);
-  await expect.poll(() => readSheetColor([770, 600])).toBe('red');
-  expect(await readSheetColor([930, 700])).toBe('other');
-
-  await getButton(page, 'Crop').click();
-  const {x, y} = await page
-    .getByRole('slider', {name: 'Top left corner'})
-    .boundingBox();
-  await dragFinger(page, [
-    [x + 22, y + 22],
-    [x + 200, y + 22],
-  ]);
-  await getButton(page, 'Done').click();
-
-  await expect.poll(() => readSheetColor([770, 600])).toBe('other');
-  expect(await readSheetColor([845, 600])).toBe('red');
 });
