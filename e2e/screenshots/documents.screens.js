@@ -6,6 +6,7 @@ const {
   getEntry,
   pickPdfs,
 } = require('../support/documents');
+const {encryptPdf} = require('../support/encryptPdf');
 const {expect, test} = require('../support/fixtures');
 
 const SHEETS_BY_NAME = {
@@ -28,12 +29,17 @@ test('documents', async ({page, account, capture}) => {
       bytes: await createSampleDrawings({sheetNumbers}),
     })),
   );
-  await pickPdfs(page, [{name: 'Notes.pdf', bytes: 'plain text'}, ...files]);
-  await expect(page.getByRole('alert')).toBeVisible();
+  await pickPdfs(page, [
+    {name: 'Notes.pdf', bytes: 'plain text'},
+    {name: 'Tender.pdf', bytes: encryptPdf(files[0].bytes, 'secret')},
+    ...files,
+  ]);
+  await expect(page.getByRole('form', {name: 'Password needed'})).toBeVisible();
   await capture('documents-importing');
 
   await expect(getEntry(page, 'Elevations')).toBeVisible({timeout: 60_000});
   await page.getByRole('button', {name: 'Dismiss'}).click();
+  await page.getByRole('button', {name: 'Skip this file'}).click();
   await capture('documents');
 
   await page.getByRole('button', {name: 'Actions for Elevations'}).click();

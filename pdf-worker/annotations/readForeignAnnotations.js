@@ -26,8 +26,18 @@ function convertToRgb(components) {
   return components;
 }
 
+/** A text box's /C is its background. Its text and border colour is in /DA. */
+function readColorComponents(dictionary) {
+  const match = /([\d.]{1,12}) ([\d.]{1,12}) ([\d.]{1,12}) rg/i.exec(
+    getPlainText(dictionary, 'DA'),
+  );
+  return match
+    ? match.slice(1).map(text => Number(text) || 0)
+    : getNumbers(dictionary, 'C');
+}
+
 function readColor(dictionary) {
-  const rgb = convertToRgb(getNumbers(dictionary, 'C'));
+  const rgb = convertToRgb(readColorComponents(dictionary));
   if (rgb.length !== 3) {
     return DEFAULT_COLOR;
   }

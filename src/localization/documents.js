@@ -63,8 +63,7 @@ export const documentsText = {
     `${formatCount(count, 'more file')} couldn’t be imported.`,
   dismissAll: 'Dismiss all',
   passwordTitle: 'Password needed',
-  passwordMessage: name =>
-    `“${name}” is protected. Enter its password to import it.`,
+  passwordMessage: 'This PDF is protected. Enter its password to import it.',
   password: 'Password',
   passwordMissing: 'Enter the password.',
   unlock: 'Import',

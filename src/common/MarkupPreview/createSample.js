@@ -7,6 +7,7 @@ import {
   getToolGesture,
   isTextTool,
 } from 'markup/tools';
+import {colors} from 'theme';
 
 export const SAMPLE_CONTEXT = {
   page: {id: 'sample', box: [-500, -500, 500, 500], rotation: 0, userUnit: 1},
@@ -114,7 +115,11 @@ export function createMarkupSample(markup) {
     const template = BUILT_IN_TOOLS[markup.type]?.template;
     const style = {
       ...template?.style,
-      color: markup.color ?? template?.style.color,
+      // A white annotation would be invisible on the white of a list or panel.
+      color:
+        markup.color === colors.surface
+          ? colors.textSecondary
+          : (markup.color ?? template?.style.color),
     };
     return template ? createToolSample({...template, style}) : null;
   }

@@ -14,7 +14,7 @@ import {documentsText, importErrors} from 'localization/documents';
 import {selectImportJobs} from 'store/imports/slice';
 import {dismissImports, retryImport} from 'store/imports/thunks';
 import {spacing} from 'theme';
-import ImportPasswordDialog from './dialogs/ImportPasswordDialog';
+import ImportPasswordForm from './ImportPasswordForm';
 
 const MAX_VISIBLE_FAILURES = 3;
 const RETRYABLE_ERROR_CODES = [
@@ -50,8 +50,8 @@ function ImportProgress({jobs, onCancel}) {
   );
 }
 
-/** The running import, each failed file with its cause, and the password prompt while `canPrompt`. */
-export default function ImportStatus({canPrompt}) {
+/** The first file that needs a password, on top to stay clear of the keyboard; the running import; each failure. */
+export default function ImportStatus() {
   const dispatch = useDispatch();
   const jobs = useSelector(selectImportJobs);
   const activeJobs = jobs.filter(
@@ -71,6 +71,13 @@ export default function ImportStatus({canPrompt}) {
 
   return (
     <>
+      {lockedJob && (
+        <ImportPasswordForm
+          key={lockedJob.id}
+          job={lockedJob}
+          onSkip={() => dismissJobs([lockedJob])}
+        />
+      )}
       {activeJobs.length > 0 && (
         <ImportProgress
           jobs={activeJobs}
@@ -97,13 +104,6 @@ export default function ImportStatus({canPrompt}) {
             label: documentsText.dismissAll,
             onPress: () => dismissJobs(failedJobs),
           }}
-        />
-      )}
-      {canPrompt && lockedJob && (
-        <ImportPasswordDialog
-          key={lockedJob.id}
-          job={lockedJob}
-          onSkip={() => dismissJobs([lockedJob])}
         />
       )}
     </>

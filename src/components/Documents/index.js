@@ -118,7 +118,7 @@ export default function Documents({navigation, route}) {
               onChangeFilter={setFilterId}
             />
           )}
-          <ImportStatus canPrompt={isFocused && !dialog} />
+          <ImportStatus />
         </>
       }>
       <DocumentGrid

@@ -63,7 +63,7 @@ export default function CustomCell({
     return (
       <CustomValueInput
         label={label}
-        initialValue={value}
+        savedValue={value}
         isNumber={kind === 'number'}
         onSave={saveValue}
         onEnd={() => setIsEditing(false)}

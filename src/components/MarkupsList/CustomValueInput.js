@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {Platform} from 'react-native';
 import TextField from 'common/TextField';
 import {showToast} from 'common/Toast';
@@ -13,19 +13,20 @@ const NUMBER_KEYBOARD =
 /** Saves when it unmounts, so that scrolling its row away or closing the list loses no typed text. */
 export default function CustomValueInput({
   label,
-  initialValue,
+  savedValue,
   isNumber,
   onSave,
   onEnd,
 }) {
-  const [text, setText] = useState(initialValue);
+  const [typedText, setTypedText] = useState(null);
+  const text = typedText ?? savedValue;
   const saveRef = useRef(null);
   const value = text.trim();
   const isValid = !isNumber || value === '' || parseNumber(value) !== null;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     saveRef.current = () => {
-      if (value === initialValue) {
+      if (typedText === null || value === savedValue) {
         return;
       }
       if (isValid) {
@@ -35,7 +36,8 @@ export default function CustomValueInput({
       }
     };
   });
-  useEffect(() => () => saveRef.current(), []);
+  // A layout effect is cleaned up before the closing Viewer releases the document.
+  useLayoutEffect(() => () => saveRef.current(), []);
 
   function handleSubmit() {
     if (isValid) {
@@ -52,7 +54,7 @@ export default function CustomValueInput({
       selectTextOnFocus
       value={text}
       maxLength={MAX_VALUE_LENGTH}
-      onChangeText={setText}
+      onChangeText={setTypedText}
       keyboardType={isNumber ? NUMBER_KEYBOARD : 'default'}
       enterKeyHint="done"
       submitBehavior="submit"

@@ -17,12 +17,19 @@ const COLUMN_IDS_WITH_OWN_SLOT = [
   'replies',
 ];
 
+/** A page label or a custom value means nothing without its column's name. */
+function formatDetail(column, row) {
+  const text = column.getText(row);
+  const needsLabel = column.id === 'page' || Boolean(column.definition);
+  return text !== '' && needsLabel ? `${column.label} ${text}` : text;
+}
+
 /** A row on a phone. The other visible columns form its last line. */
 function MarkupCard({documentId, columns, onOpenThread, ...frameProps}) {
   const {row, canEdit, isChecking, isChecked, onToggle} = frameProps;
   const details = columns
     .filter(column => !COLUMN_IDS_WITH_OWN_SLOT.includes(column.id))
-    .map(column => column.getText(row))
+    .map(column => formatDetail(column, row))
     .filter(Boolean);
 
   return (

@@ -55,14 +55,14 @@ const LABELS = [
   ['15\' - 0"', 510, 130],
 ];
 
-/** A floor plan with a revision cloud, a punch item and a measurement. `isCropped` shows only the cloud's surroundings. */
+/** A floor plan with a revision cloud, a punch item and a measurement. `isCropped` shows one corner of it. */
 export default function PlanArtwork({isCropped}) {
   return (
     <Svg
       aria-hidden
       width="100%"
       height="100%"
-      viewBox={isCropped ? '270 150 290 370' : '0 0 660 834'}
+      viewBox={isCropped ? '20 110 290 370' : '0 0 660 834'}
       preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}>
       <Defs>
