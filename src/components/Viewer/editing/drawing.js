@@ -53,6 +53,17 @@ function reduceFreehand(points, {type, point}, environment) {
     : continueDrawing(nextPoints, true);
 }
 
+/** After a tap has placed the first point, a drag on that point adjusts it, and any other drag positions the second. */
+function startSegmentDrag(points, point, environment) {
+  if (points.length === 0) {
+    const start = appendPoint([], point, environment);
+    return [...start, ...start];
+  }
+  return isNearVertex(points, 0, point, CLOSE_DISTANCE, environment)
+    ? points
+    : appendPoint(points, point, environment);
+}
+
 function reduceDrag(points, {type, point}, environment) {
   if (type === 'tap') {
     // Two taps place a long line or a large box precisely, with a pan or zoom between them.
@@ -63,26 +74,27 @@ function reduceDrag(points, {type, point}, environment) {
       : continueDrawing(nextPoints, false);
   }
   if (type === 'dragStart') {
-    const start = appendPoint([], point, environment);
-    return continueDrawing([...start, ...start], true);
+    return continueDrawing(startSegmentDrag(points, point, environment), true);
   }
   const nextPoints = replaceLastPoint(points, point, environment);
-  return type === 'dragEnd'
+  return type === 'dragEnd' && nextPoints.length > 2
     ? completeDrawing(nextPoints, environment)
-    : continueDrawing(nextPoints, true);
+    : continueDrawing(nextPoints, type === 'dragMove');
 }
 
 export function canFinishDrawing(points, tool) {
   return points.length >= getMinimumPointCount(tool) * 2;
 }
 
-function addVertex(points, point, environment) {
+function addVertex(points, {type, point}, environment) {
   const {tool} = environment;
   const isAtVertex = index =>
     points.length > 0 &&
     isNearVertex(points, index, point, CLOSE_DISTANCE, environment);
-  const isClosedShape = getMinimumPointCount(tool) > 2;
-  if (!isAtVertex(-1) && !(isClosedShape && isAtVertex(0))) {
+  // A drag is precise, so one that ends beside the last vertex draws a short side.
+  const isRepeatedTap = type === 'tap' && isAtVertex(-1);
+  const isClosing = getMinimumPointCount(tool) > 2 && isAtVertex(0);
+  if (!isRepeatedTap && !isClosing) {
     return continueDrawing(appendPoint(points, point, environment), false);
   }
   return canFinishDrawing(points, tool)
@@ -90,7 +102,8 @@ function addVertex(points, point, environment) {
     : continueDrawing(points, false);
 }
 
-function reduceVertices(points, {type, point}, environment) {
+function reduceVertices(points, event, environment) {
+  const {type, point} = event;
   switch (type) {
     case 'dragStart':
       return continueDrawing(appendPoint(points, point, environment), true);
@@ -100,9 +113,9 @@ function reduceVertices(points, {type, point}, environment) {
         true,
       );
     case 'dragEnd':
-      return addVertex(points.slice(0, -2), point, environment);
+      return addVertex(points.slice(0, -2), event, environment);
     default:
-      return addVertex(points, point, environment);
+      return addVertex(points, event, environment);
   }
 }
 
@@ -113,24 +126,27 @@ const GESTURE_REDUCERS = {
   vertices: reduceVertices,
 };
 
-function removeLastVertex(points) {
-  return points.length > 2
-    ? continueDrawing(points.slice(0, -2), false)
-    : {draft: null};
+function restorePoints(points) {
+  return points.length > 0 ? continueDrawing(points, false) : {draft: null};
 }
 
 export function reduceDrawing(draft, event, environment) {
   const points = draft?.points ?? [];
-  const gesture = getToolGesture(environment.tool);
+  const pointsBeforeDrag = draft?.isDragging ? draft.pointsBeforeDrag : points;
   switch (event.type) {
     case 'finish':
       return completeDrawing(points, environment);
     case 'removeVertex':
-      return removeLastVertex(points);
+      return restorePoints(points.slice(0, -2));
     case 'dragCancel':
-      // A pinch between vertices keeps the ones already placed.
-      return gesture === 'vertices' ? removeLastVertex(points) : {draft: null};
-    default:
-      return GESTURE_REDUCERS[gesture](points, event, environment);
+      // A pinch starts as a drag when one finger lands first.
+      return restorePoints(pointsBeforeDrag);
+    default: {
+      const reduceGesture = GESTURE_REDUCERS[getToolGesture(environment.tool)];
+      const result = reduceGesture(points, event, environment);
+      return result.draft?.isDragging
+        ? {draft: {...result.draft, pointsBeforeDrag}}
+        : result;
+    }
   }
 }

@@ -64,6 +64,46 @@ describe('drawing', () => {
     ]);
   });
 
+  test('a drag after a tap positions the second end', () => {
+    expect(
+      collectGeometries('length', [tap(10, 10), ...drag([180, 80], [200, 90])]),
+    ).toEqual([[10, 10, 200, 90]]);
+  });
+
+  test('a drag on the tapped first end adjusts it', () => {
+    const events = [tap(10, 10), ...drag([12, 12], [30, 20]), tap(200, 90)];
+
+    expect(collectGeometries('length', events)).toEqual([[30, 20, 200, 90]]);
+  });
+
+  test('a pinch between two taps keeps the first end where it was', () => {
+    const [start, move] = drag([12, 12], [30, 20]);
+    const events = [
+      tap(10, 10),
+      start,
+      move,
+      {type: 'dragCancel'},
+      tap(200, 90),
+    ];
+
+    expect(collectGeometries('length', events)).toEqual([[10, 10, 200, 90]]);
+  });
+
+  test('a drag that ends beside the last vertex adds a short side', () => {
+    const events = [
+      tap(0, 0),
+      tap(100, 0),
+      tap(100, 80),
+      ...drag([60, 80], [92, 80]),
+      tap(92, 120),
+      {type: 'finish'},
+    ];
+
+    expect(collectGeometries('area', events)).toEqual([
+      [0, 0, 100, 0, 100, 80, 92, 80, 92, 120],
+    ]);
+  });
+
   test('a stroke that leaves the page stops at its edge', () => {
     expect(collectGeometries('line', drag([10, 10], [900, -50]))).toEqual([
       [10, 10, 612, 0],
