@@ -17,7 +17,7 @@ const PUNCH_POINT = [500, 400];
 
 const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
 
-async function placePunchItem(page) {
+async function addPunchItem(page) {
   await chooseTool(page, 'Symbols');
   await getButton(page, 'Drywall').click();
   await tapSheet(page, PUNCH_POINT);
@@ -35,7 +35,7 @@ test.beforeEach(async ({page, account}) => {
 test('each repeat of a punch symbol takes one touch and the next number', async ({
   page,
 }) => {
-  await placePunchItem(page);
+  await addPunchItem(page);
 
   const touchCount = await countTouches(page, () =>
     tapSheet(page, [300, 600], [600, 600]),
@@ -49,7 +49,7 @@ test('each repeat of a punch symbol takes one touch and the next number', async 
 test('a comment, status and reply survive a restart without being confirmed', async ({
   page,
 }) => {
-  await placePunchItem(page);
+  await addPunchItem(page);
   await page.getByRole('radio', {name: 'Completed'}).click();
   await getField(page, 'Write a reply').fill('Done on Friday');
   await getButton(page, 'Send reply').click();
@@ -71,7 +71,7 @@ test('a comment, status and reply survive a restart without being confirmed', as
 test('a comment stops at 4,000 characters and shows a counter', async ({
   page,
 }) => {
-  await placePunchItem(page);
+  await addPunchItem(page);
   await getField(page, 'Comment').fill('x'.repeat(3999));
 
   await getField(page, 'Comment').pressSequentially('yz');
