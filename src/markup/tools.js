@@ -1,6 +1,7 @@
 // A tool is {id, label, template}; its template is {type, style, properties, subject, comment}.
 import {markupText} from 'localization/markup';
 import {normalizeDegrees} from './geometry/frame';
+import {keepOnPage} from './keepOnPage';
 import {getStyleOptions} from './markupTypes';
 import {isMeasurementType} from './measurement/measure';
 import {
@@ -131,7 +132,7 @@ export function createMarkupFields(tool, points, context) {
     return null;
   }
   const {shapeSize, ...templateProperties} = template.properties;
-  return {
+  const fields = {
     pageId: context.page.id,
     type,
     geometry,
@@ -140,6 +141,9 @@ export function createMarkupFields(tool, points, context) {
     subject,
     comment,
   };
+  return getToolGesture(tool) === 'tap'
+    ? keepOnPage(fields, context.page)
+    : fields;
 }
 
 /** As createMarkupFields, but an outline that has only two vertices so far shows its first side. */

@@ -38,7 +38,7 @@ export function useSheetEditing({
   const draft = stored.toolId === toolId ? stored.draft : null;
   // Several events can arrive before React renders.
   const draftRef = useRef(null);
-  const text = useTextEditing(handlers);
+  const text = useTextEditing(page, handlers);
 
   const storeDraft = useCallback(
     next => {

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {keepTextOnPage} from 'markup/keepOnPage';
 import {createId} from 'services/createId';
 
 // These types draw nothing but their text, so an empty one is not kept.
@@ -9,15 +10,14 @@ function isBlank({type, comment}) {
 }
 
 /** Edits one markup's text on the sheet. Each keystroke is saved, and all of them are one undo step. */
-export function useTextEditing({onChange, onTextPlaced}) {
+export function useTextEditing(page, {onChange, onTextPlaced}) {
   const [markup, setMarkup] = useState(null);
   const sessionRef = useRef(null);
 
   function saveMarkup(next) {
     const session = sessionRef.current;
-    const patch = session.isStored
-      ? {id: next.id, comment: next.comment}
-      : next;
+    const {id, comment, geometry, properties} = next;
+    const patch = session.isStored ? {id, comment, geometry, properties} : next;
     session.isStored = true;
     onChange([patch], {coalesceKey: session.coalesceKey});
   }
@@ -40,7 +40,7 @@ export function useTextEditing({onChange, onTextPlaced}) {
   function changeText(comment) {
     const session = sessionRef.current;
     if (session) {
-      session.markup = {...session.markup, comment};
+      session.markup = keepTextOnPage({...session.markup, comment}, page);
       setMarkup(session.markup);
       saveMarkup(session.markup);
     }
