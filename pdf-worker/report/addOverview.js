@@ -35,7 +35,7 @@ function doPinsOverlap(first, second) {
 }
 
 /** Puts each number above its item, and moves it to the right of any number that it would cover. */
-function placePins(items, scale, width, height) {
+function layOutPins(items, scale, width, height) {
   const pins = [];
   const clamp = (value, max) => Math.min(Math.max(value, 0), max);
   for (const {number, displayBounds} of items) {
@@ -71,7 +71,7 @@ export function addOverview(layout, sheet) {
   const width = size.width * scale;
   const height = size.height * scale;
   const x = (layout.getWidth() - width) / 2;
-  const pins = placePins(sheet.items, scale, width, height).flatMap(pin =>
+  const pins = layOutPins(sheet.items, scale, width, height).flatMap(pin =>
     drawNumberPill(pin.number, x + pin.x, pin.y),
   );
   layout.addBlock({
