@@ -58,6 +58,18 @@ test('reads the outline with named and unresolved destinations', async () => {
   ]);
 });
 
+test('a heading with a null destination, as Revit writes it, is not a missing page', async () => {
+  const root = pdfDocument.catalog.lookup(PDFName.of('Outlines'));
+  setEntries(root.lookup(PDFName.of('First')), {
+    Dest: [null, 'XYZ', null, null, null],
+  });
+
+  expect((await inspectDocument()).outline[0]).toMatchObject({
+    pageId: null,
+    isPageMissing: false,
+  });
+});
+
 test('reads an outline whose items form a cycle', async () => {
   const root = pdfDocument.catalog.lookup(PDFName.of('Outlines'));
   setEntries(root.lookup(PDFName.of('Last')), {

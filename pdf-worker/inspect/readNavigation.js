@@ -1,3 +1,4 @@
+import {PDFArray, PDFNull} from 'pdf-lib';
 import {createId} from 'services/createId';
 import {
   getBounds,
@@ -14,18 +15,29 @@ export function listLinkAnnotations(page) {
   );
 }
 
+/** Revit gives the heading above its sheets a destination with a null page. */
+function hasDestination(item) {
+  const destination = getEntry(...locateDestination(item));
+  const isHeading =
+    destination instanceof PDFArray &&
+    destination.get(0) === PDFNull &&
+    Boolean(getEntry(item, 'First'));
+  return Boolean(destination) && !isHeading;
+}
+
 function readOutline(pdfDocument, readTarget) {
   const items = listOutlineItems(pdfDocument);
   const ids = items.map(() => createId());
   return items.map(({dictionary, parentIndex}, index) => {
     const target = readTarget(dictionary);
-    const hasDestination = Boolean(getEntry(...locateDestination(dictionary)));
     return {
       id: ids[index],
       parentId: ids[parentIndex] ?? null,
-      title: (getText(dictionary, 'Title') ?? '').replace(/\s+/g, ' ').trim(),
+      title: (getText(dictionary, 'Title') ?? '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
       ...target,
-      isPageMissing: hasDestination && target.pageId === null,
+      isPageMissing: hasDestination(dictionary) && target.pageId === null,
     };
   });
 }

@@ -3,6 +3,7 @@ import {writeOutline} from '../outline/writeOutline';
 import {loadPdf} from '../pdfLib/loadPdf';
 import {getDictionaries} from '../pdfLib/readObjects';
 import {writePdf} from '../pdfLib/savePdf';
+import {closeDocument} from '../pdfium/documentCache';
 import {arrangePages} from './arrangePages';
 import {copyPages} from './copyPages';
 import {readPageLabels} from './pageLabels';
@@ -72,4 +73,5 @@ export async function editPages(
       WRITE_PROGRESS_START + fraction * (1 - WRITE_PROGRESS_START),
     ),
   );
+  closeDocument({}, host);
 }

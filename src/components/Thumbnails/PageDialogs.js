@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ConfirmDialog from 'common/ConfirmDialog';
 import {commonText} from 'localization/common';
@@ -23,6 +24,33 @@ function DeleteDialog({editor, onClose}) {
       confirmLabel={commonText.delete}
       onConfirm={editor.deleteSelection}
       onClose={onClose}
+    />
+  );
+}
+
+/** Acts after it has closed: iOS cannot dismiss the screen while a dialog is presented on it. */
+function DiscardDialog({onDiscard, onClose}) {
+  const [isVisible, setIsVisible] = useState(true);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  function handleClosed() {
+    onClose();
+    if (isConfirmed) {
+      onDiscard();
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      isVisible={isVisible}
+      title={pagesText.discardTitle}
+      message={pagesText.discardMessage}
+      confirmLabel={commonText.discard}
+      cancelLabel={commonText.keepEditing}
+      onConfirm={() => setIsConfirmed(true)}
+      onClose={() => setIsVisible(false)}
+      onClosed={handleClosed}
     />
   );
 }
@@ -58,18 +86,11 @@ export default function PageDialogs({
         />
       );
     case 'discard':
-    case 'leave':
       return (
-        <ConfirmDialog
-          isDestructive
-          title={pagesText.discardTitle}
-          message={pagesText.discardMessage}
-          confirmLabel={commonText.discard}
-          cancelLabel={commonText.keepEditing}
-          onConfirm={name === 'leave' ? onLeave : editor.discardEdits}
-          onClose={onClose}
-        />
+        <DiscardDialog onDiscard={editor.discardEdits} onClose={onClose} />
       );
+    case 'leave':
+      return <DiscardDialog onDiscard={onLeave} onClose={onClose} />;
     case 'signature':
       return (
         <ConfirmDialog

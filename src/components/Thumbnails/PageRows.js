@@ -16,11 +16,10 @@ export default function PageRows({
 }) {
   const {ref: listRef, onScroll, scrollEnabled} = scrollProps;
   const isDragging = !scrollEnabled;
-  const [initialRow] = useState(() =>
-    (revealedRow + 1) * rowHeight > height ? Math.max(0, revealedRow - 1) : 0,
-  );
-  const offsetRef = useRef(initialRow * rowHeight);
-  const dragStartOffsetRef = useRef(initialRow * rowHeight);
+  const offsetRef = useRef(0);
+  const dragStartOffsetRef = useRef(0);
+  // A native list ignores a scroll beyond the content that it has laid out.
+  const [hasContent, setHasContent] = useState(false);
   const [draggedHeights, setDraggedHeights] = useState(0);
 
   const revealRow = useLatestCallback(index => {
@@ -33,7 +32,11 @@ export default function PageRows({
       });
     }
   });
-  useEffect(() => revealRow(revealedRow), [revealRow, revealedRow]);
+  useEffect(() => {
+    if (hasContent) {
+      revealRow(revealedRow);
+    }
+  }, [hasContent, revealRow, revealedRow]);
 
   function handleScroll(event) {
     const offset = event.nativeEvent.contentOffset.y;
@@ -58,11 +61,13 @@ export default function PageRows({
         offset: rowHeight * index,
         index,
       })}
-      initialScrollIndex={initialRow}
       initialNumToRender={Math.ceil(height / rowHeight)}
       // Unmounting the dragged tile would end its gesture, so the window grows with the distance dragged.
       windowSize={WINDOW_SIZE + 2 * draggedHeights}
       removeClippedSubviews={false}
+      onContentSizeChange={(width, contentHeight) =>
+        setHasContent(contentHeight > 0)
+      }
       onScroll={handleScroll}
     />
   );

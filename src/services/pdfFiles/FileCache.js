@@ -10,7 +10,8 @@ export class FileCache {
   constructor({fileSystem, directory, maxBytes, isPersistent = false}) {
     Object.assign(this, {fileSystem, directory, maxBytes, isPersistent});
     this.jobs = new Map();
-    this.sizesPromise = null;
+    this.sizes = null;
+    this.clearing = null;
   }
 
   /**
@@ -51,11 +52,13 @@ export class FileCache {
       job.canRestart = false;
       job.controller.abort();
     }
-    // Writes that start meanwhile wait for this promise.
-    this.sizesPromise = Promise.allSettled(jobs.map(job => job.promise))
-      .then(() => this.fileSystem.remove(this.directory))
-      .then(() => new Map());
-    await this.sizesPromise;
+    // Writes that start meanwhile wait for the removal.
+    const removal = Promise.allSettled(jobs.map(job => job.promise)).then(() =>
+      this.fileSystem.remove(this.directory),
+    );
+    this.clearing = Promise.allSettled([removal]);
+    this.sizes = null;
+    await removal;
   }
 
   startJob(name, writeFile) {
@@ -70,14 +73,20 @@ export class FileCache {
     return job;
   }
 
-  async readSizes() {
-    const entries = await this.fileSystem.listDirectory(this.directory);
-    return new Map(entries.map(({name, sizeBytes}) => [name, sizeBytes]));
+  /** Resolves a Map from each file's name to its size, least recently used first. */
+  async getSizes() {
+    await this.clearing;
+    if (!this.sizes) {
+      const entries = await this.fileSystem.listDirectory(this.directory);
+      this.sizes ??= new Map(
+        entries.map(({name, sizeBytes}) => [name, sizeBytes]),
+      );
+    }
+    return this.sizes;
   }
 
   async findOrWriteFile(name, writeFile, signal) {
-    this.sizesPromise ??= this.readSizes();
-    const sizes = await this.sizesPromise;
+    const sizes = await this.getSizes();
     const path = `${this.directory}/${name}`;
     // The system may purge the cache at any time.
     if (sizes.has(name) && (await this.fileSystem.exists(path))) {

@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 
 /**
  * Images and other files that the worker derives from one page, cached on disk.
- * A `target` is `{source, page, pageIndex}`; `options` is `{priority, signal, isTransient}`.
+ * A `target` is `{documentId, source, page, pageIndex}`; `options` is `{priority, signal, isTransient}`.
  */
 export function createPageFiles({fileSystem, pdfWorker}) {
   const createCache = (name, maxBytes, isPersistent) =>
@@ -17,22 +17,29 @@ export function createPageFiles({fileSystem, pdfWorker}) {
     });
   const pageCache = createCache('pages', 300 * MEGABYTE, true);
   const regionCache = createCache('regions', 16 * MEGABYTE, false);
-  const protectedCache = createCache('protected', 100 * MEGABYTE, false);
+  const protectedCaches = new Map();
 
-  function selectCache(source, isTransient) {
-    if (source.password) {
-      return protectedCache;
+  function selectCache({documentId, source}, isTransient) {
+    if (!source.password) {
+      return isTransient ? regionCache : pageCache;
     }
-    return isTransient ? regionCache : pageCache;
+    if (!protectedCaches.has(documentId)) {
+      protectedCaches.set(
+        documentId,
+        createCache(`protected/${documentId}`, 100 * MEGABYTE, false),
+      );
+    }
+    return protectedCaches.get(documentId);
   }
 
   /** Resolves the path of a page's file. If it is missing, `writeFile(path, request)` makes it with the worker's help. */
-  function getFile({source, page, pageIndex}, suffix, options, writeFile) {
+  function getFile(target, suffix, options, writeFile) {
+    const {source, page, pageIndex} = target;
     const {priority, signal, isTransient} = options;
     const name = `${page.contentId}-${page.rotation}-${suffix}`;
     // A page that is being prefetched when the user turns to it continues instead of starting again.
     pdfWorker.raisePriority(name, priority);
-    return selectCache(source, isTransient).getFile(
+    return selectCache(target, isTransient).getFile(
       name,
       (path, writeSignal) =>
         writeFile(path, (method, params) =>
@@ -93,9 +100,12 @@ export function createPageFiles({fileSystem, pdfWorker}) {
     },
 
     /** Removes zoomed regions and everything derived from password-protected files. */
-    clearTransientFiles: () =>
-      Promise.all([regionCache.clear(), protectedCache.clear()]),
+    async clearTransientFiles() {
+      const caches = [regionCache, ...protectedCaches.values()];
+      await Promise.all(caches.map(cache => cache.clear()));
+      await fileSystem.remove('cache/protected');
+    },
 
-    clearProtectedFiles: () => protectedCache.clear(),
+    clearProtectedFiles: documentId => protectedCaches.get(documentId)?.clear(),
   };
 }

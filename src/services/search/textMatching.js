@@ -87,6 +87,7 @@ export function createSnippet(text, {start, length}) {
   const end = start + length;
   const lineStart = text.lastIndexOf('\n', start) + 1;
   const contextStart = Math.max(lineStart, start - CONTEXT_BEFORE_LENGTH);
+  const contextEnd = end + CONTEXT_AFTER_LENGTH;
   const before = cleanText(text.slice(contextStart, start));
   return {
     before:
@@ -94,6 +95,8 @@ export function createSnippet(text, {start, length}) {
         ? `…${before.replace(/^\S* /, '')}`
         : before.trimStart(),
     match: cleanText(text.slice(start, end)),
-    after: cleanText(text.slice(end, end + CONTEXT_AFTER_LENGTH)),
+    after:
+      cleanText(text.slice(end, contextEnd)) +
+      (contextEnd < text.length ? '…' : ''),
   };
 }

@@ -21,7 +21,7 @@ export const selectIsAwaitingPdf = (state, documentId) =>
 const waitForPdf = documentId =>
   waitForState(state => !selectIsAwaitingPdf(state, documentId));
 
-/** Runs `task({source, page, pageIndex})`, and again if an edit replaced the file while the task was queued. */
+/** Runs `task({documentId, source, page, pageIndex})`, and again if an edit replaced the file while the task was queued. */
 export const runPageTask =
   (documentId, pageId, task) => async (dispatch, getState) => {
     await dispatch(waitForPdf(documentId));
@@ -32,7 +32,12 @@ export const runPageTask =
     }
     const source = dispatch(getPdfSource(documentId));
     try {
-      return await task({source, page: pages[pageIndex], pageIndex});
+      return await task({
+        documentId,
+        source,
+        page: pages[pageIndex],
+        pageIndex,
+      });
     } catch (error) {
       const currentPath = selectDocument(getState(), documentId)?.filePath;
       if (error.code === 'notFound' && currentPath !== source.path) {

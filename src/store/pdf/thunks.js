@@ -53,7 +53,7 @@ export const lockPdf =
       );
     }
     await Promise.all([
-      pageFiles.clearProtectedFiles(),
+      pageFiles.clearProtectedFiles(documentId),
       pdfWorker.request('closeDocument', {}),
     ]).catch(error => dispatch(reportBackgroundError(error)));
   };
