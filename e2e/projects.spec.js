@@ -2,13 +2,13 @@ const {createSampleDrawings} = require('../dev/sampleDrawings');
 const {openSection, signIn, submitSignIn} = require('./support/account');
 const {getEntry, importPdf, openDocument} = require('./support/documents');
 const {expect, test} = require('./support/fixtures');
+const {setOnline} = require('./support/network');
 const {
   addMember,
   addPdfs,
   checkOut,
   createProject,
   openProject,
-  setOnline,
 } = require('./support/projects');
 const {
   chooseTool,
@@ -69,7 +69,7 @@ test('acceptance 9: a check-in made offline is queued, then raises the version a
     page.getByRole('heading', {name: 'Offline — reconnect to continue'}),
   ).toBeVisible();
   await page.getByRole('button', {name: 'Open Documents'}).click();
-  await page.getByRole('button', {name: 'Checked out', exact: true}).click();
+  await page.getByRole('radio', {name: 'Checked out', exact: true}).click();
   await openDocument(page, 'Plans');
   await waitForSheet(page);
   await chooseTool(page, 'Arrow');
@@ -88,7 +88,7 @@ test('acceptance 9: a check-in made offline is queued, then raises the version a
     page.getByText('Read-only until the check-in has been sent.'),
   ).toBeVisible();
   await page.reload();
-  await page.getByRole('button', {name: 'Recent'}).click();
+  await page.getByRole('radio', {name: 'Recent'}).click();
   await expect(getEntry(page, 'Plans')).toContainText('Check-in pending');
   await setOnline(page, true);
 
@@ -97,7 +97,7 @@ test('acceptance 9: a check-in made offline is queued, then raises the version a
   await checkOut(colleague.page, 'Plans');
   await openSection(colleague.page, 'Documents');
   await colleague.page
-    .getByRole('button', {name: 'Checked out', exact: true})
+    .getByRole('radio', {name: 'Checked out', exact: true})
     .click();
   await expect(getEntry(colleague.page, 'Plans')).toContainText('1 markup');
 });

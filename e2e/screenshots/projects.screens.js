@@ -7,13 +7,13 @@ const {
   openDocument,
 } = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
+const {setOnline} = require('../support/network');
 const {
   addMember,
   addPdfs,
   checkOut,
   createProject,
   openProject,
-  setOnline,
 } = require('../support/projects');
 const {waitForSheet} = require('../support/viewer');
 
@@ -84,6 +84,6 @@ test('projects', async ({page, account, openDevice, capture}) => {
   ).toBeVisible();
   await capture('projects-offline');
   await openSection(page, 'Documents');
-  await page.getByRole('button', {name: 'Recent'}).click();
+  await page.getByRole('radio', {name: 'Recent'}).click();
   await capture('documents-project-files');
 });

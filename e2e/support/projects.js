@@ -47,18 +47,10 @@ async function checkOut(page, name) {
   await expect(getEntry(page, name)).toContainText('Checked out by you');
 }
 
-function setOnline(page, isOnline) {
-  return page.evaluate(
-    value => window.keelmarkPreview.setOnline(value),
-    isOnline,
-  );
-}
-
 module.exports = {
   addMember,
   addPdfs,
   checkOut,
   createProject,
   openProject,
-  setOnline,
 };

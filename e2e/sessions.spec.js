@@ -1,0 +1,131 @@
+const {createSampleDrawings} = require('../dev/sampleDrawings');
+const {signIn} = require('./support/account');
+const {importPdf} = require('./support/documents');
+const {expect, test} = require('./support/fixtures');
+const {
+  confirmJoin,
+  enterSessionId,
+  fillSessionSetup,
+  openSessionTab,
+  openStartedSession,
+  submitSessionSetup,
+} = require('./support/sessions');
+const {
+  dragOnSheet,
+  getSheetTransform,
+  pinchSheet,
+  waitForSheet,
+} = require('./support/viewer');
+
+/** The host starts a session from local PDFs, and a guest joins it. Resolves the guest's page. */
+async function startSessionWithGuest(
+  {page, account, openDevice},
+  sheetNumbersByName,
+) {
+  const guest = await openDevice('Architect');
+  await Promise.all([signIn(page, account), signIn(guest.page, guest.account)]);
+  for (const [name, sheetNumbers] of Object.entries(sheetNumbersByName)) {
+    await importPdf(page, name, await createSampleDrawings({sheetNumbers}));
+  }
+  await fillSessionSetup(
+    page,
+    'Level 1 review',
+    Object.keys(sheetNumbersByName),
+  );
+  const sessionId = await submitSessionSetup(page);
+  await enterSessionId(guest.page, sessionId.replaceAll(' ', '-'));
+  await Promise.all([
+    openStartedSession(page),
+    confirmJoin(guest.page, 'Level 1 review'),
+  ]);
+  return guest.page;
+}
+
+async function followHost(guestPage) {
+  await openSessionTab(guestPage, 'People');
+  await guestPage.getByRole('button', {name: 'Follow Site lead'}).click();
+  await expect(guestPage.getByText('Following Site lead')).toBeVisible();
+}
+
+// The 3 s of the specification is a row of the benchmark.
+test('acceptance 10: the attendee’s tools disappear when the host turns markup off', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const guestPage = await startSessionWithGuest(
+    {page, account, openDevice},
+    {Plans: ['A101']},
+  );
+  const penTool = guestPage.getByRole('button', {name: 'Pen', exact: true});
+  await expect(penTool).toBeVisible();
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+
+  await page.getByRole('switch', {name: 'Mark up'}).click();
+
+  await expect(penTool).toBeHidden();
+  await expect(
+    guestPage.getByText('The host has turned off markups for you.'),
+  ).toBeVisible();
+});
+
+test('acceptance 11: a follower’s page changes with the host’s, and a pan stops following', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const guestPage = await startSessionWithGuest(
+    {page, account, openDevice},
+    {Plans: ['A101', 'A102']},
+  );
+  await followHost(guestPage);
+
+  await page.getByRole('button', {name: 'Next page'}).click();
+  await expect(guestPage.getByText('2 of 2')).toBeVisible();
+  await waitForSheet(guestPage);
+  await expect(guestPage.getByText('Following Site lead')).toBeVisible();
+  await dragOnSheet(guestPage, [
+    [500, 600],
+    [700, 700],
+  ]);
+
+  await expect(guestPage.getByText('Following Site lead')).toBeHidden();
+});
+
+test('a follower mirrors the host’s document and zoom', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const guestPage = await startSessionWithGuest(
+    {page, account, openDevice},
+    {Plans: ['A101'], Site: ['C101']},
+  );
+  await followHost(guestPage);
+
+  await openSessionTab(page, 'Files');
+  await page.getByRole('button', {name: /^Site/}).click();
+  await expect(page.getByRole('heading', {name: 'Site'})).toBeVisible();
+  await waitForSheet(page);
+  await pinchSheet(page, [600, 500], 3);
+
+  await expect(guestPage.getByRole('heading', {name: 'Site'})).toBeVisible();
+  const {scale} = await getSheetTransform(page);
+  await expect
+    .poll(async () => (await getSheetTransform(guestPage)).scale)
+    .toBeCloseTo(scale, 2);
+});
+
+test('an unknown session ID gets one clear message', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+
+  await enterSessionId(page, '000 000 002');
+
+  await expect(
+    page.getByText('There’s no active session with that ID.'),
+  ).toBeVisible();
+});

@@ -1,0 +1,338 @@
+import fc from 'fast-check';
+import {selectDocumentAccess} from 'store/documents/access';
+import {selectDocuments} from 'store/documents/selectors';
+import {selectFieldValue, selectMarkups} from 'store/records/selectors';
+import {
+  deleteMarkups,
+  setFieldValues,
+  undoEdit,
+  updateMarkups,
+} from 'store/records/thunks';
+import {
+  closeCloudDevices,
+  createCloudDevice,
+  waitUntil,
+} from '../../../test/createCloudDevice';
+import {
+  createLiveSession,
+  enterLiveSession,
+} from '../../../test/createLiveSession';
+import {createTextPdf} from '../../../test/pdfWorker/createTextPdf';
+import {changeChatDraft, sendChatDraft} from './chat';
+import {selectChatDraft, selectSession, selectUnreadCount} from './selectors';
+import {
+  addDocumentToSession,
+  endSession,
+  prepareSessionDocument,
+  removeAttendee,
+  setAttendeePermissions,
+} from './thunks';
+
+let host;
+let guest;
+let session;
+
+beforeEach(async () => {
+  [host, guest] = await Promise.all([
+    createCloudDevice(),
+    createCloudDevice({displayName: 'Architect'}),
+  ]);
+  session = await createLiveSession(host);
+  await Promise.all(
+    [host, guest].map(device => enterLiveSession(device, session)),
+  );
+});
+
+afterEach(closeCloudDevices);
+
+const getMarkups = device => selectMarkups(device.getState(), session.fileId);
+const getAccess = device =>
+  selectDocumentAccess(device.getState(), session.fileId);
+const setPermissions = (device, permissions) =>
+  host.dispatch(
+    setAttendeePermissions(session.sessionId, device.user.id, permissions),
+  );
+const findConflictCopy = device =>
+  selectDocuments(device.getState()).find(document => document.isConflictCopy);
+
+function isSettled(device) {
+  const {pendingCount, remote} = device.getDocument(session.fileId);
+  return pendingCount === 0 && remote.checkout === null;
+}
+
+async function addMarkups(device, count, fields) {
+  for (let index = 0; index < count; index += 1) {
+    await device.addMarkup(session.fileId, fields);
+  }
+}
+
+const waitForMarkupCount = (count, devices = [host, guest]) =>
+  waitUntil(() =>
+    devices.every(
+      device => isSettled(device) && getMarkups(device).length === count,
+    ),
+  );
+
+test('fault case 7: A adds 3 offline, B adds 2 online, A reconnects, and both show 5', async () => {
+  guest.setOnline(false);
+  await addMarkups(guest, 3);
+  await addMarkups(host, 2);
+
+  guest.setOnline(true);
+
+  await waitForMarkupCount(5);
+  expect(
+    getMarkups(guest)
+      .map(({id}) => id)
+      .sort(),
+  ).toEqual(
+    getMarkups(host)
+      .map(({id}) => id)
+      .sort(),
+  );
+});
+
+test('punch items added at the same time get different numbers', async () => {
+  await Promise.all(
+    [host, guest].map(device =>
+      addMarkups(device, 2, {properties: {punchNumber: null}}),
+    ),
+  );
+
+  await waitForMarkupCount(4);
+
+  expect(
+    new Set(getMarkups(guest).map(markup => markup.properties.punchNumber))
+      .size,
+  ).toBe(4);
+});
+
+test('undo removes only the user’s own markup', async () => {
+  await guest.addMarkup(session.fileId, {comment: 'Mine'});
+  await host.addMarkup(session.fileId, {comment: 'Theirs'});
+  await waitForMarkupCount(2);
+
+  await guest.dispatch(undoEdit(session.fileId));
+
+  await waitForMarkupCount(1);
+  expect(getMarkups(host)[0].comment).toBe('Theirs');
+});
+
+test('turning off save and print reaches the attendee’s document', async () => {
+  await setPermissions(guest, {save: false, print: false});
+
+  await waitUntil(() => !getAccess(guest).canSave);
+  expect(getAccess(guest)).toMatchObject({
+    canMarkup: true,
+    canPrint: false,
+    canEditPages: false,
+  });
+});
+
+test('a refused change is rolled back and kept in a local copy', async () => {
+  guest.setOnline(false);
+  await guest.addMarkup(session.fileId, {comment: 'Unsent'});
+  await setPermissions(guest, {markup: false});
+
+  guest.setOnline(true);
+
+  await waitForMarkupCount(0);
+  expect(await guest.readMarkups(findConflictCopy(guest).id)).toMatchObject([
+    {comment: 'Unsent'},
+  ]);
+});
+
+test('a refused change leaves no local copy when saving is not permitted', async () => {
+  await setPermissions(guest, {save: false});
+  await waitUntil(() => !getAccess(guest).canSave);
+  guest.setOnline(false);
+  await guest.addMarkup(session.fileId);
+  await setPermissions(guest, {markup: false});
+
+  guest.setOnline(true);
+
+  await waitForMarkupCount(0);
+  expect(findConflictCopy(guest)).toBeUndefined();
+});
+
+test('an ended session is read-only and its markups stay in the project’s file', async () => {
+  await guest.addMarkup(session.fileId);
+  await waitForMarkupCount(1);
+
+  await host.dispatch(endSession(session.sessionId));
+
+  await waitUntil(() =>
+    [host, guest].every(
+      device =>
+        !getAccess(device).canMarkup &&
+        device.getDocument(session.fileId).remote.revision !== null,
+    ),
+  );
+  expect([getMarkups(host).length, getMarkups(guest).length]).toEqual([1, 1]);
+  expect(host.getDocument(session.fileId).remote.lock).toBeNull();
+});
+
+test('a removed guest loses the session’s file', async () => {
+  await host.dispatch(removeAttendee(session.sessionId, guest.user.id));
+
+  await waitUntil(() => !guest.getDocument(session.fileId));
+  expect(guest.getState().notices.latest.text).toBe(
+    'You no longer have access to “Plans”.',
+  );
+});
+
+test('a guest adds a local PDF with its markups, and keeps the original', async () => {
+  const document = await guest.importBytes(await createTextPdf(['Detail']), {
+    name: 'Sketch',
+  });
+  await guest.addMarkup(document.id, {
+    comment: 'Mine',
+    properties: {punchNumber: 7},
+  });
+
+  await guest.dispatch(
+    addDocumentToSession(
+      selectSession(guest.getState(), session.sessionId),
+      document.id,
+    ),
+  );
+
+  const findAddedId = () =>
+    Object.keys(selectSession(host.getState(), session.sessionId).files).find(
+      id => id !== session.fileId,
+    );
+  await waitUntil(
+    () => findAddedId() && guest.getDocument(findAddedId()).pendingCount === 0,
+  );
+  await host.dispatch(
+    prepareSessionDocument(session.sessionId, {fileId: findAddedId()}),
+  );
+  expect(await host.readMarkups(findAddedId())).toMatchObject([
+    {comment: 'Mine', properties: {punchNumber: 7}},
+  ]);
+  expect(guest.getDocument(document.id).remote).toBeNull();
+});
+
+test('a chat message counts as unread for the others only', async () => {
+  guest.dispatch(changeChatDraft(session.sessionId, 'Look at grid C'));
+
+  await guest.dispatch(sendChatDraft(session.sessionId));
+
+  await waitUntil(
+    () =>
+      selectUnreadCount(host.getState()) === 1 &&
+      !selectChatDraft(guest.getState(), session.sessionId),
+  );
+  expect(selectUnreadCount(guest.getState())).toBe(0);
+});
+
+test('a message that cannot be sent keeps its text', async () => {
+  guest.dispatch(changeChatDraft(session.sessionId, 'Look at grid C'));
+  guest.setOnline(false);
+
+  await expect(
+    guest.dispatch(sendChatDraft(session.sessionId)),
+  ).rejects.toMatchObject({code: 'offline'});
+
+  expect(selectChatDraft(guest.getState(), session.sessionId).text).toBe(
+    'Look at grid C',
+  );
+});
+
+describe('three clients with seeded edits, disconnects and permission changes', () => {
+  const pickMarkup = (markups, amount) => markups[amount % markups.length];
+  const pickOwnMarkup = (device, amount) =>
+    pickMarkup(
+      getMarkups(device).filter(({authorId}) => authorId === device.user.id),
+      amount,
+    );
+
+  const EDITS = {
+    add: device => device.addMarkup(session.fileId),
+    addPunchItem: device =>
+      device.addMarkup(session.fileId, {properties: {punchNumber: null}}),
+    comment(device, amount) {
+      const markup = pickOwnMarkup(device, amount);
+      return (
+        markup &&
+        device.dispatch(
+          updateMarkups(session.fileId, [
+            {id: markup.id, comment: `Item ${amount}`},
+          ]),
+        )
+      );
+    },
+    delete(device, amount) {
+      const markup = pickOwnMarkup(device, amount);
+      return (
+        markup && device.dispatch(deleteMarkups(session.fileId, [markup.id]))
+      );
+    },
+    setStatus(device, amount) {
+      const markup = pickMarkup(getMarkups(device), amount);
+      const value = amount % 2 ? 'accepted' : 'completed';
+      return (
+        markup &&
+        device.dispatch(
+          setFieldValues(session.fileId, [
+            {targetId: markup.id, field: 'status', value},
+          ]),
+        )
+      );
+    },
+    undo: device => device.dispatch(undoEdit(session.fileId)),
+  };
+  const EVENTS = {
+    connect: (device, amount) =>
+      device !== host && device.setOnline(amount % 2 === 0),
+    permit: (device, amount) =>
+      device !== host && setPermissions(device, {markup: amount % 3 !== 0}),
+  };
+  const stepArbitrary = fc.tuple(
+    fc.constantFrom(...Object.keys({...EDITS, ...EVENTS})),
+    fc.nat(2),
+    fc.nat(99),
+  );
+
+  const describeMarkups = device =>
+    getMarkups(device)
+      .map(({id, comment, properties}) =>
+        [
+          id,
+          comment,
+          properties.punchNumber,
+          selectFieldValue(device.getState(), session.fileId, id, 'status'),
+        ].join(),
+      )
+      .sort();
+
+  test.each([1, 2, 3])('end with identical markups for seed %i', async seed => {
+    const thirdClient = await createCloudDevice({
+      displayName: 'Drywall foreman',
+    });
+    await enterLiveSession(thirdClient, session);
+    const devices = [host, guest, thirdClient];
+
+    for (const [name, deviceIndex, amount] of fc.sample(stepArbitrary, {
+      seed,
+      numRuns: 70,
+      unbiased: true,
+    })) {
+      const device = devices[deviceIndex];
+      await (
+        EVENTS[name] ?? (getAccess(device).canMarkup ? EDITS[name] : () => {})
+      )(device, amount);
+    }
+    devices.forEach(device => device.setOnline(true));
+
+    await waitUntil(() =>
+      devices.every(
+        device =>
+          isSettled(device) &&
+          String(describeMarkups(device)) === String(describeMarkups(host)),
+      ),
+    );
+    expect(describeMarkups(thirdClient)).toEqual(describeMarkups(guest));
+    expect(describeMarkups(guest).length).toBeGreaterThan(0);
+  });
+});
