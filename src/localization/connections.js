@@ -1,4 +1,5 @@
-import {formatCount, formatDateTime} from './format';
+import {isToday} from 'date-fns/isToday';
+import {formatCount, formatDate, formatDateTime, formatTime} from './format';
 import {pdfErrors} from './pdf';
 
 export const providerNames = {
@@ -11,6 +12,9 @@ export const providerNames = {
 /** The provider's name as it reads after "in" or "from". */
 const describeLocation = provider =>
   provider === 'webdav' ? 'your WebDAV storage' : providerNames[provider];
+
+const formatSyncTime = time =>
+  isToday(time) ? formatTime(time) : formatDate(time);
 
 export const connectionsText = {
   title: 'Connections',
@@ -51,7 +55,7 @@ export const connectionsText = {
     expired: 'Sign-in needed',
   },
   directorySummary: (provider, time) =>
-    `${providerNames[provider]} · ${time ? formatDateTime(time) : 'not synced yet'}`,
+    `${providerNames[provider]} · ${time ? formatSyncTime(time) : 'pending'}`,
   showAllProblems: count => `Show all ${count}`,
   resolve: 'Resolve',
   resolveFile: name => `Resolve ${name}`,

@@ -47,7 +47,7 @@ export default function ProviderTiles({busyProvider, onConnect}) {
               <IconTile icon={PROVIDER_ICONS[provider]} tone="neutral" />
             )
           }
-          isDisabled={!isOnline || !isConfigured}
+          isDisabled={!isOnline}
           onPress={() => onConnect(provider)}
           style={styles.row}
         />

@@ -125,5 +125,5 @@ export default function Connections() {
 }
 
 const styles = StyleSheet.create({
-  empty: {paddingVertical: spacing.lg},
+  empty: {flexGrow: 1, paddingVertical: spacing.lg},
 });
