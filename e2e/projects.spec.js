@@ -1,38 +1,25 @@
+const {PDFDocument} = require('pdf-lib');
 const {createSampleDrawings} = require('../dev/sampleDrawings');
 const {openSection, signIn, submitSignIn} = require('./support/account');
-const {getEntry, importPdf, openDocument} = require('./support/documents');
+const {getEntry, openDocument} = require('./support/documents');
 const {expect, test} = require('./support/fixtures');
 const {setOnline} = require('./support/network');
 const {
-  addMember,
-  addPdfs,
   checkOut,
-  createProject,
-  openProject,
+  getTileImages,
+  holdPdfDownloads,
+  shareProject,
+  waitForTiles,
 } = require('./support/projects');
 const {
   chooseTool,
   dragOnSheet,
+  getSheetTransform,
   waitForSheet,
   waitUntilSaved,
 } = require('./support/viewer');
 
-/** Both users end in the browser of a project that has the file "Plans". */
-async function shareProject(page, account, colleague) {
-  await Promise.all([
-    signIn(page, account),
-    signIn(colleague.page, colleague.account),
-  ]);
-  await importPdf(
-    page,
-    'Plans',
-    await createSampleDrawings({sheetNumbers: ['A101']}),
-  );
-  await createProject(page, 'Clinic');
-  await addMember(page, colleague.account);
-  await addPdfs(page, ['Plans']);
-  await openProject(colleague.page, 'Clinic');
-}
+const createPlans = () => createSampleDrawings({sheetNumbers: ['A101']});
 
 test('acceptance 8: a file that user A checks out is locked by A and read-only for user B', async ({
   page,
@@ -40,7 +27,7 @@ test('acceptance 8: a file that user A checks out is locked by A and read-only f
   openDevice,
 }) => {
   const colleague = await openDevice('Architect');
-  await shareProject(page, account, colleague);
+  await shareProject({page, account}, colleague, await createPlans());
 
   await checkOut(page, 'Plans');
 
@@ -62,7 +49,7 @@ test('acceptance 9: a check-in made offline is queued, then raises the version a
   openDevice,
 }) => {
   const colleague = await openDevice('Architect');
-  await shareProject(page, account, colleague);
+  await shareProject({page, account}, colleague, await createPlans());
   await checkOut(page, 'Plans');
   await setOnline(page, false);
   await expect(
@@ -100,6 +87,28 @@ test('acceptance 9: a check-in made offline is queued, then raises the version a
     .getByRole('radio', {name: 'Checked out', exact: true})
     .click();
   await expect(getEntry(colleague.page, 'Plans')).toContainText('1 markup');
+});
+
+test('a large sheet shows tiles while its PDF downloads, then changes over without moving', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const colleague = await openDevice('Architect');
+  const sheet = await PDFDocument.load(await createPlans());
+  sheet.getPage(0).setMediaBox(0, 600, 2592, 600);
+  await shareProject({page, account}, colleague, await sheet.save());
+  await waitForTiles(account.id);
+  const releaseDownloads = await holdPdfDownloads(colleague.page);
+
+  await openDocument(colleague.page, 'Plans');
+  await expect(getTileImages(colleague.page).first()).toBeAttached();
+  const transform = await getSheetTransform(colleague.page);
+  releaseDownloads();
+
+  await waitForSheet(colleague.page);
+  await expect(getTileImages(colleague.page)).toHaveCount(0);
+  expect(await getSheetTransform(colleague.page)).toEqual(transform);
 });
 
 test('a deleted account can no longer sign in', async ({page, account}) => {

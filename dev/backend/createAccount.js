@@ -3,7 +3,7 @@ const {getApps, initializeApp} = require('firebase-admin/app');
 const {getAuth} = require('firebase-admin/auth');
 const {getFirestore} = require('firebase-admin/firestore');
 const {getBackendPorts, HOST, PROJECT_ID} = require('./ports');
-const {password} = require('./testAccounts.json');
+const {accounts, password} = require('./testAccounts.json');
 
 /** The Admin SDK's app, connected to the emulators. */
 function getAdminApp() {
@@ -37,6 +37,9 @@ async function createAccount({id, email, displayName, initials, color}) {
 function createUniqueAccount(displayName = 'Site lead') {
   const id = randomUUID();
   const words = displayName.split(' ');
+  const namesake = accounts.find(
+    account => account.displayName === displayName,
+  );
   return createAccount({
     id,
     email: `${id.slice(0, 13)}@keelmark.test`,
@@ -45,7 +48,7 @@ function createUniqueAccount(displayName = 'Site lead') {
       .map(word => word[0].toUpperCase())
       .join('')
       .slice(0, 3),
-    color: '#1668DC',
+    color: (namesake ?? accounts[0]).color,
   });
 }
 

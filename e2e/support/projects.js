@@ -1,6 +1,8 @@
 const {expect} = require('@playwright/test');
-const {openSection} = require('./account');
-const {getEntry} = require('./documents');
+const {getFirestore} = require('firebase-admin/firestore');
+const {getAdminApp} = require('../../dev/backend/createAccount');
+const {openSection, signIn} = require('./account');
+const {getEntry, importPdf} = require('./documents');
 
 async function openProject(page, name) {
   await openSection(page, 'Projects');
@@ -47,7 +49,48 @@ async function checkOut(page, name) {
   await expect(getEntry(page, name)).toContainText('Checked out by you');
 }
 
+/** The owner shares `bytes` as the file "Plans". Both users end in the project's browser. */
+async function shareProject(owner, colleague, bytes) {
+  await Promise.all(
+    [owner, colleague].map(({page, account}) => signIn(page, account)),
+  );
+  await importPdf(owner.page, 'Plans', bytes);
+  await createProject(owner.page, 'Clinic');
+  await addMember(owner.page, colleague.account);
+  await addPdfs(owner.page, ['Plans']);
+  await openProject(colleague.page, 'Clinic');
+}
+
+/** Resolves when the server has rendered the tiles of the only file in the user's only project. */
+async function waitForTiles(userId) {
+  const projects = await getFirestore(getAdminApp())
+    .collection('projects')
+    .where('memberIds', 'array-contains', userId)
+    .get();
+  const readTiles = async () =>
+    (await projects.docs[0].ref.collection('files').get()).docs[0].get('tiles');
+  await expect.poll(readTiles, {timeout: 100_000}).toBeTruthy();
+}
+
+/** Holds back the download of every PDF, but not of tiles. Resolves a function that lets them through. */
+async function holdPdfDownloads(page) {
+  let releaseDownloads;
+  const release = new Promise(resolve => (releaseDownloads = resolve));
+  await page
+    .context()
+    .route(/serveMedia\/[\w-]{36}\?/, route =>
+      release.then(() => route.continue()),
+    );
+  return releaseDownloads;
+}
+
+const getTileImages = page => page.locator('img[src*="-tile-"]');
+
 module.exports = {
+  shareProject,
+  getTileImages,
+  holdPdfDownloads,
+  waitForTiles,
   addMember,
   addPdfs,
   checkOut,

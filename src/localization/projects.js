@@ -92,6 +92,7 @@ export const projectsText = {
     'They can no longer check in. Their unsent work stays on their device as a conflict copy.',
   members: 'Members',
   memberEmail: 'Email address',
+  memberPlaceholder: 'name@company.com',
   addMember: 'Add',
   removeMember: name => `Remove ${name}`,
   remove: 'Remove',

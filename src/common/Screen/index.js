@@ -50,7 +50,10 @@ export default function Screen({
             />
           )}
           <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant={isPhone && onBack ? 'heading' : 'title'}
+              numberOfLines={isPhone && onBack ? 2 : 1}>
               {title}
             </Text>
             {subtitle ? (

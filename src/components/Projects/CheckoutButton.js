@@ -16,6 +16,7 @@ export default function CheckoutButton({
   file,
   projectId,
   isCollapsed,
+  style,
 }) {
   const dispatch = useDispatch();
   const document = useSelector(state => selectDocument(state, documentId));
@@ -36,6 +37,7 @@ export default function CheckoutButton({
       {showsCheckIn && (
         <CollapsibleButton
           isCollapsed={isCollapsed}
+          style={style}
           label={projectsText.checkIn}
           icon={CloudUpload}
           variant="tinted"
@@ -45,6 +47,7 @@ export default function CheckoutButton({
       {showsCheckOut && (
         <CollapsibleButton
           isCollapsed={isCollapsed}
+          style={style}
           label={projectsText.checkOut}
           icon={Pencil}
           variant="secondary"

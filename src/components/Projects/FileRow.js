@@ -30,10 +30,10 @@ import {PROJECT_DOCUMENT_ACTIONS} from './documentActions';
 import {getStatusBadge} from './statusBadges';
 import {useDownloadAction} from './useDownloadAction';
 
-function Thumbnail({path}) {
+function Thumbnail({path, width}) {
   const {fileSystem} = useServices();
   return (
-    <View style={styles.thumbnail}>
+    <View style={[styles.thumbnail, {width}]}>
       {path ? (
         <Image
           source={{uri: fileSystem.getFileUri(path)}}
@@ -93,7 +93,7 @@ function FileRow({projectId, file, canReleaseLocks}) {
           aria-label={projectsText.open(file.name)}
           onPress={() => run(openFile)}
           style={styles.content}>
-          <Thumbnail path={document?.thumbnailPath} />
+          <Thumbnail path={document?.thumbnailPath} width={isPhone ? 44 : 72} />
           <View style={styles.titles}>
             <Text variant="label" weight="semibold" numberOfLines={2}>
               {file.name}
@@ -167,7 +167,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   thumbnail: {
-    width: 72,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,19 +1,45 @@
 import Building from 'lucide-react-native/icons/building-2';
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import Card from 'common/Card';
+import SheetIllustration from 'common/EmptyState/SheetIllustration';
 import IconTile from 'common/IconTile';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
+import {useServices} from 'hooks/useServices';
 import {projectsText} from 'localization/projects';
 import {selectUser} from 'store/account/selectors';
+import {selectDocument} from 'store/documents/selectors';
 import {selectProjectFiles} from 'store/projects/selectors';
-import {spacing} from 'theme';
+import {colors, spacing} from 'theme';
 import MemberAvatar from './MemberAvatar';
 import {getStatusBadge} from './statusBadges';
 
 const MAX_AVATAR_COUNT = 4;
+
+/** The first downloaded sheet, or an illustration. */
+function Cover({files}) {
+  const {fileSystem} = useServices();
+  const thumbnailPath = useSelector(state =>
+    files
+      .map(file => selectDocument(state, file.id)?.thumbnailPath)
+      .find(Boolean),
+  );
+  return (
+    <View style={styles.cover}>
+      {thumbnailPath ? (
+        <Image
+          source={{uri: fileSystem.getFileUri(thumbnailPath)}}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <SheetIllustration icon={Building} scale={0.75} />
+      )}
+    </View>
+  );
+}
 
 export default function ProjectCard({project, width, onOpen}) {
   const userId = useSelector(state => selectUser(state)?.id);
@@ -33,36 +59,39 @@ export default function ProjectCard({project, width, onOpen}) {
         aria-label={projectsText.open(project.name)}
         onPress={onOpen}
         style={styles.content}>
-        <View style={styles.row}>
-          <IconTile icon={Building} size={52} />
-          <View style={styles.fill}>
-            <Text variant="subheading" numberOfLines={2}>
-              {project.name}
-            </Text>
-            <Text variant="caption" isSecondary>
-              {projectsText.projectSummary(
-                files.length,
-                project.memberIds.length,
-              )}
-            </Text>
+        <Cover files={files} />
+        <View style={styles.details}>
+          <View style={styles.row}>
+            <IconTile icon={Building} />
+            <View style={styles.fill}>
+              <Text variant="subheading" numberOfLines={2}>
+                {project.name}
+              </Text>
+              <Text variant="caption" isSecondary>
+                {projectsText.projectSummary(
+                  files.length,
+                  project.memberIds.length,
+                )}
+              </Text>
+            </View>
           </View>
-        </View>
-        <View style={styles.row}>
-          <View style={[styles.avatars, styles.fill]}>
-            {project.memberIds.slice(0, MAX_AVATAR_COUNT).map(memberId => (
-              <MemberAvatar key={memberId} userId={memberId} size={32} />
-            ))}
+          <View style={styles.row}>
+            <View style={[styles.avatars, styles.fill]}>
+              {project.memberIds.slice(0, MAX_AVATAR_COUNT).map(memberId => (
+                <MemberAvatar key={memberId} userId={memberId} size={32} />
+              ))}
+            </View>
+            {checkedOutCount > 0 ? (
+              <Badge
+                {...getStatusBadge({name: 'checkedOut'})}
+                label={projectsText.checkedOutCount(checkedOutCount)}
+              />
+            ) : (
+              project.adminId === userId && (
+                <Badge label={projectsText.administrator} />
+              )
+            )}
           </View>
-          {checkedOutCount > 0 ? (
-            <Badge
-              {...getStatusBadge({name: 'checkedOut'})}
-              label={projectsText.checkedOutCount(checkedOutCount)}
-            />
-          ) : (
-            project.adminId === userId && (
-              <Badge label={projectsText.administrator} />
-            )
-          )}
         </View>
       </Touchable>
     </Card>
@@ -70,7 +99,17 @@ export default function ProjectCard({project, width, onOpen}) {
 }
 
 const styles = StyleSheet.create({
-  content: {
+  content: {flexGrow: 1},
+  cover: {
+    height: 150,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.accentWash,
+  },
+  details: {
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.lg,

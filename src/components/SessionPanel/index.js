@@ -118,5 +118,5 @@ export default function SessionPanel({documentId}) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md, paddingBottom: spacing.lg},
+  content: {gap: spacing.md, paddingHorizontal: 20, paddingBottom: spacing.lg},
 });

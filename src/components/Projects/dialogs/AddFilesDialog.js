@@ -112,5 +112,5 @@ export default function AddFilesDialog({project, directoryNames, onClose}) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md},
+  content: {gap: spacing.md, paddingHorizontal: 20},
 });

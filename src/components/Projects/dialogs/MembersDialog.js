@@ -42,6 +42,7 @@ function AddMemberForm({projectId}) {
             control={form.control}
             name="email"
             label={projectsText.memberEmail}
+            placeholder={projectsText.memberPlaceholder}
             inputMode="email"
             autoCapitalize="none"
             autoCorrect={false}
