@@ -86,6 +86,20 @@ test.describe('on blank sheets', () => {
     });
   });
 
+  test('Undo waits until an outline is finished, so that it cannot revert the scale', async ({
+    page,
+  }) => {
+    const undoButton = page.getByRole('button', {name: 'Undo', exact: true});
+    await calibrateByPreset(page, QUARTER_INCH);
+    await chooseTool(page, 'Measure', 'Area');
+
+    await tapSheet(page, ...traceRectangle(100, 250, 500, 250).slice(0, 3));
+    await expect(undoButton).toBeDisabled();
+
+    await pressButton(page, 'Finish');
+    await expect(undoButton).toBeEnabled();
+  });
+
   test('a negative length is refused with the reason, and the old scale stays', async ({
     page,
   }) => {

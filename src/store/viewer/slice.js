@@ -7,6 +7,7 @@ const documentState = {
   pageId: null,
   tool: null,
   isMultiSelect: false,
+  isPlacingPoints: false,
   selectedIds: [],
   panel: null,
   isListOpen: false,
@@ -47,6 +48,9 @@ const viewerSlice = createSlice({
     multiSelectChosen(state) {
       state.tool = null;
       state.isMultiSelect = true;
+    },
+    placingPointsChanged(state, {payload: isPlacingPoints}) {
+      state.isPlacingPoints = isPlacingPoints;
     },
     markupsSelected(state, {payload: markupIds}) {
       if (markupIds.length === 0) {
@@ -92,6 +96,7 @@ export const {
   viewerClosed,
   toolChosen,
   multiSelectChosen,
+  placingPointsChanged,
   markupsSelected,
   panelOpened,
   panelClosed,

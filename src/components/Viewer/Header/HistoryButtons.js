@@ -12,18 +12,20 @@ export default function HistoryButtons({documentId}) {
   const dispatchEdit = useEditDispatch();
   const canUndo = useSelector(state => selectCanUndo(state, documentId));
   const canRedo = useSelector(state => selectCanRedo(state, documentId));
+  // An unfinished shape is not in the history, so Undo would revert the edit before it.
+  const isPlacingPoints = useSelector(state => state.viewer.isPlacingPoints);
   return (
     <>
       <IconButton
         icon={Undo}
         label={commonText.undo}
-        isDisabled={!canUndo}
+        isDisabled={!canUndo || isPlacingPoints}
         onPress={() => dispatchEdit(undoEdit(documentId))}
       />
       <IconButton
         icon={Redo}
         label={viewerText.redo}
-        isDisabled={!canRedo}
+        isDisabled={!canRedo || isPlacingPoints}
         onPress={() => dispatchEdit(redoEdit(documentId))}
       />
     </>

@@ -2,7 +2,7 @@ import {useDispatch} from 'react-redux';
 import {showToast} from 'common/Toast';
 import {useLayout} from 'hooks/useLayout';
 import {updateMarkups} from 'store/records/thunks';
-import {stylusModeChanged} from 'store/viewer/slice';
+import {placingPointsChanged, stylusModeChanged} from 'store/viewer/slice';
 import {
   finishPlacement,
   insertMarkup,
@@ -36,6 +36,8 @@ export function useSheetHandlers({documentId, page, tool, behavior}) {
     onSelect: ids => dispatch(selectOnSheet(ids, layoutOptions)),
     onTextPlaced: id =>
       dispatch(finishPlacement(documentId, id, {hasRoomForDetails: false})),
+    onPlacingPointsChange: isPlacing =>
+      dispatch(placingPointsChanged(isPlacing)),
     onSwipe: pageStep => dispatch(turnPage(documentId, pageStep)),
     onStylusDetected: () => dispatch(stylusModeChanged(true)),
   };

@@ -6,6 +6,7 @@ import {
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {BUILT_IN_TOOLS} from 'markup/tools';
+import {applyStyle} from 'store/tools/applyStyle';
 import {LETTER_PAGE} from '../../../../test/markupFixtures';
 import {useCamera} from '../camera/useCamera';
 import Sheet from '.';
@@ -120,6 +121,20 @@ describe('typing on the sheet', () => {
     // Ten lines of 14 pt text at a line height of 1.4, and 7 pt of padding on each side.
     const [[[{geometry}]]] = onChange.mock.calls;
     expect(geometry[1]).toBeCloseTo(210);
+  });
+
+  test('applies a change of the tool’s style to the text', async () => {
+    const {text} = BUILT_IN_TOOLS;
+    const onChange = jest.fn();
+    await startTyping({onChange});
+    fireEvent.changeText(screen.getByLabelText('Markup text'), 'OK');
+
+    screen.rerender(
+      <TestSheet tool={applyStyle(text, {isBold: true})} onChange={onChange} />,
+    );
+
+    const [[{style}]] = onChange.mock.lastCall;
+    expect(style.isBold).toBe(true);
   });
 
   test('moves the text above the keyboard', async () => {

@@ -41,7 +41,8 @@ function useHiddenIds(draft, textMarkup) {
  * - `onCreate(fields, points)` reports a drawn markup. `onChange(patches, {coalesceKey}?)` reports edits:
  *   a patch with an unknown id is a new text markup, and `deleted: true` removes one.
  * - The other handlers are `onSelect(ids)`, `onTextPlaced(id)` and, optionally, `onTapPage(point)`,
- *   `onTouch()`, `onSwipe(pageStep)`, `onEmptyDrawing()`, `onStylusDetected()` and `canStart()`, which vetoes drawing by returning false.
+ *   `onTouch()`, `onSwipe(pageStep)`, `onEmptyDrawing()`, `onStylusDetected()`,
+ *   `onPlacingPointsChange(isPlacing)` and `canStart()`, which vetoes drawing by returning false.
  */
 export default function Sheet({
   camera,

@@ -7,7 +7,7 @@ import {
   convertDisplayToScreen,
   convertScreenToDisplay,
 } from '../camera/viewTransform';
-import {reduceEdit} from '../editing/editReducer';
+import {hasPlacedPoints, reduceEdit} from '../editing/editReducer';
 import {useTextEditing} from './useTextEditing';
 
 const STARTING_EVENTS = new Set(['tap', 'dragStart']);
@@ -135,6 +135,24 @@ export function useSheetEditing({
       endText();
     }
   }, [undoneStep, endText]);
+
+  // The tool options stay on screen during typing, so they apply to that text.
+  const toolStyle = environment.tool?.template.style;
+  const changeTextStyle = useLatestCallback(text.changeStyle);
+  useEffect(() => {
+    changeTextStyle(toolStyle);
+  }, [toolStyle, changeTextStyle]);
+
+  const isPlacingPoints = hasPlacedPoints(draft);
+  const reportPlacingPoints = useLatestCallback(isPlacing =>
+    handlers.onPlacingPointsChange?.(isPlacing),
+  );
+  useEffect(() => {
+    if (isPlacingPoints) {
+      reportPlacingPoints(true);
+      return () => reportPlacingPoints(false);
+    }
+  }, [isPlacingPoints, reportPlacingPoints]);
 
   return {
     draft,

@@ -14,10 +14,11 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
   const [markup, setMarkup] = useState(null);
   const sessionRef = useRef(null);
 
-  function saveMarkup(next) {
+  function saveChanges(changes) {
     const session = sessionRef.current;
-    const {id, comment, geometry, properties} = next;
-    const patch = session.isStored ? {id, comment, geometry, properties} : next;
+    const patch = session.isStored
+      ? {id: session.markup.id, ...changes}
+      : session.markup;
     session.isStored = true;
     onChange([patch], {coalesceKey: session.coalesceKey});
   }
@@ -33,16 +34,20 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
     };
     setMarkup(next);
     if (isNew && !isBlank(next)) {
-      saveMarkup(next);
+      saveChanges(next);
     }
   }
 
-  function changeText(comment) {
+  function editMarkup(changes) {
     const session = sessionRef.current;
-    if (session) {
-      session.markup = keepTextOnPage({...session.markup, comment}, page);
-      setMarkup(session.markup);
-      saveMarkup(session.markup);
+    if (!session) {
+      return;
+    }
+    session.markup = keepTextOnPage({...session.markup, ...changes}, page);
+    setMarkup(session.markup);
+    if (session.isStored || !isBlank(session.markup)) {
+      const {geometry, properties} = session.markup;
+      saveChanges({...changes, geometry, properties});
     }
   }
 
@@ -75,5 +80,12 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
     }
   }
 
-  return {markup, begin, changeText, finish, end};
+  return {
+    markup,
+    begin,
+    changeText: comment => editMarkup({comment}),
+    changeStyle: style => editMarkup({style}),
+    finish,
+    end,
+  };
 }

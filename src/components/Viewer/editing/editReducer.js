@@ -22,6 +22,14 @@ export function isDragging(draft) {
   return draft !== null && (draft.kind !== 'drawing' || draft.isDragging);
 }
 
+/** Returns true while a shape has points from earlier touches and is not finished. */
+export function hasPlacedPoints(draft) {
+  return (
+    draft?.kind === 'drawing' &&
+    (!draft.isDragging || draft.pointsBeforeDrag.length > 0)
+  );
+}
+
 /**
  * Returns the next draft and at most one effect. It is pure, and all points are in user space.
  * `isEmpty` is set when a finished drawing has no size.
