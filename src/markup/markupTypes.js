@@ -70,6 +70,10 @@ export function getSelectionOutline(markup) {
   return getFrameCorners(TYPE_DEFINITIONS[markup.type].getFrame(markup));
 }
 
+export function hasHandlesOnStroke(markup) {
+  return Boolean(TYPE_DEFINITIONS[markup.type].hasHandlesOnStroke);
+}
+
 /** Returns the layout of the box that shows the comment on the sheet, or null when it has none. */
 export function getTextFrame(markup) {
   return TYPE_DEFINITIONS[markup.type].getTextFrame?.(markup) ?? null;

@@ -84,9 +84,10 @@ function createBoxType(createOutline) {
   };
 }
 
-export const rectangleType = createBoxType(frame =>
-  createPolygonPath(getFrameCorners(frame)),
-);
+export const rectangleType = {
+  ...createBoxType(frame => createPolygonPath(getFrameCorners(frame))),
+  hasHandlesOnStroke: true,
+};
 
 export const ellipseType = createBoxType(frame =>
   transformPath(

@@ -22,6 +22,7 @@ export const segmentBehavior = {
   gesture: 'drag',
   minPointCount: 2,
   maxPointCount: 2,
+  hasHandlesOnStroke: true,
   create: points => ({
     geometry: removeRepeatedVertices([
       ...points.slice(0, 2),
@@ -40,6 +41,7 @@ export function createVertexBehavior({isClosed, canRotate}) {
     gesture: 'vertices',
     minPointCount: isClosed ? 3 : 2,
     maxPointCount: Infinity,
+    hasHandlesOnStroke: true,
     create: points => ({geometry: removeRepeatedVertices(points, isClosed)}),
     getFrame: getGeometryFrame,
     getHandles(markup, context) {

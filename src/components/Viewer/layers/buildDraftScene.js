@@ -1,5 +1,9 @@
 import {calculateBounds, getBoundsCorners} from 'markup/geometry/bounds';
-import {getPrimitives, getSelectionOutline} from 'markup/markupTypes';
+import {
+  getPrimitives,
+  getSelectionOutline,
+  hasHandlesOnStroke,
+} from 'markup/markupTypes';
 import {getToolGesture} from 'markup/tools';
 import {getSelectionHandles} from '../editing/selection';
 
@@ -35,12 +39,18 @@ function listHandles(draft, environment) {
   }
 }
 
-function listOutlines(draft, {selection}) {
+function listOutlines(draft, {selection}, handles) {
   if (draft?.kind === 'marquee') {
     const bounds = calculateBounds([...draft.start, ...draft.point]);
     return [getBoundsCorners(bounds)];
   }
-  return draft ? [] : selection.map(getOutline);
+  if (draft) {
+    return [];
+  }
+  // An outline would cover the stroke whose style is being edited.
+  const isShownByHandles =
+    handles.length > 0 && hasHandlesOnStroke(selection[0]);
+  return isShownByHandles ? [] : selection.map(getOutline);
 }
 
 /** Returns what the draft layer draws, in user space. `textMarkup` is the markup being typed in. */
@@ -56,10 +66,11 @@ export function buildDraftScene(
     );
     return {primitives, outlines: [], handles: []};
   }
+  const handles = listHandles(draft, environment);
   return {
     primitives: draftMarkups.flatMap(markup => getPrimitives(markup, context)),
-    outlines: listOutlines(draft, environment),
-    handles: listHandles(draft, environment),
+    outlines: listOutlines(draft, environment, handles),
+    handles,
     isMarquee: draft?.kind === 'marquee',
   };
 }
