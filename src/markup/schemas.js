@@ -1,12 +1,7 @@
 import {z} from 'zod';
 import {MARKUP_TYPES} from './markupTypes';
 import {LENGTH_UNITS} from './measurement/units';
-import {
-  DASH_STYLES,
-  LINE_END_STYLES,
-  STYLE_RANGES,
-  TEXT_ALIGNMENTS,
-} from './style';
+import {DASH_STYLES, LINE_END_STYLES, TEXT_ALIGNMENTS} from './style';
 import {
   colorSchema,
   fractionSchema,
@@ -19,6 +14,8 @@ export const MAX_SUBJECT_LENGTH = 200;
 export const MAX_FIELD_LENGTH = 60;
 
 const MAX_COORDINATE = 1_000_000;
+const MAX_LINE_WIDTH = 48;
+const MAX_FONT_SIZE = 144;
 
 // A pen stroke has hundreds of numbers, and a schema per number is slow without a JIT.
 const coordinatesSchema = z.custom(
@@ -36,7 +33,7 @@ const lengthSchema = z.number().positive().max(MAX_COORDINATE);
 const styleSchema = z
   .object({
     color: colorSchema,
-    width: lengthSchema.max(STYLE_RANGES.width.max),
+    width: lengthSchema.max(MAX_LINE_WIDTH),
     opacity: fractionSchema,
     dash: z.enum(DASH_STYLES),
     fillColor: colorSchema.nullable(),
@@ -44,7 +41,7 @@ const styleSchema = z
     startStyle: z.enum(LINE_END_STYLES),
     endStyle: z.enum(LINE_END_STYLES),
     arcSize: lengthSchema,
-    fontSize: lengthSchema.max(STYLE_RANGES.fontSize.max),
+    fontSize: lengthSchema.max(MAX_FONT_SIZE),
     isBold: z.boolean(),
     textAlign: z.enum(TEXT_ALIGNMENTS),
     hasBorder: z.boolean(),
@@ -79,7 +76,7 @@ const propertiesSchema = z
     isFlipped: z.boolean(),
     title: z.string().max(MAX_FIELD_LENGTH),
     timezoneOffset: z.number().min(-1440).max(1440),
-    depth: lengthSchema,
+    depth: z.number().positive(),
     depthUnit: z.enum(LENGTH_UNITS),
   })
   .partial();

@@ -23,15 +23,6 @@ export const LINE_END_STYLES = [
   'butt',
 ];
 
-export const STYLE_RANGES = {
-  width: {min: 0.25, max: 48, step: 0.25},
-  opacity: {min: 0.05, max: 1, step: 0.05},
-  fillOpacity: {min: 0.05, max: 1, step: 0.05},
-  arcSize: {min: 6, max: 72, step: 2},
-  fontSize: {min: 4, max: 144, step: 1},
-  size: {min: 8, max: 720, step: 2},
-};
-
 export const DEFAULT_STYLE = {
   color: MARKUP_COLORS.red,
   width: 2,

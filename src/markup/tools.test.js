@@ -47,6 +47,14 @@ test('the template schema refuses a note on a type that cannot show one', () => 
   expect(templateSchema.safeParse(template).success).toBe(false);
 });
 
+test('a volume with the largest depth that can be typed is a valid record', () => {
+  const markup = drawMarkup(BUILT_IN_TOOLS.volume, POINTS, {
+    properties: {depth: 1e8, depthUnit: 'mm'},
+  });
+
+  expect(markupFieldsSchema.safeParse(markup).success).toBe(true);
+});
+
 test('the draft of an area with two vertices is the length of its first side', () => {
   expect(
     createDraftFields(BUILT_IN_TOOLS.area, [0, 0, 90, 0], context),
