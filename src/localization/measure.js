@@ -18,9 +18,7 @@ export const measureText = {
   start: 'Start',
   startMeasuring: 'Start measuring',
   scaleSet: (label, pageCount) =>
-    pageCount === 1
-      ? `Scale set to ${label}`
-      : `Scale set to ${label} on ${pageCount} sheets`,
+    `Scale set to ${label} on ${formatCount(pageCount, 'sheet')}`,
 
   calibrate: 'Calibrate',
   drawKnownLength: 'Draw a known length',

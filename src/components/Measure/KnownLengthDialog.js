@@ -4,9 +4,8 @@ import {createPageChoiceSchema} from 'common/PageChooser/pageChoice';
 import {useActionForm} from 'hooks/useActionForm';
 import {measureText} from 'localization/measure';
 import {
-  changeLengthUnit,
   createLineCalibration,
-  inheritDisplayUnits,
+  inheritOtherUnits,
 } from 'markup/measurement/calibration';
 import {BUILT_IN_TOOLS} from 'markup/tools';
 import {
@@ -54,10 +53,7 @@ export default function KnownLengthDialog({documentId, page, lengthPoints}) {
     async onSubmit(values) {
       const scale = createCalibration(values.realLength, lengthPoints, page);
       await applyScale(
-        changeLengthUnit(
-          inheritDisplayUnits(scale, previousCalibration),
-          scale,
-        ),
+        inheritOtherUnits(scale, previousCalibration),
         listChosenPages(values, pages, page),
       );
       await dispatch(endLineCalibration(BUILT_IN_TOOLS.length));

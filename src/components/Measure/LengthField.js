@@ -5,6 +5,7 @@ import TextField from 'common/TextField';
 import {measureText} from 'localization/measure';
 import {spacing} from 'theme';
 import {
+  changeInputFormat,
   formatParsedLength,
   getFormat,
   isImperialFormat,
@@ -47,7 +48,9 @@ export default function LengthField({control, name, label, ...textFieldProps}) {
         label={measureText.unitOf(label)}
         options={LENGTH_FORMAT_OPTIONS}
         value={length.error ? format : getFormat(length)}
-        onChange={nextFormat => field.onChange({text, format: nextFormat})}
+        onChange={nextFormat =>
+          field.onChange(changeInputFormat(text, nextFormat))
+        }
       />
     </View>
   );

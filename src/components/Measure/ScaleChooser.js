@@ -3,7 +3,10 @@ import {useDispatch, useSelector} from 'react-redux';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Button from 'common/Button';
 import {measureText} from 'localization/measure';
-import {inheritDisplayUnits} from 'markup/measurement/calibration';
+import {
+  inheritDisplayUnits,
+  inheritOtherUnits,
+} from 'markup/measurement/calibration';
 import {selectDefaultLengthFormat} from 'store/measure/selectors';
 import {startLineCalibration} from 'store/measure/thunks';
 import CustomScaleDialog from './CustomScaleDialog';
@@ -46,7 +49,7 @@ export default function ScaleChooser({
         <CustomScaleDialog
           page={page}
           format={format}
-          onApply={onChange}
+          onApply={scale => onChange(inheritOtherUnits(scale, calibration))}
           onClose={() => setIsCustomOpen(false)}
         />
       )}

@@ -9,7 +9,7 @@ import {
   isImperialUnit,
 } from 'markup/measurement/units';
 
-export const FEET_AND_INCHES = 'ft-in';
+const FEET_AND_INCHES = 'ft-in';
 
 // A value is echoed more precisely than it is displayed on the sheet, so that a typing error shows.
 const ECHO_DENOMINATOR = 64;
@@ -51,6 +51,22 @@ export function formatParsedLength({value, unit, isFractional}) {
   return isFractional
     ? formatFeetAndInches(convertUnit(value, unit, 'in'), ECHO_DENOMINATOR)
     : `${formatInputNumber(value)} ${unit}`;
+}
+
+/** A bare number takes the new format. A length that names another unit is converted to it. */
+export function changeInputFormat(text, format) {
+  const length = parseLengthInput({text, format});
+  if (length.error || getFormat(length) === format) {
+    return {text, format};
+  }
+  const {unit, isFractional} = parseFormat(format);
+  const value = convertUnit(length.value, length.unit, unit);
+  return {
+    text: isFractional
+      ? formatParsedLength({value, unit, isFractional})
+      : formatInputNumber(value),
+    format,
+  };
 }
 
 export const lengthInputSchema = z

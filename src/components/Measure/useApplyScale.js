@@ -3,7 +3,7 @@ import {showToast} from 'common/Toast';
 import {measureText} from 'localization/measure';
 import {calibratePages} from 'store/measure/thunks';
 
-/** Returns a function that gives `pages` the scale that `calibration` has on `sourcePage`, and says so. */
+/** Returns a function that gives `pages` the scale that `calibration` has on `sourcePage`. */
 export function useApplyScale(documentId, sourcePage) {
   const dispatch = useDispatch();
   return async (calibration, pages) => {
@@ -11,6 +11,9 @@ export function useApplyScale(documentId, sourcePage) {
     await dispatch(
       calibratePages(documentId, calibration, sourcePage, pageIds),
     );
-    showToast({text: measureText.scaleSet(calibration.label, pages.length)});
+    // The scale of `sourcePage` is already on screen.
+    if (pageIds.some(id => id !== sourcePage.id)) {
+      showToast({text: measureText.scaleSet(calibration.label, pages.length)});
+    }
   };
 }

@@ -125,3 +125,11 @@ export function inheritDisplayUnits(calibration, previous) {
   const {realPerPoint, label} = changeLengthUnit(calibration, previous);
   return {...previous, realPerPoint, label};
 }
+
+/** As inheritDisplayUnits, but lengths stay in the unit in which the new scale was typed. */
+export function inheritOtherUnits(calibration, previous) {
+  return changeLengthUnit(
+    inheritDisplayUnits(calibration, previous),
+    calibration,
+  );
+}

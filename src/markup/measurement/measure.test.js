@@ -18,6 +18,7 @@ import {
   createLineCalibration,
   createRatioCalibration,
   inheritDisplayUnits,
+  inheritOtherUnits,
   transferCalibration,
 } from './calibration';
 import {
@@ -114,6 +115,20 @@ test('a new scale keeps the units that the sheet was shown in', () => {
   expect(formatMeasurement(draw('length', traceLine(100)), calibration)).toBe(
     '3527.78 mm',
   );
+});
+
+test('a typed scale has its own length unit and keeps the sheet’s area unit', () => {
+  const previous = {...calibrate('1:50'), areaUnit: 'cm'};
+  const typedScale = createRatioCalibration(
+    {ratio: 75, unit: 'mm'},
+    LETTER_PAGE,
+  );
+
+  expect(inheritOtherUnits(typedScale, previous)).toMatchObject({
+    label: '1:75',
+    unit: 'mm',
+    areaUnit: 'cm',
+  });
 });
 
 test('every architectural ratio is 12 divided by the inches in its label', () => {

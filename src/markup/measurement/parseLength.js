@@ -1,4 +1,9 @@
-import {convertUnit, INCHES_PER_FOOT, LENGTH_UNITS} from './units';
+import {
+  convertUnit,
+  INCHES_PER_FOOT,
+  isImperialUnit,
+  LENGTH_UNITS,
+} from './units';
 
 // Real use stays far below this: 100 km.
 const MAX_MILLIMETERS = 1e8;
@@ -76,13 +81,16 @@ function matchLength(text, {unit, isFractional, decimalSeparator}) {
   for (const [typedUnit, pattern] of NUMBER_WITH_UNIT) {
     const match = text.match(pattern);
     if (match) {
-      const isFeetMark = text.endsWith("'");
-      const keepsFractions = isFractional && typedUnit === 'ft';
-      return {
-        value: parse(match[1]),
-        unit: typedUnit,
-        isFractional: isFeetMark || keepsFractions,
-      };
+      const value = parse(match[1]);
+      const isFeetAndInches =
+        text.endsWith("'") || (isFractional && isImperialUnit(typedUnit));
+      return isFeetAndInches
+        ? {
+            value: convertUnit(value, typedUnit, 'ft'),
+            unit: 'ft',
+            isFractional: true,
+          }
+        : {value, unit: typedUnit, isFractional: false};
     }
   }
   const match =
@@ -107,8 +115,8 @@ export function getDecimalSeparator(locale) {
 
 /**
  * Reads a length as people type it. A bare number is in `unit`. Returns
- * {value, unit, isFractional} in the typed unit, or {error} with one of 'empty', 'notPositive',
- * 'unreadable', 'tooManyInches' and 'tooLarge'.
+ * {value, unit, isFractional} in the typed unit (feet, for feet and inches), or {error} with one of
+ * 'empty', 'notPositive', 'unreadable', 'tooManyInches' and 'tooLarge'.
  */
 export function parseLength(
   input,

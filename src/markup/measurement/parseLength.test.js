@@ -94,6 +94,12 @@ test.each([
   expect(parseMillimeters('12', options)).toBeCloseTo(millimeters, 6);
 });
 
+test('inches alone stay in feet and inches in that mode', () => {
+  const length = parseLength('36"', FEET_AND_INCHES);
+
+  expect(formatLength(length.value, length)).toBe(`3'-0"`);
+});
+
 test('reads 12-6 as feet and inches only in that mode', () => {
   expect(parseMillimeters('12-6', FEET_AND_INCHES)).toBeCloseTo(3810, 6);
   expect(parseLength('12-6', METERS)).toEqual({error: 'unreadable'});
