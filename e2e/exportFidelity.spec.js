@@ -29,6 +29,8 @@ const PIXEL_RATIO = 2;
 // One screen point: a screenshot starts on a whole point, and each renderer snaps baselines in its own way.
 const MAX_OFFSET_PIXELS = PIXEL_RATIO;
 const MAX_COLOR_DIFFERENCE = 24;
+// A stroke under two pixels wide is never fully covered, and each renderer estimates its coverage differently.
+const MAX_COVERAGE_DIFFERENCE = 0.4;
 const MAX_DIFFERING_FRACTION = 0.01;
 const TILE_PIXELS = 200;
 
@@ -101,10 +103,9 @@ function isInRange(pixel, image, x, y) {
         maximum = Math.max(maximum, neighbor);
       }
     }
-    return (
-      value >= minimum - MAX_COLOR_DIFFERENCE &&
-      value <= maximum + MAX_COLOR_DIFFERENCE
-    );
+    const tolerance =
+      MAX_COLOR_DIFFERENCE + (maximum - minimum) * MAX_COVERAGE_DIFFERENCE;
+    return value >= minimum - tolerance && value <= maximum + tolerance;
   });
 }
 
