@@ -11,6 +11,9 @@ const REPLACEMENTS = {
 };
 const DIGIT_RUN = /0*(\d+)/g;
 
+/** Two file or directory names collide when their folded forms are equal. */
+export const foldName = name => name.normalize('NFC').toLowerCase();
+
 /** Removes case, accents, typographic quotes and compatibility forms, so that "cafe" finds "Café". */
 export function foldText(text) {
   const plainText = NON_ASCII.test(text)

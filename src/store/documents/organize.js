@@ -1,3 +1,4 @@
+import {foldName} from 'localization/collation';
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
@@ -13,8 +14,6 @@ import {
 import {selectDirectoriesById, selectDirectory} from './selectors';
 import {directoryRemoved, documentRemoved} from './slice';
 import {saveDirectory, updateDocument} from './thunks';
-
-const normalizeName = name => name.normalize('NFC').toLowerCase();
 
 function assertDirectoryExists(state, directoryId) {
   if (directoryId !== null && !selectDirectory(state, directoryId)) {
@@ -38,9 +37,7 @@ const saveValidDirectory = directory => async (dispatch, getState) => {
   }
   if (
     selectChildDirectories(state, parentId).some(
-      sibling =>
-        sibling.id !== id &&
-        normalizeName(sibling.name) === normalizeName(name),
+      sibling => sibling.id !== id && foldName(sibling.name) === foldName(name),
     )
   ) {
     throw new AppError(

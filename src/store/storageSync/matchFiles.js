@@ -1,4 +1,4 @@
-import {foldName} from './names';
+import {foldName} from 'localization/collation';
 
 // A provider gives a new id to a file that was deleted and saved again, as CAD exports do.
 const MATCH_KEYS = [

@@ -1,6 +1,6 @@
-const MAX_STEM_LENGTH = 120;
+import {foldName} from 'localization/collation';
 
-export const foldName = name => name.normalize('NFC').toLowerCase();
+const MAX_STEM_LENGTH = 120;
 
 /** Replaces the characters that one of the providers, or Windows, forbids in a file name. */
 export function getFileName(documentName) {
