@@ -40,13 +40,19 @@ export const DEFAULT_STYLE = {
   size: 36,
 };
 
-// Pages up to this long (18 in) use style values as they are.
-const REFERENCE_PAGE_LENGTH = 1296;
+// Pages of this length in user space units (8.5 to 18 in) use style values as they are.
+const MIN_UNSCALED_PAGE_LENGTH = 612;
+const MAX_UNSCALED_PAGE_LENGTH = 1296;
+const SHEET_SCALE_STEP = 0.25;
 
-/** Returns the factor, in steps of 0.25, that keeps a tool legible when the whole page is on screen. */
+/** Returns the factor that keeps a tool in proportion when the whole page is on screen. */
 export function calculateSheetScale({box}) {
   const pageLength = Math.max(box[2] - box[0], box[3] - box[1]);
-  return Math.max(1, Math.round((pageLength / REFERENCE_PAGE_LENGTH) * 4) / 4);
+  const scale =
+    pageLength < MIN_UNSCALED_PAGE_LENGTH
+      ? pageLength / MIN_UNSCALED_PAGE_LENGTH
+      : Math.max(1, pageLength / MAX_UNSCALED_PAGE_LENGTH);
+  return Math.max(1, Math.round(scale / SHEET_SCALE_STEP)) * SHEET_SCALE_STEP;
 }
 
 export function getSheetScale(markup) {

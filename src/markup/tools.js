@@ -1,7 +1,7 @@
 // A tool is {id, label, template}; its template is {type, style, properties, subject, comment}.
 import {markupText} from 'localization/markup';
 import {normalizeDegrees} from './geometry/frame';
-import {keepOnPage} from './keepOnPage';
+import {keepOnPage, keepTextOnPage} from './keepOnPage';
 import {getStyleOptions} from './markupTypes';
 import {isMeasurementType} from './measurement/measure';
 import {
@@ -141,6 +141,9 @@ export function createMarkupFields(tool, points, context) {
     subject,
     comment,
   };
+  if (isTextTool(tool)) {
+    return keepTextOnPage(fields, context.page);
+  }
   return getToolGesture(tool) === 'tap'
     ? keepOnPage(fields, context.page)
     : fields;

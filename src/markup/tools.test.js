@@ -4,7 +4,7 @@ import {
   LETTER_PAGE,
   SAMPLE_TOOLS,
 } from '../../test/markupFixtures';
-import {getMarkupBounds, getPrimitives} from './markupTypes';
+import {getMarkupBounds, getPrimitives, getTextFrame} from './markupTypes';
 import {markupFieldsSchema, templateSchema} from './schemas';
 import {getDrawnStyle} from './style';
 import {
@@ -78,6 +78,23 @@ test('text on a 36 x 24 in sheet is twice the size that it has on a letter page'
     getDrawnStyle(drawMarkup(text, [9, 9], {page})).fontSize;
 
   expect([LETTER_PAGE, ARCH_D_PAGE].map(getFontSize)).toEqual([14, 28]);
+});
+
+test('text on a page cropped to 4 x 2 in is half the size that it has on a letter page', () => {
+  const page = {...LETTER_PAGE, box: [0, 0, 288, 144]};
+
+  expect(getDrawnStyle(drawMarkup(text, [9, 99], {page})).fontSize).toBe(7);
+});
+
+test.each([
+  ['tapped at the right edge', [600, 780]],
+  ['dragged towards the left edge', [200, 400, 150, 400]],
+])('the box of a callout %s leaves its tip uncovered', (_, points) => {
+  const {x, width} = getTextFrame(
+    drawMarkup(callout, points, {comment: 'Check sill'}),
+  );
+
+  expect(x + width).toBeLessThan(points[0]);
 });
 
 test('a cloud with a note shows its comment', () => {

@@ -1,6 +1,6 @@
 // The geometry is the outline's vertices: four corners when `properties.isRectangular`.
 // With `properties.hasNote`, the comment is shown in a box beside the cloud.
-import {calculateBounds, getBoundsCorners} from '../geometry/bounds';
+import {getBoundsCorners} from '../geometry/bounds';
 import {
   calculateDirection,
   getFrameCorners,
@@ -14,19 +14,14 @@ import {
   getVertices,
   interpolatePoint,
 } from '../geometry/polyline';
-import {
-  convertBoundsToDisplay,
-  convertToUser,
-  getDisplaySize,
-} from '../pageSpace';
 import {createPathPrimitive, getShapePaint} from '../primitives';
-import {getDrawnStyle, WHITE} from '../style';
-import {drawTextBox, getTextBoxFrame, layoutTextBox} from '../text/textBox';
+import {WHITE} from '../style';
+import {drawTextBox, getTextBoxFrame} from '../text/textBox';
 import {createDraggedBounds, getBoxHandles} from './boxTypes';
 import {drawOpenLine} from './lineEnds';
 import {
   calculateLeader,
-  createNoteProperties,
+  createAdjacentNoteProperties,
   getNoteHandles,
   isNoteHandle,
   layoutNoteBox,
@@ -102,21 +97,6 @@ function drawNote(markup, cloudPath, style) {
   ];
 }
 
-/** Puts the note above the cloud's top right corner, or its top left one near the page's right edge. */
-function createCloudNoteProperties(geometry, template, page) {
-  const [left, top, right] = convertBoundsToDisplay(
-    page,
-    calculateBounds(geometry),
-  );
-  const gap = getDrawnStyle(template).fontSize * 3;
-  const {maxWidth} = layoutTextBox(template, geometry, page.rotation);
-  const rightSpace = getDisplaySize(page).width - right;
-  const isLeftward = rightSpace < gap + maxWidth && left > rightSpace;
-  const x = isLeftward ? left - gap : right + gap;
-  const point = convertToUser(page, x, top - gap);
-  return createNoteProperties(template, point, isLeftward, page);
-}
-
 function createGeometry(points, template, context) {
   if (!template.properties.isRectangular) {
     return polygonType.create(points).geometry;
@@ -156,7 +136,7 @@ export const cloudType = {
     const geometry = createGeometry(points, template, context);
     const properties =
       template.properties.hasNote && geometry.length > 0
-        ? createCloudNoteProperties(geometry, template, context.page)
+        ? createAdjacentNoteProperties(template, geometry, context.page)
         : {};
     return {geometry, properties};
   },

@@ -1,13 +1,18 @@
 // The text box that a callout or a cloud points from. `properties.notePosition` is its top left
 // corner, or its top right one when `properties.isNoteLeftward`; `textRotation` is its rotation.
-import {isPointInBounds} from '../geometry/bounds';
+import {calculateBounds, isPointInBounds} from '../geometry/bounds';
 import {getFrameMatrix, resizeFrame} from '../geometry/frame';
 import {
   invertMatrix,
   transformCoordinates,
   transformPoint,
 } from '../geometry/matrix';
-import {convertToDisplay, convertToUser, getDisplaySize} from '../pageSpace';
+import {
+  convertBoundsToDisplay,
+  convertToDisplay,
+  convertToUser,
+  getDisplaySize,
+} from '../pageSpace';
 import {getSheetScale} from '../style';
 import {
   getTextBoxFrame,
@@ -16,6 +21,9 @@ import {
 } from '../text/textBox';
 import {withProperties} from '../transform';
 import {createHandle, createResizeHandle} from './handles';
+
+// A multiple of the font size, on both axes.
+const NOTE_GAP = 3;
 
 export function layoutNoteBox(markup) {
   const {notePosition, isNoteLeftward, textRotation = 0} = markup.properties;
@@ -27,22 +35,30 @@ export function layoutNoteBox(markup) {
   return {...box, x, y};
 }
 
-/** Returns the properties of a new note box that extends left or right from `point` and stays on the page. */
+/** Returns the properties of a new note box that extends left or right from `point`. */
 export function createNoteProperties(template, point, isLeftward, page) {
-  const box = layoutTextBox(template, point, page.rotation);
-  const pageSize = getDisplaySize(page);
+  const {height} = layoutTextBox(template, point, page.rotation);
   const [x, y] = convertToDisplay(page, ...point);
-  const clamp = (value, max) => Math.max(0, Math.min(value, max));
-  const offsetX = isLeftward ? box.maxWidth : 0;
   return {
     textRotation: page.rotation,
     isNoteLeftward: isLeftward,
-    notePosition: convertToUser(
-      page,
-      clamp(x - offsetX, pageSize.width - box.maxWidth) + offsetX,
-      clamp(y - box.height / 2, pageSize.height - box.height),
-    ),
+    notePosition: convertToUser(page, x, y - height / 2),
   };
+}
+
+/** Puts the note above the top right corner of `geometry`, or above its top left one near the page's right edge. */
+export function createAdjacentNoteProperties(template, geometry, page) {
+  const [left, top, right] = convertBoundsToDisplay(
+    page,
+    calculateBounds(geometry),
+  );
+  const {fontSize, maxWidth} = layoutTextBox(template, geometry, page.rotation);
+  const gap = fontSize * NOTE_GAP;
+  const rightSpace = getDisplaySize(page).width - right;
+  const isLeftward = rightSpace < gap + maxWidth && left > rightSpace;
+  const x = isLeftward ? left - gap : right + gap;
+  const point = convertToUser(page, x, top - gap);
+  return createNoteProperties(template, point, isLeftward, page);
 }
 
 /** Returns the leader's tip, knee and box end, or null when the box covers `tip`. */

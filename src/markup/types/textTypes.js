@@ -1,5 +1,4 @@
-import {convertToDisplay, convertToUser} from '../pageSpace';
-import {getDrawnStyle} from '../style';
+import {convertToDisplay} from '../pageSpace';
 import {drawTextBox, getTextBoxFrame, layoutTextBox} from '../text/textBox';
 import {addRotation, rotateGeometry, withProperties} from '../transform';
 import {isTap} from './boxTypes';
@@ -12,6 +11,7 @@ import {
 import {drawOpenLine} from './lineEnds';
 import {
   calculateLeader,
+  createAdjacentNoteProperties,
   createNoteProperties,
   getNoteHandles,
   isNoteHandle,
@@ -29,9 +29,6 @@ const TEXT_OPTIONS = [
   'width',
   'opacity',
 ];
-
-// Distance of a tapped callout's box from its tip, on both axes, in multiples of the font size.
-const DEFAULT_LEADER_LENGTH = 4;
 
 function layoutText(markup) {
   return layoutTextBox(
@@ -80,15 +77,14 @@ export const calloutType = {
   create(points, template, context) {
     const {page} = context;
     const tip = points.slice(0, 2);
-    const [tipX, tipY] = convertToDisplay(page, ...tip);
-    const offset = getDrawnStyle(template).fontSize * DEFAULT_LEADER_LENGTH;
-    const end = isTap(points, context)
-      ? convertToUser(page, tipX + offset, tipY - offset)
-      : points.slice(-2);
-    const isLeftward = convertToDisplay(page, ...end)[0] < tipX;
+    const end = points.slice(-2);
+    const isLeftward =
+      convertToDisplay(page, ...end)[0] < convertToDisplay(page, ...tip)[0];
     return {
       geometry: tip,
-      properties: createNoteProperties(template, end, isLeftward, page),
+      properties: isTap(points, context)
+        ? createAdjacentNoteProperties(template, tip, page)
+        : createNoteProperties(template, end, isLeftward, page),
     };
   },
   draw(markup, style) {
