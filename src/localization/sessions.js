@@ -53,7 +53,7 @@ export const sessionsText = {
   endDate: 'Last day',
   endDateInvalid: `Choose today or a day within the next ${MAX_SESSION_DAYS - 1} days.`,
   project: 'Project',
-  newProject: 'New project, named after the session',
+  newProject: 'New project',
   documents: 'Documents',
   chooseDocuments: 'Choose at least one document.',
   tooManyDocuments: `Choose up to ${MAX_SESSION_FILES} documents.`,

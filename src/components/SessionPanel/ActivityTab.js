@@ -50,5 +50,5 @@ export default function ActivityTab({documentId}) {
 }
 
 const styles = StyleSheet.create({
-  list: {marginHorizontal: -spacing.md},
+  list: {marginHorizontal: -spacing.sm},
 });

@@ -65,5 +65,5 @@ export default function PeopleTab({session}) {
 }
 
 const styles = StyleSheet.create({
-  list: {marginHorizontal: -spacing.md},
+  list: {marginHorizontal: -spacing.sm},
 });

@@ -19,7 +19,9 @@ export default function SessionReady({session}) {
 
   return (
     <Card style={styles.card}>
-      <IconTile icon={Radio} tone="success" size={64} style={styles.icon} />
+      <View style={styles.icon}>
+        <IconTile icon={Radio} tone="success" size={64} />
+      </View>
       <View>
         <Text role="heading" variant="heading" align="center">
           {sessionsText.readyTitle}
