@@ -9,11 +9,11 @@ const {
 } = require('./support/account');
 const {createDirectory, getEntry} = require('./support/documents');
 const {expect, test} = require('./support/fixtures');
+const {setOnline} = require('./support/network');
 
 const getDocumentsHeading = page =>
   page.getByRole('heading', {name: 'Documents'});
-const setOffline = page =>
-  page.evaluate(() => window.keelmarkPreview.setOnline(false));
+const setOffline = page => setOnline(page, false);
 
 /** Resolves the link that the Auth emulator would have mailed to `email`. */
 async function fetchMailedLink(email, requestType) {

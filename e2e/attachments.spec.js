@@ -18,7 +18,6 @@ import {
   openAddMenu,
   pickFromMenu,
   readColorName,
-  setOnline,
   takePhoto,
 } from './support/media';
 import {dragItemBefore, getButton} from './support/tools';
@@ -29,6 +28,7 @@ import {
   tapSheet,
   waitForSheet,
 } from './support/viewer';
+import {setOnline} from './support/network';
 
 const SMALL_SIZE = {width: 80, height: 60};
 

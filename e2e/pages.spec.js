@@ -23,6 +23,7 @@ import {
   openInViewer,
   waitForSheet,
 } from './support/viewer';
+import {setOnline} from './support/network';
 
 const createThreeSheets = () =>
   createSampleDrawings({sheetNumbers: ['A101', 'A102', 'A201']});
@@ -167,7 +168,7 @@ test('a bookmark added offline leads to its page after a restart', async ({
   account,
 }) => {
   await openInViewer(page, account, await createNumberedPages(3));
-  await page.evaluate(() => window.keelmarkPreview.setOnline(false));
+  await setOnline(page, false);
   await getButton(page, 'Next page').click();
   await openBookmarks(page);
   await addBookmark(page, 'Stair detail');

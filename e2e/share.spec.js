@@ -5,6 +5,7 @@ import {expect, test} from './support/fixtures';
 import {openList, toggleFilter} from './support/markupsList';
 import {getDialog, openExportDialog, receiveExport} from './support/share';
 import {openInViewer} from './support/viewer';
+import {setOnline} from './support/network';
 
 const countPages = bytes => extractText(bytes).split('\f').length - 1;
 
@@ -64,7 +65,7 @@ test('says that storage is full, and shares once there is space', async ({
 });
 
 test('makes a report of the filtered rows while offline', async ({page}) => {
-  await page.evaluate(() => window.keelmarkPreview.setOnline(false));
+  await setOnline(page, false);
   await openList(page);
   await toggleFilter(page, 'Status', 'Accepted');
   await openExportDialog(page, 'Report');

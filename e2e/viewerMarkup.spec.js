@@ -16,6 +16,7 @@ import {
   waitForSheet,
   waitUntilSaved,
 } from './support/viewer';
+import {setOnline} from './support/network';
 
 const BLANK_POINT = [60, 1100];
 
@@ -90,7 +91,7 @@ test('each first tool draws a markup that survives an offline restart and is sha
   await typeOnSheet(page, 'Verify on site');
   await waitUntilSaved(page);
 
-  await page.evaluate(() => window.keelmarkPreview.setOnline(false));
+  await setOnline(page, false);
   await page.reload();
   await openDocument(page, 'Plans');
   await waitForSheet(page);

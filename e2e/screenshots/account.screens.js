@@ -1,5 +1,6 @@
 const {openSection, signIn, submitSignIn} = require('../support/account');
 const {expect, test} = require('../support/fixtures');
+const {setOnline} = require('../support/network');
 
 test('sign-in forms', async ({page, capture}) => {
   await page.goto('/');
@@ -28,7 +29,7 @@ test('account', async ({page, account, capture}) => {
   await expect(page.getByRole('button', {name: 'Save profile'})).toBeVisible();
   await capture('account');
 
-  await page.evaluate(() => window.keelmarkPreview.setOnline(false));
+  await setOnline(page, false);
   await page.getByRole('button', {name: 'Sign out'}).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('account-offline-sign-out');

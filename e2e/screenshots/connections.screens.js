@@ -7,7 +7,6 @@ const {
   connectAccount,
   createConflict,
   getConnectionCard,
-  setOnline,
   submitWebdavLogin,
   syncEntries,
   syncPlan,
@@ -15,6 +14,7 @@ const {
 } = require('../support/connections');
 const {chooseEntryAction} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
+const {setOnline} = require('../support/network');
 
 const LONG_NAME =
   'Door and finish schedules, issued for construction, revision 14.pdf';

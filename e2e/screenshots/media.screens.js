@@ -14,7 +14,6 @@ import {
   getTile,
   openAddMenu,
   pickFromMenu,
-  setOnline,
 } from '../support/media';
 import {getButton} from '../support/tools';
 import {dragFinger} from '../support/touch';
@@ -26,6 +25,7 @@ import {
   typeOnSheet,
   waitForSheet,
 } from '../support/viewer';
+import {setOnline} from '../support/network';
 
 const createPlan = () => createSampleDrawings({sheetNumbers: ['A101']});
 const createPhotos = count =>

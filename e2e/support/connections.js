@@ -12,6 +12,7 @@ const {
   waitForSheet,
   waitUntilSaved,
 } = require('./viewer');
+const {setOnline} = require('./network');
 
 const PLAN_PATH = 'Issued sets/Plan.pdf';
 
@@ -63,9 +64,6 @@ async function syncEntries(page, names) {
   }
   await page.getByRole('button', {name: 'Sync', exact: true}).click();
 }
-
-const setOnline = (page, isOnline) =>
-  page.evaluate(value => window.keelmarkPreview.setOnline(value), isOnline);
 
 function waitForDocumentState(page, name, stateLabel) {
   return expect(
@@ -130,7 +128,6 @@ module.exports = {
   drawRectangle,
   getConnectionCard,
   openSyncedDirectory,
-  setOnline,
   submitWebdavLogin,
   syncEntries,
   syncPlan,

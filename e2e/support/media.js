@@ -83,13 +83,6 @@ async function drawSelectedMarkup(page) {
   }
 }
 
-function setOnline(page, isOnline) {
-  return page.evaluate(
-    value => window.keelmarkPreview.setOnline(value),
-    isOnline,
-  );
-}
-
 /** Makes the browser refuse the camera, as it does after the user has denied it. */
 function denyCamera(page) {
   return page.evaluate(() => {
@@ -132,6 +125,5 @@ module.exports = {
   pickFromMenu,
   pressShutter,
   readColorName,
-  setOnline,
   takePhoto,
 };
