@@ -1,7 +1,6 @@
 import {beginIncrementalUpdate} from '../export/incrementalUpdate';
 import {saveChanges} from '../export/saveChanges';
 import {loadPdf} from '../pdfLib/loadPdf';
-import {closeDocument} from '../pdfium/documentCache';
 import {writeOutline} from './writeOutline';
 
 /** Writes a copy of `source` with `outline`, as `writeOutline` defines it. Only the changes cross the bridge. */
@@ -14,5 +13,4 @@ export async function editOutline({source, outline, outputPath}, host) {
   const pageReferences = pdfDocument.getPages().map(page => page.ref);
   const modifiedObjects = writeOutline(pdfDocument, outline, pageReferences);
   await saveChanges(pdf, {source, outputPath, update, modifiedObjects}, host);
-  closeDocument({}, host);
 }

@@ -3,7 +3,6 @@ import {writeOutline} from '../outline/writeOutline';
 import {loadPdf} from '../pdfLib/loadPdf';
 import {getDictionaries} from '../pdfLib/readObjects';
 import {writePdf} from '../pdfLib/savePdf';
-import {closeDocument} from '../pdfium/documentCache';
 import {arrangePages} from './arrangePages';
 import {copyPages} from './copyPages';
 import {readPageLabels} from './pageLabels';
@@ -73,5 +72,4 @@ export async function editPages(
       WRITE_PROGRESS_START + fraction * (1 - WRITE_PROGRESS_START),
     ),
   );
-  closeDocument({}, host);
 }

@@ -1,17 +1,9 @@
 import {loadPdfium} from './loadPdfium';
 import {PdfiumDocument} from './PdfiumDocument';
 
-function evictDocument(host) {
+export function closeDocument(_params, host) {
   host.state.openDocument?.document.close();
   host.state.openDocument = null;
-}
-
-/** Closes the open document and frees its bytes, so nothing that was parsed from them may be in use. */
-export function closeDocument(_params, host) {
-  const buffer = host.state.openDocument?.document.bytes.buffer;
-  evictDocument(host);
-  // The garbage collector would keep them until after the next file has been read. iOS has `transfer` from 17.4.
-  buffer?.transfer?.(0);
 }
 
 /**
@@ -23,7 +15,9 @@ export async function openDocument({path, password}, host) {
   if (cached?.path === path && cached.password === (password ?? '')) {
     return cached.document;
   }
-  evictDocument(host);
+  // A queued request for a file that has since been replaced fails here, and leaves the current one open.
+  await host.getFileSize(path);
+  closeDocument({}, host);
   const [pdfium, bytes] = await Promise.all([
     loadPdfium(host),
     host.readFile(path),

@@ -13,8 +13,11 @@ export function createFileAccess({callApp, readUrl}) {
     return bytes;
   }
 
+  const getFileSize = path => callApp('getFileSize', {path});
+
   async function readFile(path) {
-    const {url, sizeBytes} = await callApp('describeFile', {path});
+    const sizeBytes = await getFileSize(path);
+    const url = await callApp('getFileUrl', {path});
     const bytes = url ? await readUrl(url) : null;
     // A WebView that denies access may report success with an empty body.
     return bytes?.length === sizeBytes ? bytes : readChunks(path, sizeBytes);
@@ -56,5 +59,13 @@ export function createFileAccess({callApp, readUrl}) {
 
   const copyFile = (from, to) => callApp('copyFile', {from, to});
 
-  return {readFile, readAsset, appendFile, writeFile, writeBase64, copyFile};
+  return {
+    getFileSize,
+    readFile,
+    readAsset,
+    appendFile,
+    writeFile,
+    writeBase64,
+    copyFile,
+  };
 }

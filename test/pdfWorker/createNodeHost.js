@@ -23,6 +23,13 @@ export function encodeImage({pixels, width, height}) {
 /** Returns a host for calling worker handlers directly. `host.files` maps each path to its bytes. */
 export function createNodeHost(initialFiles = {}) {
   const files = new Map(Object.entries(initialFiles));
+  function getFile(path) {
+    if (!files.has(path)) {
+      throw new AppError('notFound', `No file at ${path}`);
+    }
+    return files.get(path);
+  }
+
   return {
     files,
     state: {},
@@ -33,12 +40,8 @@ export function createNodeHost(initialFiles = {}) {
     async copyFile(from, to) {
       files.set(to, files.get(from));
     },
-    async readFile(path) {
-      if (!files.has(path)) {
-        throw new AppError('notFound', `No file at ${path}`);
-      }
-      return new Uint8Array(files.get(path));
-    },
+    getFileSize: async path => getFile(path).length,
+    readFile: async path => new Uint8Array(getFile(path)),
     async writeFile(path, bytes) {
       files.set(path, bytes);
     },

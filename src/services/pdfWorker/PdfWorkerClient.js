@@ -18,6 +18,7 @@ export class PdfWorkerClient {
     this.instanceCount = 0;
     this.isAppActive = true;
     this.backgroundStartTime = 0;
+    this.suspensionCount = 0;
     this.startInstance({isPageInline: false});
   }
 
@@ -31,6 +32,7 @@ export class PdfWorkerClient {
 
   /**
    * Runs a handler of pdf-worker/handlers.js. A request with the same `replaceKey` cancels the previous one.
+   * With `restartsWorker`, the page is replaced afterwards: the only certain way to free its memory.
    * Rejects with the handler's AppError, or `cancelled`, `workerFailed` or `workerUnavailable`.
    */
   request(method, params, options = {}) {
@@ -40,6 +42,7 @@ export class PdfWorkerClient {
       signal,
       onProgress,
       replaceKey,
+      restartsWorker = false,
     } = options;
     const request = {
       method,
@@ -48,6 +51,7 @@ export class PdfWorkerClient {
       timeoutMs,
       onProgress,
       replaceKey,
+      restartsWorker,
     };
     const cancelRequest = () => this.cancel(request);
     const promise = new Promise((resolve, reject) => {
@@ -75,6 +79,20 @@ export class PdfWorkerClient {
       request.priority = Math.min(request.priority, priority);
     }
     this.runNextRequest();
+  }
+
+  /**
+   * Keeps thumbnails, prefetches and indexing waiting while `task` runs. Between two of its requests they would
+   * make the worker read another file, and then the task's file again.
+   */
+  async suspendLowPriorityWork(task) {
+    this.suspensionCount += 1;
+    try {
+      return await task();
+    } finally {
+      this.suspensionCount -= 1;
+      this.runNextRequest();
+    }
   }
 
   /** Tries again after the worker could not start. */
@@ -181,6 +199,9 @@ export class PdfWorkerClient {
     const next = this.queue.reduce((best, request) =>
       request.priority < best.priority ? request : best,
     );
+    if (this.suspensionCount > 0 && next.priority > PRIORITIES.userAction) {
+      return;
+    }
     const delayMs =
       next.priority === PRIORITIES.background
         ? this.backgroundStartTime - performance.now()
@@ -201,6 +222,9 @@ export class PdfWorkerClient {
     this.runningRequest = request;
     try {
       request.resolve(await instance.run(request));
+      if (request.restartsWorker) {
+        instance.terminate(`Releasing the memory of ${request.method}`);
+      }
     } catch (error) {
       this.handleFailure(request, error);
     }

@@ -187,6 +187,19 @@ describe('recovery', () => {
     expect(await client.request('work', {})).toBe('done');
   });
 
+  test('starts with empty state after a request that restarts the worker', async () => {
+    const {client} = await startClient({
+      count: (params, {state}) => (state.count = (state.count ?? 0) + 1),
+    });
+
+    const counts = await Promise.all([
+      client.request('count', {}, {restartsWorker: true}),
+      client.request('count', {}),
+    ]);
+
+    expect(counts).toEqual([1, 1]);
+  });
+
   test('fails a request that crashes twice, and serves the next', async () => {
     const {client} = await startClient({trap});
 

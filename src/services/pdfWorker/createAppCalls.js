@@ -3,10 +3,8 @@ import {CHUNK_BASE64_LENGTH} from './protocol';
 /** What the worker may ask of the app. Base64 passes through undecoded, because Hermes is slow to decode it. */
 export function createAppCalls(fileSystem, bridge) {
   return {
-    async describeFile({path}) {
-      const sizeBytes = await fileSystem.getSize(path);
-      return {sizeBytes, url: await bridge.getFileUrl(path)};
-    },
+    getFileSize: ({path}) => fileSystem.getSize(path),
+    getFileUrl: ({path}) => bridge.getFileUrl(path),
     readChunk: ({path, position, length}) =>
       fileSystem.readBase64(path, {position, length}),
     writeChunk: ({path, base64}) => fileSystem.writeBase64(path, base64),

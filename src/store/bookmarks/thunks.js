@@ -18,14 +18,18 @@ const editOutline =
     dispatch(
       runPdfEdit(
         documentId,
-        async ({source, structure: stored, outputPath}) => {
+        async ({source, structure: stored, outputPath, restartsWorker}) => {
           const structure = {...stored, outline: transform(stored.outline)};
           const outline = createOutlineEntries(
             stored.outline,
             structure.outline,
             stored.pages,
           );
-          await pdfWorker.request('editOutline', {source, outline, outputPath});
+          await pdfWorker.request(
+            'editOutline',
+            {source, outline, outputPath},
+            {restartsWorker},
+          );
           const fields = {
             filePath: outputPath,
             sizeBytes: await fileSystem.getSize(outputPath),

@@ -214,13 +214,13 @@ export const savePageEdits =
     dispatch(
       runPdfEdit(
         documentId,
-        async ({source, structure: stored, outputPath}) => {
+        async ({source, structure: stored, outputPath, restartsWorker}) => {
           await dispatch(saveUnsavedRecords());
           const edits = dispatch(describeEdits(stored, stagedPages));
           await pdfWorker.request(
             'editPages',
             {...edits, source, outputPath},
-            {signal, onProgress},
+            {signal, onProgress, restartsWorker},
           );
 
           const newSource = {...source, path: outputPath};

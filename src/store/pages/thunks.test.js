@@ -9,7 +9,7 @@ import {
 } from 'pdf-lib';
 import {selectDocument} from 'store/documents/selectors';
 import {selectCustomColumns} from 'store/markupsList/customColumns';
-import {unlockPdf} from 'store/pdf/thunks';
+import {renderThumbnail, unlockPdf} from 'store/pdf/thunks';
 import {
   selectFieldValue,
   selectMarkups,
@@ -264,6 +264,20 @@ test('a deleted sheet leaves a resource dictionary that all pages share', async 
 
   expect(await readPageTexts(id)).toEqual(['Kept']);
   expect(await isTextInFile(await readStoredPdf(id), 'Secret')).toBe(false);
+});
+
+test('a save with thumbnails still queued reads the new file once', async () => {
+  const {id, pages} = await importDocument(createNavigationPdf());
+  const readFile = jest.spyOn(app.services.fileSystem, 'readBase64');
+
+  await Promise.all([
+    savePages(id, rotatePages(stage(id), [pages[0].id], 90)),
+    ...pages.map(page => app.store.dispatch(renderThumbnail(id, page.id))),
+  ]);
+
+  expect(
+    readFile.mock.calls.filter(([path]) => path.endsWith('.pdf')),
+  ).toHaveLength(1);
 });
 
 test('the last page cannot be deleted', () => {
