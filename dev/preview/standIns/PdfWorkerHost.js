@@ -1,11 +1,8 @@
 import {useEffect, useRef} from 'react';
 import page from '../../../pdf-worker/generated/page.json';
 import {indexedDbByteStore} from './indexedDbByteStore';
+import {assetUrls} from './workerAssetUrls';
 
-const assetUrls = import.meta.glob(
-  '../../../pdf-worker/generated/assets/*.json',
-  {query: '?url', import: 'default', eager: true},
-);
 const assetPromises = new Map();
 
 // What a WebView gives its page: the message bridge, and a URL for each file that it may read.
