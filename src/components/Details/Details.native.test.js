@@ -1,6 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 import {ServicesContext} from 'hooks/useServices';
+import {calculateBounds} from 'markup/geometry/bounds';
+import {getSelectionOutline} from 'markup/markupTypes';
 import {BUILT_IN_TOOLS} from 'markup/tools';
 import {userChanged} from 'store/account/slice';
 import {selectMarkups} from 'store/records/selectors';
@@ -136,4 +138,13 @@ test("a status on another author's markup records who set it", async () => {
     value: 'rejected',
     authorName: 'Architect',
   });
+});
+
+test('a text box that a longer comment would push off the page moves up', async () => {
+  await renderPanel([BUILT_IN_TOOLS.text]);
+
+  await typeText('Comment', 'OK\n'.repeat(9));
+
+  const [, bottom] = calculateBounds(getSelectionOutline(listMarkups()[0]));
+  expect(bottom).toBeCloseTo(TEST_PAGE.box[1]);
 });

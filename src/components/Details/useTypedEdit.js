@@ -1,4 +1,8 @@
+import {useSelector} from 'react-redux';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
+import {keepTextOnPage} from 'markup/keepOnPage';
+import {getTextFrame} from 'markup/markupTypes';
+import {selectPagesById} from 'store/records/selectors';
 import {updateMarkups} from 'store/records/thunks';
 
 /**
@@ -7,12 +11,26 @@ import {updateMarkups} from 'store/records/thunks';
  */
 export function useTypedEdit(documentId, markups) {
   const dispatchEdit = useEditDispatch();
+  const pagesById = useSelector(state => selectPagesById(state, documentId));
   const ids = markups.map(markup => markup.id);
+
+  function createPatch(markup, field, value) {
+    const patch = {id: markup.id, [field]: value};
+    if (field !== 'comment' || getTextFrame(markup) === null) {
+      return patch;
+    }
+    const {geometry, properties} = keepTextOnPage(
+      {...markup, ...patch},
+      pagesById.get(markup.pageId),
+    );
+    return {...patch, geometry, properties};
+  }
+
   return (field, value) =>
     dispatchEdit(
       updateMarkups(
         documentId,
-        ids.map(id => ({id, [field]: value})),
+        markups.map(markup => createPatch(markup, field, value)),
         {coalesceKey: `${field} ${ids.join(' ')}`},
       ),
     );
