@@ -29,6 +29,18 @@ async function runRead(path, read) {
   }
 }
 
+async function hasFreeSpace(sizeBytes) {
+  const {freeSpace} = await nativeFiles.getFSInfo();
+  return freeSpace >= sizeBytes + RESERVED_BYTES;
+}
+
+/** For libraries whose failed write cannot be told from another error. */
+export async function assertFreeSpace(sizeBytes) {
+  if (!(await hasFreeSpace(sizeBytes))) {
+    throw new AppError('storageFull', `No space left for ${sizeBytes} bytes`);
+  }
+}
+
 /** iOS reports every failed `writeFile` as ENOENT, so this also checks the free space. */
 async function runWrite(path, sizeBytes, write) {
   const absolutePath = getAbsolutePath(path);
@@ -38,8 +50,7 @@ async function runWrite(path, sizeBytes, write) {
     await nativeFiles.mkdir(directory, {NSURLIsExcludedFromBackupKey: true});
     await write(absolutePath);
   } catch (cause) {
-    const {freeSpace} = await nativeFiles.getFSInfo();
-    if (isOutOfSpaceError(cause) || freeSpace < sizeBytes + RESERVED_BYTES) {
+    if (isOutOfSpaceError(cause) || !(await hasFreeSpace(sizeBytes))) {
       throw new AppError('storageFull', `No space left to write ${path}`, {
         cause,
       });

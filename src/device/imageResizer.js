@@ -7,9 +7,10 @@ import {parse} from 'date-fns/parse';
 import {AppError} from 'services/errors';
 import {MAX_PHOTO_PIXELS} from 'services/media/limits';
 import {adoptCompressorOutput} from './adoptCompressorOutput';
-import {fileSystem} from './fileSystem';
+import {assertFreeSpace, fileSystem} from './fileSystem';
 
 const JPEG_QUALITY = 0.8;
+const MAX_BYTES_PER_PIXEL = 4;
 
 function parseCaptureTime(exif) {
   // iOS nests the tags by IFD; Android lists them flat.
@@ -34,6 +35,8 @@ async function resizeImage(sourcePath, {maxSize, extension}) {
   if (!(Math.min(width, height) * scale >= 1)) {
     throw new RangeError(`${width} x ${height} scales to less than one pixel`);
   }
+  // A failed write terminates the app on iOS, and returns no output on Android.
+  await assertFreeSpace(MAX_BYTES_PER_PIXEL * targetSize ** 2);
   const output = await ImageCompressor.compress(uri, {
     compressionMethod: 'manual',
     maxWidth: targetSize,

@@ -96,6 +96,13 @@ describe('imageResizer', () => {
     },
   );
 
+  test('does not call the compressor while storage is full', async () => {
+    deviceDisk.isFull = true;
+
+    await expectErrorCode(resize(), 'storageFull');
+    expect(compressor.Image.compress).not.toHaveBeenCalled();
+  });
+
   test('reports an image that cannot be decoded', async () => {
     jest
       .spyOn(Image, 'getSize')
@@ -109,13 +116,15 @@ describe('videoCompressor', () => {
   const compress = onProgress =>
     videoCompressor.compressVideo('source', {onProgress});
 
-  test('reads the duration and the first frame', async () => {
+  beforeEach(() => {
     const posterPath = writeTemporaryFile('frame');
     compressor.createVideoThumbnail.mockResolvedValue({
       path: isIos ? posterPath : `file://${posterPath}`,
     });
     compressor.getVideoMetaData.mockResolvedValue({duration: 18.4});
+  });
 
+  test('reads the duration and the first frame', async () => {
     const video = await videoCompressor.inspectVideo('source');
 
     expect(video.durationSeconds).toBe(18.4);
@@ -130,6 +139,25 @@ describe('videoCompressor', () => {
       videoCompressor.inspectVideo('source'),
       'unreadableMedia',
     );
+  });
+
+  test('does not blame the video for full storage', async () => {
+    deviceDisk.isFull = true;
+
+    await expectErrorCode(
+      videoCompressor.inspectVideo('source'),
+      'storageFull',
+    );
+  });
+
+  test('refuses an output that is shorter than its source', async () => {
+    const outputUri = pathToFileURL(writeTemporaryFile('cut short')).href;
+    compressor.Video.compress.mockResolvedValue(outputUri);
+    compressor.getVideoMetaData.mockImplementation(async uri => ({
+      duration: uri === outputUri ? 5 : 18.4,
+    }));
+
+    await expectErrorCode(compress(), 'compressionFailed');
   });
 
   test('compresses to 1280 pixels and reports progress', async () => {
