@@ -6,20 +6,23 @@ import {selectDocument} from 'store/documents/selectors';
 import {reportBackgroundError} from 'store/pdf/source';
 import {extractPageFile} from 'store/pdf/thunks';
 import {colors} from 'theme';
+import {isSameTransform} from '../camera/viewTransform';
 import Layer from '../layers/Layer';
 
 // Android loads the page once for each 256 px tile of this view.
 const LONG_SIDE = 512;
-// Mounting and unmounting the native view is costly, so flipping through pages skips it.
-const DWELL_MS = 4000;
+// Mounting and unmounting the native view is costly, so it waits for a pause.
+const IDLE_DELAY_MS = 4000;
 // Extracting a page parses the whole file, and a zoom would wait for that.
 const MAX_PREPARED_FILE_BYTES = 10_000_000;
 
 /** The paper, and on it the platform's own rendering, which shows wherever the worker's image is missing. */
-function PageLayer({documentId, pageId, pageSize, isNeededNow}) {
+function PageLayer({documentId, camera, isNeededNow}) {
+  const {page, pageSize, transform, live} = camera;
   const dispatch = useDispatch();
   const {PdfPageView} = useServices();
   const [file, setFile] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
   const shouldExtract = useSelector(
     state =>
@@ -28,22 +31,35 @@ function PageLayer({documentId, pageId, pageSize, isNeededNow}) {
   );
 
   useEffect(() => {
-    if (!shouldExtract) {
+    if (!shouldExtract || file) {
       return undefined;
     }
     const controller = new AbortController();
-    const timer = setTimeout(
-      () =>
-        dispatch(
-          extractPageFile(documentId, pageId, {signal: controller.signal}),
-        ).then(setFile, error => dispatch(reportBackgroundError(error))),
-      isNeededNow ? 0 : DWELL_MS,
-    );
+    const {signal} = controller;
+    function extractWhenIdle() {
+      // When the page comes to rest, this effect runs again.
+      if (isSameTransform(live.current.get(), transform)) {
+        dispatch(extractPageFile(documentId, page.id, {signal})).then(
+          setFile,
+          error => dispatch(reportBackgroundError(error)),
+        );
+      }
+    }
+    const timer = setTimeout(extractWhenIdle, isNeededNow ? 0 : IDLE_DELAY_MS);
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [dispatch, documentId, pageId, shouldExtract, isNeededNow]);
+  }, [
+    dispatch,
+    documentId,
+    page.id,
+    live,
+    transform,
+    file,
+    shouldExtract,
+    isNeededNow,
+  ]);
 
   const scale = LONG_SIDE / Math.max(pageSize.width, pageSize.height);
   const width = Math.max(1, Math.round(pageSize.width * scale));
@@ -55,12 +71,12 @@ function PageLayer({documentId, pageId, pageSize, isNeededNow}) {
       width={width}
       height={height}>
       <View style={styles.paper}>
-        {file && (
+        {file && !hasFailed && (
           <PdfPageView
             {...file}
             width={width}
             height={height}
-            onError={() => setFile(null)}
+            onError={() => setHasFailed(true)}
           />
         )}
       </View>

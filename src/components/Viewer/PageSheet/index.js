@@ -80,8 +80,7 @@ function PageSheet({documentId, page, size, visibleSize, onTouch}) {
       baseLayer={
         <PageLayer
           documentId={documentId}
-          pageId={page.id}
-          pageSize={camera.pageSize}
+          camera={camera}
           isNeededNow={pageImages.error !== null}
         />
       }
