@@ -5,6 +5,7 @@ import {getMarkupBounds, getPrimitives} from 'markup/markupTypes';
 import {convertBoundsToDisplay, getDisplaySize} from 'markup/pageSpace';
 import {createImageEmbedder} from '../drawing/imageEmbedder';
 import {createPainter} from '../drawing/painter';
+import {loadSharedPdf} from '../pdfLib/loadPdf';
 import {savePdf} from '../pdfLib/savePdf';
 import {openDocument} from '../pdfium/documentCache';
 import {addCover} from './addCover';
@@ -136,9 +137,13 @@ export async function createReport(
     footerText,
   );
   const missingCharacters = painter.embedFonts();
+  // The report shows whole sheets, so it needs the password that they do.
+  const encryption = source.password
+    ? (await loadSharedPdf(source, host)).encryption
+    : null;
   await host.writeFile(
     outputPath,
-    await savePdf({pdfDocument, encryption: null}, host),
+    await savePdf({pdfDocument, encryption}, host),
     fraction =>
       host.reportProgress(
         RENDERING_PROGRESS + (1 - RENDERING_PROGRESS) * fraction,

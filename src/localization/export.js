@@ -43,6 +43,9 @@ export const exportText = {
   certificationBroken:
     'This PDF is certified and its author allows no comments. A copy with markups shows the certification as invalid.',
   passwordKept: 'The copy opens with the same password.',
+  reportPasswordKept: 'The report opens with the same password as this PDF.',
+  csvHasNoPassword:
+    'This PDF has a password, but anyone can read the spreadsheet.',
   preparing: 'Preparing your file…',
   progress: 'Export progress',
   missingCharacters: characters =>

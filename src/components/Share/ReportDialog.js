@@ -4,8 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
 import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
+import Banner from 'common/Banner';
 import FormField from 'common/FormField';
 import SectionLabel from 'common/SectionLabel';
 import SegmentedControl from 'common/SegmentedControl';
@@ -36,6 +38,11 @@ const PAPER_SIZE_OPTIONS = Object.entries(exportText.paperSizes).map(
   ([value, label]) => ({value, label}),
 );
 
+const PASSWORD_NOTICES = {
+  report: {tone: 'neutral', text: exportText.reportPasswordKept},
+  csv: {tone: 'warning', text: exportText.csvHasNoPassword},
+};
+
 function getReportUnavailableReason(permissions, canPrint, rowCount) {
   if (!permissions.canPrint) {
     return exportText.printingForbidden;
@@ -50,7 +57,7 @@ function getReportUnavailableReason(permissions, canPrint, rowCount) {
 
 export default function ReportDialog({documentId, rows, columns, onClose}) {
   const dispatch = useDispatch();
-  const {permissions} = useSelector(state =>
+  const {permissions, requiresPassword} = useSelector(state =>
     selectStructure(state, documentId),
   );
   const {canPrint} = useSelector(state =>
@@ -122,6 +129,9 @@ export default function ReportDialog({documentId, rows, columns, onClose}) {
             />
           </View>
         </>
+      )}
+      {requiresPassword && (
+        <Banner icon={Lock} {...PASSWORD_NOTICES[values.format]} />
       )}
     </ExportDialog>
   );

@@ -1,9 +1,11 @@
 import {BUILT_IN_TOOLS} from 'markup/tools';
+import {selectRows} from 'store/markupsList/rows';
 import {encryptPdf} from '../../../pdf-worker/pdfium/encryption';
 import {createExportTestStore} from '../../../test/export/createExportTestStore';
 import {extractText, isEncrypted} from '../../../test/export/pdfTools';
 import {createNodeHost} from '../../../test/pdfWorker/createNodeHost';
 import {createTextPdf, protectPdf} from '../../../test/pdfWorker/createTextPdf';
+import {createReportExport} from './listExports';
 
 const {rectangle} = BUILT_IN_TOOLS;
 
@@ -57,6 +59,25 @@ test.each(['editable', 'flattened'])(
     expect(extractText(exportedBytes, 'secret')).toContain('Level 2');
   },
 );
+
+test('the photo report of a protected PDF needs the same password', async () => {
+  const {store, readBytes} = testStore;
+  const bytes = await protectPdf(await createTextPdf(['Level 2']), 'secret');
+  const {document} = await importMarkedSheet(bytes, {password: 'secret'});
+
+  const file = await store.dispatch(
+    createReportExport(document.id, {
+      rows: selectRows(store.getState(), document.id),
+      columns: [],
+      title: 'Punch walk',
+      paperSize: 'a4',
+    }),
+  );
+
+  const reportBytes = await readBytes(file.path);
+  expect(() => extractText(reportBytes)).toThrow(/Incorrect password/);
+  expect(extractText(reportBytes, 'secret')).toContain('Punch walk');
+});
 
 test.each([
   ['printed', () => ({format: 'print'})],
