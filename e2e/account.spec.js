@@ -1,5 +1,9 @@
 const {randomUUID} = require('node:crypto');
-const {createUniqueAccount} = require('../dev/backend/createAccount');
+const {getAuth} = require('firebase-admin/auth');
+const {
+  createUniqueAccount,
+  getAdminApp,
+} = require('../dev/backend/createAccount');
 const {getBackendPorts, HOST, PROJECT_ID} = require('../dev/backend/ports');
 const {
   openSection,
@@ -101,6 +105,39 @@ test('an offline start goes straight to Documents', async ({page, account}) => {
 
   await expect(getDocumentsHeading(page)).toBeVisible();
   await expect(page.getByText('sign-in has expired')).toBeHidden();
+});
+
+test.describe('an expired sign-in', () => {
+  const getSignInAgain = page =>
+    page.getByRole('button', {name: 'Sign in again'});
+
+  test.beforeEach(async ({page, account}) => {
+    const auth = getAuth(getAdminApp());
+    await signIn(page, account);
+    await createDirectory(page, 'Punch walks');
+    await auth.updateUser(account.id, {disabled: true});
+    await page.reload();
+    await expect(page.getByText('sign-in has expired')).toBeVisible();
+    await auth.updateUser(account.id, {disabled: false});
+  });
+
+  test('is renewed from its banner, and keeps the work', async ({
+    page,
+    account,
+  }) => {
+    await getSignInAgain(page).click();
+    await submitSignIn(page, account);
+
+    await expect(getEntry(page, 'Punch walks')).toBeVisible();
+    await expect(page.getByText('sign-in has expired')).toBeHidden();
+  });
+
+  test('does not offer to leave the account while offline', async ({page}) => {
+    await setOffline(page);
+
+    await expect(getSignInAgain(page)).toBeHidden();
+    await expect(getEntry(page, 'Punch walks')).toBeVisible();
+  });
 });
 
 test('a saved profile returns at the next sign-in', async ({page, account}) => {
