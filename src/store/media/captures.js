@@ -1,4 +1,4 @@
-// A camera file exists nowhere else. It is moved to durable storage and journalled before the slow
+// A camera file exists nowhere else. It is journalled and moved to durable storage before the slow
 // work on it starts, so that a stop of the app at any later point cannot lose it.
 import {describeRefusals, mediaText} from 'localization/media';
 import {AppError} from 'services/errors';
@@ -11,8 +11,11 @@ import {attachItems} from './attachments';
 export const CAPTURES_COLLECTION = 'pendingCaptures';
 
 const finishCapture =
-  ({id, target, item}) =>
+  ({id, target, item, cameraPath}) =>
   async (dispatch, getState, {fileSystem, recordStorage}) => {
+    if (await fileSystem.exists(cameraPath)) {
+      await fileSystem.moveFile(cameraPath, item.path);
+    }
     const refusals = selectDocument(getState(), target.documentId)
       ? await dispatch(attachItems(target, [item]))
       : [];
@@ -24,8 +27,8 @@ const finishCapture =
     const isInterrupted =
       !selectUser(getState()) || selectSaveState(getState()) === 'failed';
     if (!isInterrupted) {
-      await recordStorage.remove([{collection: CAPTURES_COLLECTION, id}]);
       await fileSystem.remove(item.path);
+      await recordStorage.remove([{collection: CAPTURES_COLLECTION, id}]);
     }
     return refusals;
   };
@@ -33,7 +36,7 @@ const finishCapture =
 /** Like `attachItems`; an item from the camera also survives a stop of the app. */
 export const addAttachments =
   (target, items) =>
-  async (dispatch, getState, {fileSystem, recordStorage}) => {
+  async (dispatch, getState, {recordStorage}) => {
     const [item] = items;
     if (!item.capturedAt || item.error) {
       return dispatch(attachItems(target, items));
@@ -43,8 +46,8 @@ export const addAttachments =
       id: item.id,
       target,
       item: {...item, path, isPermanent: true},
+      cameraPath: item.path,
     };
-    await fileSystem.moveFile(item.path, path);
     await recordStorage.save([
       {collection: CAPTURES_COLLECTION, record: capture},
     ]);
