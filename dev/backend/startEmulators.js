@@ -1,6 +1,7 @@
 const {spawn} = require('node:child_process');
 const {once} = require('node:events');
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 const readline = require('node:readline');
 const deploymentConfig = require('../../firebase.json');
@@ -27,8 +28,8 @@ function writeEmulatorConfig(ports) {
 }
 
 /** A private CLI profile with a fresh message of the day, so that the CLI does not request one. */
-function writeCliProfile(dataDirectory) {
-  const profileDirectory = path.join(dataDirectory, 'cli');
+function writeCliProfile(parentDirectory) {
+  const profileDirectory = path.join(parentDirectory, 'cli');
   fs.mkdirSync(path.join(profileDirectory, 'configstore'), {recursive: true});
   fs.writeFileSync(
     path.join(profileDirectory, 'configstore/firebase-tools.json'),
@@ -64,6 +65,10 @@ async function startEmulators({ports, dataDirectory, environment, keepsData}) {
   const configPath = writeEmulatorConfig(ports);
   const exportDirectory = path.join(dataDirectory, 'emulators');
   const logPath = path.join(dataDirectory, 'emulators.log');
+  // Not inside the project: it also holds Unix sockets, whose paths must be short.
+  const temporaryDirectory = fs.mkdtempSync(
+    path.join(os.tmpdir(), 'keelmark-'),
+  );
   const child = spawn(
     'firebase',
     [
@@ -89,11 +94,13 @@ async function startEmulators({ports, dataDirectory, environment, keepsData}) {
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
         // The CLI finds a running hub through a file in TMPDIR that is named after the project.
-        TMPDIR: dataDirectory,
-        XDG_CONFIG_HOME: writeCliProfile(dataDirectory),
+        TMPDIR: temporaryDirectory,
+        XDG_CONFIG_HOME: writeCliProfile(temporaryDirectory),
       },
     },
   );
+  // Vite ends the process itself on SIGTERM.
+  process.on('exit', () => child.killed || child.kill('SIGINT'));
   const log = fs.createWriteStream(logPath);
   child.stdout.pipe(log, {end: false});
   child.stderr.pipe(log, {end: false});
@@ -107,6 +114,7 @@ async function startEmulators({ports, dataDirectory, environment, keepsData}) {
         await once(child, 'exit');
       }
       fs.rmSync(configPath, {force: true});
+      fs.rmSync(temporaryDirectory, {recursive: true, force: true});
     },
   };
 }
