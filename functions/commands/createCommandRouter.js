@@ -9,6 +9,11 @@ function parseArgument(schema, value) {
   return result.data;
 }
 
+/** Google's proxy appends the client's address. `ip` is the header's first entry, which the client can supply. */
+function getClientAddress({headers, ip}) {
+  return headers['x-forwarded-for']?.split(',').at(-1).trim() ?? ip;
+}
+
 /** Returns a callable's handler that runs `{command, args}` for the signed-in caller. Both tables are keyed by command. */
 export function createCommandRouter({commands, schemas}) {
   const requestSchema = z.object({
@@ -21,7 +26,10 @@ export function createCommandRouter({commands, schemas}) {
       throw new HttpsError('unauthenticated', 'The request has no ID token');
     }
     const {command, args} = parseArgument(requestSchema, request.data);
-    const caller = {userId: request.auth.uid, ipAddress: request.rawRequest.ip};
+    const caller = {
+      userId: request.auth.uid,
+      ipAddress: getClientAddress(request.rawRequest),
+    };
     const result = await commands[command](
       parseArgument(schemas[command], args),
       caller,
