@@ -119,6 +119,16 @@ test('each first tool draws a markup that survives an offline restart and is sha
   ]);
 });
 
+test('leaving the document keeps an unfinished polygon', async ({page}) => {
+  await chooseTool(page, 'Shapes', 'Polygon');
+  await tapSheet(page, [500, 400], [900, 400], [900, 700]);
+
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await openDocument(page, 'Plans');
+
+  await expect.poll(() => hasInkAt(page, [700, 400])).toBe(true);
+});
+
 test('a cloud with a note takes 3 touches', async ({page}) => {
   const touchCount = await countTouches(page, async () => {
     await chooseTool(page, 'Cloud');

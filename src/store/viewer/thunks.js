@@ -1,6 +1,10 @@
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
-import {selectMarkup, selectPages} from 'store/records/selectors';
+import {
+  selectMarkup,
+  selectPages,
+  selectPagesById,
+} from 'store/records/selectors';
 import {addMarkups} from 'store/records/thunks';
 import {createId} from 'services/createId';
 import {selectIsToolKept} from 'store/tools/selectors';
@@ -112,3 +116,11 @@ export const insertMarkup = (documentId, fields, options) => dispatch => {
   dispatch(finishPlacement(documentId, id, options));
   return saving;
 };
+
+/** Leaves the tool and the selection alone, since the user has moved on. The page's deletion can be the interruption. */
+export const saveInterruptedShape =
+  (documentId, fields) => async (dispatch, getState) => {
+    if (selectPagesById(getState(), documentId).has(fields.pageId)) {
+      await dispatch(addMarkups(documentId, [fields]));
+    }
+  };

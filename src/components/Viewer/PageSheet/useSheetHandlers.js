@@ -6,6 +6,7 @@ import {placingPointsChanged, stylusModeChanged} from 'store/viewer/slice';
 import {
   finishPlacement,
   insertMarkup,
+  saveInterruptedShape,
   selectOnSheet,
   turnPage,
 } from 'store/viewer/thunks';
@@ -26,6 +27,8 @@ export function useSheetHandlers({documentId, page, tool, behavior}) {
           insertMarkup(documentId, fields, layoutOptions),
         behavior?.errorMessages,
       ),
+    onInterruptedShape: fields =>
+      dispatchEdit(saveInterruptedShape(documentId, fields)),
     onEmptyDrawing() {
       if (behavior?.emptyDrawingText) {
         showToast({tone: 'error', text: behavior.emptyDrawingText});

@@ -88,6 +88,69 @@ test('a veto stops a drawing before it starts', async () => {
   expect(screen.queryByTestId('draft-layer')).toBeNull();
 });
 
+describe('an unfinished polygon', () => {
+  const TRIANGLE = [
+    [100, 100],
+    [300, 100],
+    [300, 200],
+  ];
+
+  async function placePoints(points) {
+    const onInterruptedShape = jest.fn();
+    render(
+      <TestSheet
+        tool={BUILT_IN_TOOLS.polygon}
+        onInterruptedShape={onInterruptedShape}
+      />,
+    );
+    for (const point of points) {
+      await sendTouch('onTouchesDown', ...point);
+      await sendTouch('onTouchesUp', ...point);
+    }
+    return onInterruptedShape;
+  }
+
+  test('is reported as a polygon when another tool is chosen', async () => {
+    const onInterruptedShape = await placePoints(TRIANGLE);
+
+    screen.rerender(
+      <TestSheet
+        tool={BUILT_IN_TOOLS.pen}
+        onInterruptedShape={onInterruptedShape}
+      />,
+    );
+
+    expect(onInterruptedShape.mock.calls).toMatchObject([
+      [{type: 'polygon', geometry: [100, 692, 300, 692, 300, 592]}],
+    ]);
+  });
+
+  test('is reported when its page closes', async () => {
+    const onInterruptedShape = await placePoints(TRIANGLE);
+
+    screen.unmount();
+
+    expect(onInterruptedShape).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not reported with two points', async () => {
+    const onInterruptedShape = await placePoints(TRIANGLE.slice(0, 2));
+
+    screen.unmount();
+
+    expect(onInterruptedShape).not.toHaveBeenCalled();
+  });
+
+  test('is not reported after Cancel', async () => {
+    const onInterruptedShape = await placePoints(TRIANGLE);
+
+    fireEvent.press(screen.getByLabelText('Cancel'));
+    screen.unmount();
+
+    expect(onInterruptedShape).not.toHaveBeenCalled();
+  });
+});
+
 describe('typing on the sheet', () => {
   async function startTyping(props) {
     render(<TestSheet tool={BUILT_IN_TOOLS.text} {...props} />);

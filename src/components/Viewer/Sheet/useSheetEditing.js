@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useLatestCallback} from 'hooks/useLatestCallback';
 import {convertToDisplay, convertToUser} from 'markup/pageSpace';
 import {isTextTool} from 'markup/tools';
@@ -7,6 +7,7 @@ import {
   convertDisplayToScreen,
   convertScreenToDisplay,
 } from '../camera/viewTransform';
+import {createInterruptedFields} from '../editing/drawing';
 import {hasPlacedPoints, reduceEdit} from '../editing/editReducer';
 import {useTextEditing} from './useTextEditing';
 
@@ -34,19 +35,16 @@ export function useSheetEditing({
   const {page, pageSize, visibleSize, live} = camera;
   const toolId = environment.tool?.id;
   const [stored, setStored] = useState({draft: null});
-  // The effect below discards another tool's draft only after this render.
+  // The effect below ends another tool's draft only after this render.
   const draft = stored.toolId === toolId ? stored.draft : null;
   // Several events can arrive before React renders.
   const draftRef = useRef(null);
   const text = useTextEditing(page, handlers);
 
-  const storeDraft = useCallback(
-    next => {
-      draftRef.current = next;
-      setStored({draft: next, toolId});
-    },
-    [toolId],
-  );
+  function storeDraft(next) {
+    draftRef.current = next;
+    setStored({draft: next, toolId});
+  }
 
   function zoomAt(point, transform) {
     const screenPoint = convertDisplayToScreen(
@@ -120,14 +118,31 @@ export function useSheetEditing({
     dispatchEvent({...event, point}, transform);
   });
 
+  // React runs every cleanup before any effect, so a cleanup reads the draft's own tool here.
+  const draftEnvironmentRef = useRef(environment);
+  useEffect(() => {
+    draftEnvironmentRef.current = environment;
+  }, [environment]);
+
+  const endDraft = useLatestCallback(() => {
+    const fields = createInterruptedFields(
+      draftRef.current,
+      draftEnvironmentRef.current,
+    );
+    storeDraft(null);
+    if (fields) {
+      handlers.onInterruptedShape?.(fields);
+    }
+  });
+
   // Another tool, a lost permission or another page ends whatever is in progress.
   const endText = useLatestCallback(text.end);
   useEffect(
     () => () => {
-      storeDraft(null);
+      endDraft();
       endText();
     },
-    [isEditable, storeDraft, endText],
+    [toolId, isEditable, endDraft, endText],
   );
 
   useEffect(() => {

@@ -86,6 +86,17 @@ export function canFinishDrawing(points, tool) {
   return points.length >= getMinimumPointCount(tool) * 2;
 }
 
+/** Returns the fields of the markup that an interrupted draft's placed points make, or null. */
+export function createInterruptedFields(draft, {tool, context}) {
+  if (draft?.kind !== 'drawing') {
+    return null;
+  }
+  const points = draft.isDragging ? draft.pointsBeforeDrag : draft.points;
+  return getToolGesture(tool) === 'vertices' && canFinishDrawing(points, tool)
+    ? createMarkupFields(tool, points, context)
+    : null;
+}
+
 function addVertex(points, {type, point}, environment) {
   const {tool} = environment;
   const isAtVertex = index =>
