@@ -1,8 +1,11 @@
-const {expect} = require('@playwright/test');
+const playwright = require('@playwright/test');
 const {getFirestore} = require('firebase-admin/firestore');
 const {getAdminApp} = require('../../dev/backend/createAccount');
 const {openSection, signIn} = require('./account');
 const {getEntry, importPdf} = require('./documents');
+
+// The benchmark uses these helpers too, without the timeout of playwright.config.js.
+const expect = playwright.expect.configure({timeout: 30_000});
 
 async function openProject(page, name) {
   await openSection(page, 'Projects');
