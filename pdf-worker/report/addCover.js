@@ -133,7 +133,7 @@ function createTableRow(item, width) {
     drawRule(0, width),
     ...drawNumberPill(item.number, 0, pillY),
     drawCell(item.subject, subjectX, commentX, {...font, isBold: true}),
-    drawCell(item.comment, commentX, sheetX),
+    drawCell(item.comment.replace(/\s+/g, ' '), commentX, sheetX),
     drawCell(item.sheetLabel, sheetX, statusX),
     ...drawPill(
       getStatusName(item.status),

@@ -1,8 +1,16 @@
 import {PDFDocument} from 'pdf-lib';
 import {commonText} from 'localization/common';
 import {getPhotoPage} from 'markup/attachments';
+import {
+  expandBounds,
+  getBoundsCorners,
+  getBoundsSize,
+} from 'markup/geometry/bounds';
+import {createPolygonPath} from 'markup/geometry/path';
 import {getMarkupBounds, getPrimitives} from 'markup/markupTypes';
 import {convertBoundsToDisplay, getDisplaySize} from 'markup/pageSpace';
+import {createPathPrimitive} from 'markup/primitives';
+import {colors} from 'theme';
 import {createImageEmbedder} from '../drawing/imageEmbedder';
 import {createPainter} from '../drawing/painter';
 import {loadSharedPdf} from '../pdfLib/loadPdf';
@@ -17,6 +25,7 @@ import {createReportLayout, paintPages} from './reportLayout';
 // About 200 dpi at their printed sizes.
 const OVERVIEW_PIXELS = 2000;
 const CROP_PIXELS = 520;
+const OUTLINE_WIDTH_FRACTION = 0.007;
 
 // The share of the progress bar that rendering takes; saving takes the rest.
 const RENDERING_PROGRESS = 0.85;
@@ -34,6 +43,16 @@ function locateItem(item, {page, calibration}) {
     displayBounds: convertBoundsToDisplay(page, bounds),
     primitives: markup.isForeign ? [] : getPrimitives(markup, context),
   };
+}
+
+/** A crop shows all of other programs' annotations in its region, so the item's own is outlined. */
+function createOutline(bounds, region) {
+  const strokeWidth = getBoundsSize(region).width * OUTLINE_WIDTH_FRACTION;
+  const corners = getBoundsCorners(expandBounds(bounds, 2 * strokeWidth));
+  return createPathPrimitive(createPolygonPath(corners), {
+    stroke: colors.selection,
+    strokeWidth,
+  });
 }
 
 async function createView(job, sheet, region, pixelWidth, primitives) {
@@ -70,7 +89,15 @@ async function prepareSheet(job, sheet, sheetItems) {
     const region = calculateCropRegion(sheet.page, item.displayBounds);
     items.push({
       ...item,
-      view: await createView(job, sheet, region, CROP_PIXELS, item.primitives),
+      view: await createView(
+        job,
+        sheet,
+        region,
+        CROP_PIXELS,
+        item.markup.isForeign
+          ? [createOutline(item.markup.bounds, region)]
+          : item.primitives,
+      ),
       photos: await embedPhotos(job, item.photos),
     });
     job.host.reportProgress(

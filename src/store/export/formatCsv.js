@@ -7,12 +7,17 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Papa Parse's default pattern misses text with a line break, and would turn a negative number into text.
 const FORMULA_START = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 
-/** The list shows "Today 9:41". Excel reads the ISO order as a date in every locale. */
 function getCellText(column, row) {
-  const {createdAt} = row.markup;
-  return column.id === 'date' && createdAt
-    ? format(createdAt, 'yyyy-MM-dd HH:mm')
-    : column.getText(row);
+  const {comment, createdAt} = row.markup;
+  // The list shows "Today 9:41". Excel reads the ISO order as a date in every locale.
+  if (column.id === 'date' && createdAt) {
+    return format(createdAt, 'yyyy-MM-dd HH:mm');
+  }
+  // As in the list, a measurement without a comment shows its value there.
+  if (column.id === 'comment' && comment === '') {
+    return row.measurementText;
+  }
+  return column.getText(row);
 }
 
 /** `rows` and `columns` are those of store/markupsList. */

@@ -29,6 +29,12 @@ test.each(['=1+1', '+1 555 0100', '- patch\n- paint', '@SUM(A1)', '-2+3'])(
   },
 );
 
+test('a measurement without a comment has its value in the Comment column', () => {
+  const row = {markup: {comment: ''}, measurementText: '50.00 m²'};
+
+  expect(formatCsv([row], [COMMENT_COLUMN])).toContain('50.00 m²');
+});
+
 test('a negative number stays a number', () => {
   expect(formatCell('-12.5')).toBe('-12.5');
 });

@@ -142,3 +142,16 @@ test('a comment of 4,000 characters continues on the next page in full', async (
 
   expect(lines.filter(line => !itemText.includes(line))).toEqual([]);
 });
+
+test('the crop of another program’s annotation outlines it', async () => {
+  const editPage = page => addAnnotation(page, {Contents: text('Door 118')});
+  const document = await testStore.importBytes(await createSheet({editPage}));
+
+  const image = renderWithPoppler(await createReport(document), {
+    pageNumber: ITEM_PAGE_NUMBER,
+    scale: 2,
+  });
+
+  const isBlue = ([red, , blue]) => red < 60 && blue > 200;
+  expect(findPixels(image, isBlue).count).toBeGreaterThan(100);
+});
