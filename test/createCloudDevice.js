@@ -1,4 +1,5 @@
 import {createId} from 'services/createId';
+import {waitForDelay} from 'services/waitForDelay';
 import {startAccountWatchers} from 'store/account/lifecycle';
 import {runCommand} from 'store/cloud/callServer';
 import {selectDocument} from 'store/documents/selectors';
@@ -25,7 +26,7 @@ export async function waitUntil(isMet) {
     if (Date.now() > deadline) {
       throw new Error(`Not met within ${WAIT_TIMEOUT_MS} ms: ${isMet}`);
     }
-    await new Promise(resolve => setTimeout(resolve, 20));
+    await waitForDelay(20);
   }
 }
 

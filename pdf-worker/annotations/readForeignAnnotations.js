@@ -1,4 +1,5 @@
 import {mergeBounds} from 'markup/geometry/bounds';
+import {clampValue} from 'markup/geometry/clampValue';
 import {readForeignThreads} from './annotationThreads';
 import {getNearestMarkupType} from './annotationTypes';
 import {
@@ -42,7 +43,7 @@ function readColor(dictionary) {
     return DEFAULT_COLOR;
   }
   const hexPairs = rgb.map(component =>
-    Math.round(Math.min(Math.max(component, 0), 1) * 255)
+    Math.round(clampValue(component, 0, 1) * 255)
       .toString(16)
       .padStart(2, '0'),
   );

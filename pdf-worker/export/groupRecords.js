@@ -1,21 +1,17 @@
-function groupBy(records, key) {
-  const groups = new Map();
-  for (const record of records) {
-    if (!groups.has(record[key])) {
-      groups.set(record[key], []);
-    }
-    groups.get(record[key]).push(record);
-  }
+import {groupBy} from 'services/collections';
+
+function createGroupLookup(records, key) {
+  const groups = groupBy(records, key);
   return id => groups.get(id) ?? [];
 }
 
 /** Indexes the records of an export. `changes` holds only the effective change of each field. */
 export function groupRecords({markups, changes, replies, attachments}) {
-  const listChanges = groupBy(changes, 'targetId');
+  const listChanges = createGroupLookup(changes, 'targetId');
   return {
-    listMarkups: groupBy(markups, 'pageId'),
-    listReplies: groupBy(replies, 'markupId'),
-    listAttachments: groupBy(attachments, 'markupId'),
+    listMarkups: createGroupLookup(markups, 'pageId'),
+    listReplies: createGroupLookup(replies, 'markupId'),
+    listAttachments: createGroupLookup(attachments, 'markupId'),
     listChanges,
     findChange: (targetId, field) =>
       listChanges(targetId).find(change => change.field === field),

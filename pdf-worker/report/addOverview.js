@@ -1,4 +1,5 @@
 import {reportText} from 'localization/export';
+import {clampValue} from 'markup/geometry/clampValue';
 import {getDisplaySize} from 'markup/pageSpace';
 import {createViewLayers} from './views';
 import {createBlock} from './reportLayout';
@@ -37,20 +38,23 @@ function doPinsOverlap(first, second) {
 /** Puts each number above its item, and moves it to the right of any number that it would cover. */
 function layOutPins(items, scale, width, height) {
   const pins = [];
-  const clamp = (value, max) => Math.min(Math.max(value, 0), max);
   for (const {number, displayBounds} of items) {
     const [left, top, right] = displayBounds.map(edge => edge * scale);
     const pinWidth = getPillWidth(number);
     const pin = {
       number,
       width: pinWidth,
-      x: clamp((left + right - pinWidth) / 2, width - pinWidth),
-      y: clamp(top - PILL_HEIGHT - PIN_GAP, height - PILL_HEIGHT),
+      x: clampValue((left + right - pinWidth) / 2, 0, width - pinWidth),
+      y: clampValue(top - PILL_HEIGHT - PIN_GAP, 0, height - PILL_HEIGHT),
     };
     for (let count = 0; count < MAX_PIN_OFFSET_COUNT; count++) {
       const covered = pins.find(other => doPinsOverlap(pin, other));
       if (covered) {
-        pin.x = clamp(covered.x + covered.width + PIN_GAP, width - pinWidth);
+        pin.x = clampValue(
+          covered.x + covered.width + PIN_GAP,
+          0,
+          width - pinWidth,
+        );
       }
     }
     pins.push(pin);

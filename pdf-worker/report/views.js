@@ -1,5 +1,6 @@
 // A view shows `region`, in display space, of a sheet or a photo: an image with markups drawn over it.
 import {getBoundsCenter, getBoundsSize} from 'markup/geometry/bounds';
+import {clampValue} from 'markup/geometry/clampValue';
 import {multiplyMatrices} from 'markup/geometry/matrix';
 import {getDisplayMatrix, getDisplaySize} from 'markup/pageSpace';
 import {calculateSheetScale} from 'markup/style';
@@ -26,7 +27,7 @@ export function calculateCropRegion(page, bounds) {
   const getStart = (center, length, pageLength) =>
     length > pageLength
       ? (pageLength - length) / 2
-      : Math.min(Math.max(center - length / 2, 0), pageLength - length);
+      : clampValue(center - length / 2, 0, pageLength - length);
   const [centerX, centerY] = getBoundsCenter(bounds);
   const left = getStart(centerX, width, pageSize.width);
   const top = getStart(centerY, height, pageSize.height);

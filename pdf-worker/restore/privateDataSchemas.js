@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {calibrationSchema} from 'markup/measurement/calibration';
+import {CUSTOM_COLUMN_KINDS} from 'markup/review';
 import {markupFieldsSchema, markupSchema} from 'markup/schemas';
 import {CUSTOM_FIELD_PREFIX} from '../annotations/columnValues';
 import {PRIVATE_DATA_VERSION} from '../annotations/privateData';
@@ -45,7 +46,7 @@ const customChangesSchema = z.array(
 const columnSchema = z.object({
   isDeleted: z.boolean().optional(),
   name: z.string(),
-  kind: z.enum(['text', 'number', 'choice']),
+  kind: z.enum(CUSTOM_COLUMN_KINDS),
   choices: z.array(z.string()),
 });
 

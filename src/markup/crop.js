@@ -1,14 +1,14 @@
-const MIN_CROP_FRACTION = 0.05;
+import {clampValue} from './geometry/clampValue';
 
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+const MIN_CROP_FRACTION = 0.05;
 
 /** `edge` is 'start', 'end' or 'both'. Returns `[start, length]` within 0..1. */
 function adjustSpan(start, length, edge, distance) {
   if (edge === 'both') {
-    return [clamp(start + distance, 0, 1 - length), length];
+    return [clampValue(start + distance, 0, 1 - length), length];
   }
   if (edge === 'end') {
-    return [start, clamp(length + distance, MIN_CROP_FRACTION, 1 - start)];
+    return [start, clampValue(length + distance, MIN_CROP_FRACTION, 1 - start)];
   }
   const end = start + length;
   const nextStart = Math.max(

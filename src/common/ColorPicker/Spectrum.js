@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {styleText} from 'localization/style';
+import {clampValue} from 'markup/geometry/clampValue';
 import {colors, radii, shadows} from 'theme';
 import {convertHslToHex} from './colorValues';
 
@@ -9,7 +10,7 @@ const HEIGHT = 128;
 const MARKER_SIZE = 24;
 const HUES = [0, 60, 120, 180, 240, 300, 360];
 
-const clampFraction = value => Math.max(0, Math.min(1, value));
+const clampFraction = value => clampValue(value, 0, 1);
 
 /** Hue runs left to right and lightness top to bottom. Calls `onChange` during a drag and `onCommit` at its end. */
 export default function Spectrum({value, onChange, onCommit}) {

@@ -2,37 +2,32 @@ import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import SectionLabel from 'common/SectionLabel';
 import Text from 'common/Text';
+import {clampValue} from 'markup/geometry/clampValue';
 import {colors, radii, shadows, sizes} from 'theme';
 
 const THUMB_SIZE = 26;
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-/** Calls `onChange` at every step of a drag and `onCommit` once, on release. */
+/** Chooses an integer. Calls `onChange` at every step of a drag and `onCommit` once, on release. */
 export default function Slider({
   label,
   value,
   min,
   max,
-  step = 1,
+
   formatValue = String,
   onChange,
   onCommit,
-  isDisabled = false,
-  style,
 }) {
   const [width, setWidth] = useState(0);
   const [draftValue, setDraftValue] = useState(null);
   const trackPageXRef = useRef(0);
   const displayedValue = draftValue ?? value;
   const travel = Math.max(1, width - THUMB_SIZE);
-  const fraction = Math.min(
-    1,
-    Math.max(0, (displayedValue - min) / (max - min)),
-  );
+  const fraction = clampValue((displayedValue - min) / (max - min), 0, 1);
 
   function snapValue(rawValue) {
-    const snapped = min + Math.round((rawValue - min) / step) * step;
-    return Math.min(max, Math.max(min, Number(snapped.toFixed(6))));
+    return clampValue(Math.round(rawValue), min, max);
   }
 
   function getValueAt({nativeEvent}) {
@@ -63,14 +58,14 @@ export default function Slider({
 
   function handleAccessibilityAction({nativeEvent}) {
     const nextValue = snapValue(
-      value + (nativeEvent.actionName === 'increment' ? step : -step),
+      value + (nativeEvent.actionName === 'increment' ? 1 : -1),
     );
     onChange?.(nextValue);
     onCommit?.(nextValue);
   }
 
   return (
-    <View style={[isDisabled && styles.disabled, style]}>
+    <View>
       <View aria-hidden style={styles.labels}>
         <SectionLabel>{label}</SectionLabel>
         <Text variant="caption" weight="medium">
@@ -81,12 +76,12 @@ export default function Slider({
         accessible
         role="slider"
         aria-label={label}
-        aria-disabled={isDisabled}
+
         aria-valuetext={formatValue(displayedValue)}
-        accessibilityActions={isDisabled ? [] : ACCESSIBILITY_ACTIONS}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => !isDisabled}
+        onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={handleGrant}
         onResponderMove={handleMove}
@@ -105,7 +100,6 @@ export default function Slider({
 }
 
 const styles = StyleSheet.create({
-  disabled: {opacity: 0.5},
   labels: {flexDirection: 'row', justifyContent: 'space-between'},
   target: {height: sizes.touchTarget, justifyContent: 'center'},
   track: {

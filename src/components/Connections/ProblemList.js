@@ -6,7 +6,7 @@ import IconTile from 'common/IconTile';
 import ListRow from 'common/ListRow';
 import {connectionErrors, connectionsText} from 'localization/connections';
 import {describeError} from 'localization/errors';
-import {PASSWORD_ERROR_CODES} from 'store/storageSync/failures';
+import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
 import {
   getSyncState,
   hasSyncProblem,

@@ -1,6 +1,6 @@
 import {connectionErrors, connectionsText} from 'localization/connections';
 import {describeError} from 'localization/errors';
-import {PASSWORD_ERROR_CODES} from 'store/storageSync/failures';
+import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
 import DecisionDialog from './DecisionDialog';
 import PasswordDialog from './PasswordDialog';
 

@@ -10,7 +10,7 @@ import {useBackHandler} from 'hooks/useBackHandler';
 import {commonText} from 'localization/common';
 import {listText} from 'localization/markupsList';
 import {reviewText} from 'localization/review';
-import {STATUSES} from 'store/review/selectors';
+import {STATUSES} from 'markup/review';
 import {setStatus} from 'store/review/thunks';
 import {spacing} from 'theme';
 

@@ -6,7 +6,7 @@ import Touchable from 'common/Touchable';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
 import {listText} from 'localization/markupsList';
 import {reviewText} from 'localization/review';
-import {STATUSES} from 'store/review/selectors';
+import {STATUSES} from 'markup/review';
 import {setStatus} from 'store/review/thunks';
 import {sizes} from 'theme';
 

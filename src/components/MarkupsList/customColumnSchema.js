@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {foldText} from 'localization/collation';
 import {commonText} from 'localization/common';
 import {listText} from 'localization/markupsList';
+import {CUSTOM_COLUMN_KINDS} from 'markup/review';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_CHOICE_COUNT = 100;
@@ -27,7 +28,7 @@ export function createCustomColumnSchema(takenNames) {
           name => !foldedNames.includes(foldText(name)),
           listText.columnNameTaken,
         ),
-      kind: z.enum(['text', 'number', 'choice']),
+      kind: z.enum(CUSTOM_COLUMN_KINDS),
       choices: z.string(),
     })
     .transform(({name, kind, choices}) => ({

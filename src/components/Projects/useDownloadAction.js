@@ -3,8 +3,7 @@ import PasswordDialog from 'common/PasswordDialog';
 import {showErrorToast} from 'common/Toast';
 import {useAsyncAction} from 'hooks/useAsyncAction';
 import {projectErrors} from 'localization/projects';
-
-const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
+import {isPasswordError} from 'store/pdf/source';
 
 /**
  * `run(action)` awaits `action(password)`, which may download a PDF. If the PDF is protected,
@@ -16,7 +15,7 @@ export function useDownloadAction(fileName, errorMessages = projectErrors) {
     try {
       await action();
     } catch (error) {
-      if (PASSWORD_ERROR_CODES.includes(error.code)) {
+      if (isPasswordError(error)) {
         setLockedAction(() => action);
       } else {
         showErrorToast(error, errorMessages);

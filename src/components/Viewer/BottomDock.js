@@ -2,8 +2,8 @@ import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {viewerText} from 'localization/viewer';
+import {clampValue} from 'markup/geometry/clampValue';
 import {colors, radii, shadows} from 'theme';
-import {clampValue} from './camera/viewTransform';
 
 const INITIAL_FRACTION = 0.46;
 const MIN_FRACTION = 0.25;

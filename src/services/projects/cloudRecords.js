@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {calibrationSchema} from 'markup/measurement/calibration';
+import {CUSTOM_COLUMN_KINDS, STATUSES} from 'markup/review';
 import {markupFieldsSchema, markupSchema} from 'markup/schemas';
 import {mediaIdSchema} from 'shared/mediaProtocol';
 
@@ -44,11 +45,11 @@ const MARKUP_KEYS = [
 ];
 
 const VALUE_SCHEMAS = {
-  status: z.enum(['none', 'accepted', 'rejected', 'completed', 'cancelled']),
+  status: z.enum(STATUSES),
   calibration: calibrationSchema,
   column: z.looseObject({
     name: z.string(),
-    kind: z.enum(['text', 'number', 'choice']),
+    kind: z.enum(CUSTOM_COLUMN_KINDS),
     choices: z.array(z.string()),
   }),
 };

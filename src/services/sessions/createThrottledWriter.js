@@ -1,3 +1,5 @@
+import {waitForDelay} from '../waitForDelay';
+
 /**
  * Calls `write(value)` with the latest value only, one call at a time, at least `intervalMs` apart,
  * and not for a value equal to the last one written. A failed write is repeated.
@@ -12,7 +14,7 @@ export function createThrottledWriter(write, intervalMs) {
     isWriting = true;
     while (!isStopped && latestJson !== writtenJson) {
       const json = latestJson;
-      const interval = new Promise(resolve => setTimeout(resolve, intervalMs));
+      const interval = waitForDelay(intervalMs);
       const [result] = await Promise.allSettled([
         write(JSON.parse(json)),
         interval,

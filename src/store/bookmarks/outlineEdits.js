@@ -94,12 +94,13 @@ export function listVisibleRows(outline, isExpanded) {
 
 /** Converts `outline`, an edit of `storedOutline`, to the entries that the worker writes. */
 export function createOutlineEntries(storedOutline, outline, pages) {
-  const indexById = items => new Map(items.map(({id}, index) => [id, index]));
+  const mapIdsToIndexes = items =>
+    new Map(items.map(({id}, index) => [id, index]));
   const [storedIndexes, indexes, pageIndexes] = [
     storedOutline,
     outline,
     pages,
-  ].map(indexById);
+  ].map(mapIdsToIndexes);
   return outline.map(
     ({id, parentId, title, pageId, bounds, uri, isPageMissing}) => {
       const parentIndex = indexes.get(parentId) ?? -1;

@@ -14,6 +14,12 @@ const CONNECTION_ERROR_CODES = [
 export const isConnectionError = error =>
   CONNECTION_ERROR_CODES.includes(error.code);
 
+export function assertIsOnline(state) {
+  if (!selectIsOnline(state)) {
+    throw new AppError('offline', 'The device is offline');
+  }
+}
+
 /**
  * Runs `request(services)` as the open account. A refusal counts only while that account is
  * still signed in to Firebase: without this check, an expired login would look like lost access.
@@ -34,9 +40,7 @@ export const callServer = request => async (dispatch, getState, services) => {
     }
   }
 
-  if (!selectIsOnline(getState())) {
-    throw new AppError('offline', 'The device is offline');
-  }
+  assertIsOnline(getState());
   await auth.authStateReady();
   assertIsSignedIn();
   return request(services).finally(assertIsSignedIn);

@@ -1,7 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-
-const indexById = records =>
-  Object.fromEntries(records.map(record => [record.id, record]));
+import {indexById} from 'services/collections';
 
 const documentsSlice = createSlice({
   name: 'documents',

@@ -3,7 +3,7 @@ import {formatDateTime} from 'localization/format';
 import {markupText} from 'localization/markup';
 import {listText} from 'localization/markupsList';
 import {reviewText} from 'localization/review';
-import {STATUSES} from 'store/review/selectors';
+import {STATUSES} from 'markup/review';
 import {getCustomField} from './customColumns';
 import {getMeasurementSortKey} from './measurementSortKey';
 import {memoizeByRow} from './memoizeByRow';

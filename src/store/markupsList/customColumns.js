@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getNaturalSortKey, sortByKey} from 'localization/collation';
+import {createMapById} from 'services/collections';
 import {selectLatestChanges, selectStructure} from 'store/records/selectors';
 
 export const CUSTOM_FIELD_PREFIX = 'custom.';
@@ -16,7 +17,7 @@ export const selectCustomColumns = createSelector(
     selectLatestChanges,
   ],
   (fileColumns = [], latestChanges) => {
-    const columnsById = new Map(fileColumns.map(column => [column.id, column]));
+    const columnsById = createMapById(fileColumns);
     latestChanges.forEach(({targetId, field, value}) => {
       if (field === 'column' && value) {
         columnsById.set(targetId, {...value, id: targetId});

@@ -1,3 +1,4 @@
+import {createMapById} from 'services/collections';
 import {AppError} from 'services/errors';
 import {selectUser} from 'store/account/selectors';
 import {selectDocument} from 'store/documents/selectors';
@@ -43,7 +44,7 @@ const loadUsage =
         .filter(({id}) => !selectDocument(getState(), id))
         .map(({id}) => ({collection: USAGE_COLLECTION, id})),
     );
-    return new Map(entries.map(usage => [usage.id, usage]));
+    return createMapById(entries);
   };
 
 const freeMedia =

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {indexById} from 'services/collections';
 import {viewerClosed} from 'store/viewer/slice';
 
 /**
@@ -21,8 +22,6 @@ const mediaSlice = createSlice({
   },
   reducers: {
     mediaLoaded(state, {payload: {records, removals}}) {
-      const indexById = items =>
-        Object.fromEntries(items.map(item => [item.id, item]));
       state.mediaById = indexById(records);
       state.removalsById = indexById(removals);
     },

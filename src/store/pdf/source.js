@@ -3,8 +3,10 @@ import {selectDocument} from 'store/documents/selectors';
 import {waitForState} from 'store/listeners';
 import {selectPages} from 'store/records/selectors';
 
+export const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
+
 export const isPasswordError = error =>
-  ['passwordRequired', 'wrongPassword'].includes(error.code);
+  PASSWORD_ERROR_CODES.includes(error.code);
 
 /** Returns `{path, password}`, which the worker's handlers take as `source`. */
 export const getPdfSource =

@@ -1,10 +1,11 @@
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {waitForDelay} from 'services/waitForDelay';
 import {selectUser} from 'store/account/selectors';
+import {assertIsOnline} from 'store/cloud/callServer';
 import {duplicateDocument} from 'store/documents/duplicateDocument';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
-import {selectIsOnline} from 'store/network/slice';
 import {listStorageEntries} from 'store/records/collections';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {
@@ -26,12 +27,6 @@ import {
 import {runExclusively, syncDocument} from './syncDocument';
 
 const UPLOAD_CHECK_INTERVAL_MS = 500;
-
-function assertIsOnline(state) {
-  if (!selectIsOnline(state)) {
-    throw new AppError('offline', 'The device is offline');
-  }
-}
 
 /** Downloads the latest version and takes the lock. Rejects with 'fileCheckedOut' or 'fileInSession' when it is taken. */
 export const checkOutFile = source => async (dispatch, getState) => {
@@ -158,7 +153,7 @@ export const waitUntilSynced = documentId => async dispatch => {
     if (error.code !== 'uploadsPending') {
       throw error;
     }
-    await new Promise(resolve => setTimeout(resolve, UPLOAD_CHECK_INTERVAL_MS));
+    await waitForDelay(UPLOAD_CHECK_INTERVAL_MS);
     await dispatch(waitUntilSynced(documentId));
   }
 };

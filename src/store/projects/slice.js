@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {indexById} from 'services/collections';
 
 /** Mirrors the server while connected. `projects` is null until the first answer. `transfers` holds progress, 0..1, by document id. */
 const projectsSlice = createSlice({
@@ -23,9 +24,7 @@ const projectsSlice = createSlice({
       state.filesByProjectId = {};
     },
     filesReceived(state, {payload: {projectId, files}}) {
-      state.filesByProjectId[projectId] = Object.fromEntries(
-        files.map(file => [file.id, file]),
-      );
+      state.filesByProjectId[projectId] = indexById(files);
     },
     profileReceived(state, {payload: {userId, profile}}) {
       state.profilesById[userId] = profile;

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {createMapById, groupBy} from 'services/collections';
 import {getFieldKey} from './collections';
 import {isPending} from './pendingRecords';
 
@@ -16,18 +17,14 @@ export const selectStructure = (state, documentId) =>
 export const selectPages = (state, documentId) =>
   selectStructure(state, documentId)?.pages ?? EMPTY_LIST;
 
-export const selectPagesById = createSelector(
-  selectPages,
-  pages => new Map(pages.map(page => [page.id, page])),
-);
+export const selectPagesById = createSelector(selectPages, createMapById);
 
 export const selectForeignAnnotations = (state, documentId) =>
   selectStructure(state, documentId)?.annotations ?? EMPTY_LIST;
 
 const selectForeignAnnotationsById = createSelector(
   selectForeignAnnotations,
-  annotations =>
-    new Map(annotations.map(annotation => [annotation.id, annotation])),
+  createMapById,
 );
 
 const selectMarkupRecords = createRecordsSelector('markups');
@@ -96,17 +93,10 @@ export const selectFieldValue = (state, documentId, targetId, field) =>
   selectFieldChange(state, documentId, targetId, field)?.value ?? null;
 
 function groupByMarkup(recordsById, compareRecords) {
-  const groups = new Map();
   const records = Array.from(recordsById.values())
     .filter(record => !record.deleted)
     .sort(compareRecords);
-  for (const record of records) {
-    groups.set(record.markupId, [
-      ...(groups.get(record.markupId) ?? []),
-      record,
-    ]);
-  }
-  return groups;
+  return groupBy(records, 'markupId');
 }
 
 export const selectRepliesByMarkup = createSelector(

@@ -5,14 +5,6 @@ import {
   selectRepliesByMarkup,
 } from 'store/records/selectors';
 
-export const STATUSES = [
-  'none',
-  'accepted',
-  'rejected',
-  'completed',
-  'cancelled',
-];
-
 /**
  * Returns `{value, authorName, changedAt}`; the last two are null when unknown. Without an effective `change`, another
  * program's annotation has the status that its file gives.

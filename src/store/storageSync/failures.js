@@ -1,3 +1,5 @@
+import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
+
 // After one of these, no other file of the connection can succeed.
 const CONNECTION_ERROR_CODES = [
   'authExpired',
@@ -12,8 +14,6 @@ const CONNECTION_ERROR_CODES = [
   'unreachable',
   'urlNotAllowed',
 ];
-
-export const PASSWORD_ERROR_CODES = ['passwordRequired', 'wrongPassword'];
 
 // Downloading the same revision again would end in the same way.
 const CONTENT_ERROR_CODES = [

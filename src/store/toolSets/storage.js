@@ -1,3 +1,4 @@
+import {createMapById} from 'services/collections';
 import {AppError} from 'services/errors';
 import {createStarterSets} from './defaultSets';
 import {MAX_SET_COUNT, MAX_TOOL_COUNT, MAX_TOOLS_PER_SET} from './limits';
@@ -15,7 +16,7 @@ export const loadToolSets =
       recordStorage.load(INDEX_COLLECTION),
       recordStorage.load(TOOL_COLLECTION),
     ]);
-    const toolsById = new Map(tools.map(tool => [tool.id, tool]));
+    const toolsById = createMapById(tools);
     const sets = index?.sets.map(({toolIds, ...set}) => ({
       ...set,
       tools: toolIds.map(id => toolsById.get(id)),

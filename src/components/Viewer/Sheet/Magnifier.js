@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {clampValue} from 'markup/geometry/clampValue';
 import {convertToDisplay} from 'markup/pageSpace';
 import {colors, shadows} from 'theme';
-import {clampValue, convertDisplayToScreen} from '../camera/viewTransform';
+import {convertDisplayToScreen} from '../camera/viewTransform';
 import ImageLayers from '../layers/ImageLayers';
 import {useSheet} from './SheetContext';
 

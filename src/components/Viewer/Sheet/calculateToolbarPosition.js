@@ -1,5 +1,5 @@
 import {doBoundsIntersect} from 'markup/geometry/bounds';
-import {clampValue} from '../camera/viewTransform';
+import {clampValue} from 'markup/geometry/clampValue';
 import {getViewBounds} from '../layers/screenSpace';
 
 // The gap clears the handles' touch targets.

@@ -4,8 +4,8 @@ import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {useBackHandler} from 'hooks/useBackHandler';
 import {viewerText} from 'localization/viewer';
+import {clampValue} from 'markup/geometry/clampValue';
 import {colors, radii, shadows, sizes, spacing} from 'theme';
-import {clampValue} from '../camera/viewTransform';
 
 const TOOL_OPTIONS_CLEARANCE = 76;
 

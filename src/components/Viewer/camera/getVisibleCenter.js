@@ -1,5 +1,6 @@
+import {clampValue} from 'markup/geometry/clampValue';
 import {convertToUser} from 'markup/pageSpace';
-import {clampValue, convertToViewport} from './viewTransform';
+import {convertToViewport} from './viewTransform';
 
 /** Returns the user-space point of the page that is nearest to the centre of the uncovered sheet. */
 export function getVisibleCenter({page, pageSize, transform, visibleSize}) {

@@ -1,7 +1,7 @@
+import {clampValue} from 'markup/geometry/clampValue';
 import {
   calculateFitScale,
   calculateScaleRange,
-  clampValue,
   constrainTransform,
   fitPage,
   isSameTransform,

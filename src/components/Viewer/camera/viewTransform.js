@@ -1,5 +1,6 @@
 // A transform maps display space to the screen: screen = display * scale + offset.
 // Sizes are {width, height}; bounds are [minX, minY, maxX, maxY].
+import {clampValue} from 'markup/geometry/clampValue';
 
 const FIT_MARGIN = 12;
 const OVERSCROLL_DISTANCE = 96;
@@ -7,11 +8,6 @@ const MIN_ZOOM = 0.6;
 const MAX_ZOOM = 64;
 const MAX_FOCUS_SCALE = 2.5;
 const FOCUS_FILL_RATIO = 0.5;
-
-export function clampValue(value, minimum, maximum) {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function calculateFitScale(pageSize, viewSize) {
   'worklet';
@@ -28,7 +24,7 @@ export function calculateScaleRange(pageSize, viewSize) {
 }
 
 /** Returns the offsets along one axis that keep the page in view. */
-export function calculateOffsetRange(contentLength, viewLength) {
+function calculateOffsetRange(contentLength, viewLength) {
   'worklet';
   const slack = viewLength - contentLength;
   return [
@@ -69,7 +65,7 @@ export function convertDisplayToScreen({scale, offsetX, offsetY}, x, y) {
   return [x * scale + offsetX, y * scale + offsetY];
 }
 
-export function convertBoundsToScreen(transform, [minX, minY, maxX, maxY]) {
+function convertBoundsToScreen(transform, [minX, minY, maxX, maxY]) {
   return [
     ...convertDisplayToScreen(transform, minX, minY),
     ...convertDisplayToScreen(transform, maxX, maxY),

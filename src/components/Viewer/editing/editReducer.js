@@ -1,5 +1,5 @@
+import {clampValue} from 'markup/geometry/clampValue';
 import {createDraftFields, getToolGesture} from 'markup/tools';
-import {clampValue} from '../camera/viewTransform';
 import {reduceDrawing} from './drawing';
 import {reduceErasing} from './erasing';
 import {reduceSelecting} from './selecting';

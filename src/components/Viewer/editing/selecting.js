@@ -9,16 +9,13 @@ import {
   translateMarkup,
 } from 'markup/markupTypes';
 import {findMarkupsInBounds} from 'markup/spatialIndex';
+import {createMapById} from 'services/collections';
 import {
   findHandleAt,
   findNoteHandleAt,
   findTargetAt,
   getGrabBounds,
 } from './selection';
-
-function createReplacements(markups) {
-  return new Map(markups.map(markup => [markup.id, markup]));
-}
 
 function toggleTarget(target, {selection}) {
   const ids = selection.map(markup => markup.id);
@@ -33,7 +30,7 @@ function resolveTap({point, isDoubleTap}, environment) {
   if (handle?.kind === 'vertex') {
     const reduced = isDoubleTap && removeVertex(selection[0], handle.id);
     return reduced
-      ? {type: 'replace', replacements: createReplacements([reduced])}
+      ? {type: 'replace', replacements: createMapById([reduced])}
       : null;
   }
   const target = findTargetAt(point, environment);
@@ -66,7 +63,7 @@ function startDrag(start, environment) {
     return {kind: 'marquee', start, point: start};
   }
   const originals = environment.selection.filter(environment.canEdit);
-  const replacements = createReplacements(originals);
+  const replacements = createMapById(originals);
   return {kind: 'moving', start, point: start, handle, originals, replacements};
 }
 
@@ -78,7 +75,7 @@ function continueMove(draft, point, {context, snapPoint}) {
     const moved = originals.map(markup =>
       translateMarkup(markup, changeX, changeY),
     );
-    return {...draft, point, replacements: createReplacements(moved)};
+    return {...draft, point, replacements: createMapById(moved)};
   }
   // The handle keeps its distance from the finger, so that it does not jump when grabbed off centre.
   const target = snapPoint(
@@ -86,7 +83,7 @@ function continueMove(draft, point, {context, snapPoint}) {
     getAdjacentVertex(originals[0], handle.id),
   );
   const changed = moveHandle(originals[0], handle.id, target, context);
-  return {...draft, point: target, replacements: createReplacements([changed])};
+  return {...draft, point: target, replacements: createMapById([changed])};
 }
 
 function selectInMarquee({start, point}, environment) {

@@ -1,4 +1,5 @@
 import colorString from 'color-string';
+import {clampValue} from '../../geometry/clampValue';
 import {SymbolError} from '../SymbolError';
 
 const PIXELS_PER_UNIT = {
@@ -47,7 +48,7 @@ export function parseNumberList(value = '') {
 }
 
 export function parseOpacity(value = '1') {
-  return Math.min(1, Math.max(0, parseSvgLength(value)));
+  return clampValue(parseSvgLength(value), 0, 1);
 }
 
 /** Returns {color, opacity} for the 'fill' or 'stroke' property; `color` is null for no paint. */
