@@ -21,6 +21,7 @@ export const mediaText = {
   videoLimit: `Up to ${MAX_VIDEO_SECONDS / 60} minutes`,
   captureName: (kind, time) =>
     `${KIND_NAMES[kind]} ${format(time, 'yyyy-MM-dd HH.mm.ss')}`,
+  recoveredName: 'Recovered from the camera',
   preparing: 'Adding',
   position: (index, count) => `${index + 1} of ${count}`,
   itemLabel: (kind, index, count) =>
@@ -126,7 +127,9 @@ export const mediaErrors = {
   cameraUnavailable: 'No camera is available on this device.',
   pickerFailed: 'That couldn’t be opened. Please try again.',
   captureDeferred:
-    'This device is out of storage. Free up some space, and it will be attached the next time you open Keelmark.',
+    'This device is out of storage. Free up some space, and it will be added the next time you open Keelmark.',
+  captureInDocuments:
+    'Its markup isn’t available, so it was saved in Documents instead.',
 };
 
 /** Names each refused file of `[{name, error}]`, grouped by cause. */

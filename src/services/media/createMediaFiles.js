@@ -8,6 +8,15 @@ import {
   THUMBNAIL_SIZE,
 } from './limits';
 
+/** The error codes that blame a file's content, so that a second attempt would fail too. */
+export const REFUSED_CONTENT_CODES = [
+  'fileTooLarge',
+  'photoTooLarge',
+  'unreadableMedia',
+  'unsupportedMedia',
+  'videoTooLong',
+];
+
 const MEDIA_NAME_PATTERN = /\.(jpe?g|png|gif|webp|hei[cf]|mp4|m4v|mov|webm)$/i;
 const VIDEO_NAME_PATTERN = /\.(avi|wmv|mkv|mpe?g|m2?ts|flv)$/i;
 

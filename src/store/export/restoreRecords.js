@@ -1,17 +1,9 @@
 import {createId} from 'services/createId';
 import {throwIfAborted} from 'services/errors';
+import {REFUSED_CONTENT_CODES} from 'services/media/createMediaFiles';
 import {selectMedia} from 'store/media/selectors';
 import {mediaPinned} from 'store/media/slice';
 import {addMediaFromFile} from 'store/media/thunks';
-
-// An embedded file that is not what its record says. The rest of the document is still imported.
-const REFUSED_MEDIA_ERRORS = [
-  'fileTooLarge',
-  'photoTooLarge',
-  'unreadableMedia',
-  'unsupportedMedia',
-  'videoTooLong',
-];
 
 /** Resolves the media record of an embedded file, or null if it is refused. This account may have the file already. */
 const restoreMedia =
@@ -30,7 +22,7 @@ const restoreMedia =
     try {
       return await dispatch(addMediaFromFile(file, {isPrepared: true}));
     } catch (error) {
-      if (REFUSED_MEDIA_ERRORS.includes(error.code)) {
+      if (REFUSED_CONTENT_CODES.includes(error.code)) {
         return null;
       }
       throw error;

@@ -3,7 +3,8 @@ import {
   getNextOrder,
   getOrderAtIndex,
 } from 'markup/attachments';
-import {selectContent} from 'store/records/selectors';
+import {AppError} from 'services/errors';
+import {selectContent, selectMarkup} from 'store/records/selectors';
 import {editRecords, undoEdit, withLoadedDocument} from 'store/records/thunks';
 import {selectAttachments} from './selectors';
 import {importCountChanged, mediaUnpinned} from './slice';
@@ -16,6 +17,9 @@ const attachMedia =
     // A recovered capture may have been attached just before the app stopped.
     if (attachments.has(item.id)) {
       return;
+    }
+    if (!markupFields && !selectMarkup(getState(), documentId, markupId)) {
+      throw new AppError('notFound', `Markup ${markupId} does not exist`);
     }
     const siblings = selectAttachments(getState(), documentId, markupId);
     const order = getNextOrder(siblings);

@@ -22,6 +22,10 @@ import {MEDIA_COLLECTION, REMOVALS_COLLECTION} from './thunks';
 // Caches each document's media ids, so that only changed documents have their records read.
 const USAGE_COLLECTION = 'mediaUsage';
 
+/** A project has a record of this media, and this device has its only copy. */
+const isAwaitedByProject = media =>
+  media.isShared && media.uploadState !== 'done';
+
 async function scanDocument(recordStorage, document) {
   const [markups, attachments] = await Promise.all(
     ['markups', 'attachments'].map(kind =>
@@ -103,7 +107,10 @@ export const freeUnusedMedia = () => async (dispatch, getState, services) => {
       mediaUnpinned(Object.keys(pinnedIds).filter(id => usedIds.has(id))),
     );
     const unusedMedia = selectAllMedia(state).filter(
-      ({id}) => !usedIds.has(id) && !pinnedIds[id],
+      media =>
+        !usedIds.has(media.id) &&
+        !pinnedIds[media.id] &&
+        !isAwaitedByProject(media),
     );
     if (unusedMedia.length > 0) {
       await dispatch(freeMedia(unusedMedia));

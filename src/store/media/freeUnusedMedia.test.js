@@ -3,6 +3,8 @@ import {AppError} from 'services/errors';
 import {closeAccount} from 'store/account/lifecycle';
 import {deleteDocument} from 'store/documents/organize';
 import {selectDocuments} from 'store/documents/selectors';
+import {updateDocument} from 'store/documents/thunks';
+import {prepareEntries} from 'store/projectSync/prepareEntries';
 import {selectMarkups} from 'store/records/selectors';
 import {
   deleteMarkups,
@@ -112,6 +114,17 @@ describe('keeps media', () => {
     const added = await app.attachToNewMarkup();
 
     expect(await isKeptAfterClosing(added.mediaId)).toBe(true);
+  });
+
+  test('that a project has yet to receive, after its download is removed', async () => {
+    const remote = {kind: 'project', checkout: {state: 'active'}};
+    await dispatch(updateDocument(DOCUMENT_ID, {remote}));
+    const added = await app.attachToNewMarkup();
+    await dispatch(prepareEntries(DOCUMENT_ID, null));
+
+    await dispatch(deleteDocument(DOCUMENT_ID));
+
+    expect(await isKept(added.mediaId)).toBe(true);
   });
 
   test('when the account closes during the run', async () => {

@@ -1,4 +1,3 @@
-import {createId} from 'services/createId';
 import {saveDocument} from 'store/documents/thunks';
 import {mediaUnpinned} from './slice';
 import {importItems} from './sources';
@@ -7,12 +6,12 @@ export const DOCUMENT_MEDIA_KINDS = ['photo', 'video'];
 
 const MAX_NAME_LENGTH = 120;
 
-function createMediaDocument(media, directoryId) {
+function createMediaDocument(id, media, directoryId) {
   const {kind, thumbnailPath, sizeBytes, durationSeconds, capturedAt} = media;
   const name = media.name.trim().replace(/(.)\.[a-z]\w{1,4}$/i, '$1');
   const now = Date.now();
   return {
-    id: createId(),
+    id,
     kind,
     directoryId,
     name: Array.from(name).slice(0, MAX_NAME_LENGTH).join(''),
@@ -34,8 +33,9 @@ export const addMediaDocuments = (items, directoryId) => dispatch =>
   dispatch(
     importItems(items, {
       kinds: DOCUMENT_MEDIA_KINDS,
-      async onMedia(media) {
-        await dispatch(saveDocument(createMediaDocument(media, directoryId)));
+      async onMedia(media, item) {
+        const document = createMediaDocument(item.id, media, directoryId);
+        await dispatch(saveDocument(document));
         dispatch(mediaUnpinned([media.id]));
       },
     }),

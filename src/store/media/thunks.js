@@ -50,6 +50,7 @@ export const saveMedia =
       capturedAt: null,
       remoteUrl: null,
       isDownloaded: false,
+      isShared: false,
       compressionAttemptsLeft: 0,
       createdAt: Date.now(),
       ...QUEUED_FIELDS,
@@ -68,6 +69,14 @@ export const updateMedia =
       const media = selectMedia(getState(), mediaId);
       return media ? dispatch(saveMedia({...media, ...patch})) : null;
     });
+
+/** Keeps media until it is uploaded, even if the project document that uses it leaves the device. */
+export const markMediaShared = mediaId => async (dispatch, getState) => {
+  const media = selectMedia(getState(), mediaId);
+  if (media && !media.isShared && media.uploadState !== 'done') {
+    await dispatch(updateMedia(mediaId, {isShared: true}));
+  }
+};
 
 /** Like `addMediaFromFile`, but leaves `file` in place. */
 export const copyFileToMedia =

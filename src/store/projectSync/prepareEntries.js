@@ -1,7 +1,7 @@
 import {getRecordMediaId} from 'services/projects/cloudRecords';
 import {runCommand} from 'store/cloud/callServer';
 import {selectMedia} from 'store/media/selectors';
-import {copyFileToMedia} from 'store/media/thunks';
+import {copyFileToMedia, markMediaShared} from 'store/media/thunks';
 import {getFieldKey} from 'store/records/collections';
 import {createTombstone} from 'store/records/createStep';
 import {
@@ -97,6 +97,7 @@ export const prepareEntries =
     const entries = selectPendingEntries(getState(), documentId);
     for (const entry of entries) {
       await dispatch(adoptMedia(documentId, entry));
+      await dispatch(markMediaShared(getRecordMediaId(entry.record)));
       if (sessionId) {
         await dispatch(confirmPunchNumber(documentId, sessionId, entry));
       }
