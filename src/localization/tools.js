@@ -78,6 +78,8 @@ export const toolsText = {
 export const toolsErrorText = {
   ...symbolErrorText,
   invalidToolSet: 'Not a valid tool set',
+  toolSetNotUtf8:
+    'Not a valid tool set. If you edited the file, save it again as UTF-8.',
   newerToolSet:
     'This tool set was made by a newer version of Keelmark. Update the app to import it.',
   toolSetTooLarge: ({maxBytes}) =>
@@ -89,6 +91,7 @@ export const toolsErrorText = {
 };
 
 export const starterText = {
+  recoveredSetName: 'Recovered tools',
   setNames: {punchWalk: 'Punch walk', designReview: 'Design review'},
   tools: {
     patchWall: {label: 'Patch wall', comment: 'Patch, sand and prime.'},

@@ -6,6 +6,8 @@ import {MAX_NAME_LENGTH, MAX_TOOLS_PER_SET} from './limits';
 
 const FORMAT_NAME = 'keelmark-tool-set';
 const FORMAT_VERSION = 1;
+// Reading a file puts this in place of bytes that are not UTF-8.
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 const nameSchema = z
   .string()
@@ -59,7 +61,8 @@ export function serializeToolSet({name, tools}, images) {
     tools: tools.map(({label, template}) => ({label, template})),
     images,
   };
-  return `${JSON.stringify(content, null, 2)}\n`;
+  const json = JSON.stringify(content, null, 2);
+  return `${json.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')}\n`;
 }
 
 /** A fixed punch number in a template would give every placed item the same one. */
@@ -82,8 +85,11 @@ function parseContent(text) {
     : {version, ...contentSchema.parse(json)};
 }
 
-/** Returns `{name, tools, images}`. Throws AppError `invalidToolSet` or `newerToolSet`. */
+/** Returns `{name, tools, images}`. Throws AppError `invalidToolSet`, `toolSetNotUtf8` or `newerToolSet`. */
 export function parseToolSet(text) {
+  if (text.includes(REPLACEMENT_CHARACTER) || text.includes('\0')) {
+    throw new AppError('toolSetNotUtf8', 'text was not decoded from UTF-8');
+  }
   let content;
   try {
     content = parseContent(text);

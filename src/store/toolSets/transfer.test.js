@@ -55,11 +55,14 @@ async function createDevice() {
         shareSheet.shareFile.mock.lastCall[0].path,
       );
     },
-    async importFile(text, fileFields) {
+    async importFile(content, fileFields) {
       const path = 'cache/picked/file';
-      await services.fileSystem.writeText(path, text);
+      await services.fileSystem.writeBase64(
+        path,
+        Buffer.from(content).toString('base64'),
+      );
       documentPicker.pickFiles.mockResolvedValue([
-        {name: 'SITE.JSON', path, sizeBytes: text.length, ...fileFields},
+        {name: 'SITE.JSON', path, sizeBytes: content.length, ...fileFields},
       ]);
       return store.dispatch(pickAndImportToolSet());
     },
@@ -112,6 +115,7 @@ test("an image tool's picture travels inside the file", async () => {
 test.each([
   ['a byte order mark', `\uFEFF${formatFile()}`],
   ['CRLF line ends', formatFile().replace(/\n/g, '\r\n')],
+  ['CR line ends', formatFile().replace(/\n/g, '\r')],
   [
     'reversed keys',
     JSON.stringify(Object.fromEntries(Object.entries(VALID_FILE).reverse())),
@@ -190,6 +194,18 @@ test.each([
     expect(device.store.getState().toolSets).toBe(stateBefore);
   },
 );
+
+test.each([
+  ['UTF-16', Buffer.from(`\uFEFF${formatFile()}`, 'utf16le')],
+  [
+    'Windows-1252',
+    Buffer.from(formatTemplateFile({comment: 'Ø 50 m²'}), 'latin1'),
+  ],
+])('asks for UTF-8 when the file is saved as %s', async (_, bytes) => {
+  const device = await createDevice();
+
+  expect(await describeRejection(device.importFile(bytes))).toMatch(/as UTF-8/);
+});
 
 test('asks for an update when the file has a newer version', async () => {
   const device = await createDevice();
