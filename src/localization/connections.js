@@ -132,6 +132,7 @@ export const connectionsText = {
       describe: () => 'The document stays here and stops syncing.',
     },
   },
+  closeToReplace: 'Close this document to get their version.',
   decideLater: 'Decide later',
   errorTitle: 'This document didn’t sync',
   passwordMessage: name =>

@@ -47,6 +47,7 @@ function createDocumentHelpers({dispatch, getState}) {
 
   return {
     getDocument,
+    withDocument,
     getSyncState: name => getSyncState(getDocument(name)),
     listNames: () =>
       selectDocuments(getState())
@@ -129,6 +130,17 @@ export async function createSyncTestDevice({
       server,
       services,
       sync,
+
+      /** Runs `action` once, at the given phase of the next call named `callName`. */
+      interceptOnce(callName, callPhase, action) {
+        server.interceptCall = (name, phase) => {
+          if (name === callName && phase === callPhase) {
+            server.interceptCall = () => {};
+            return action();
+          }
+        };
+      },
+
       getConnection: () => selectConnection(getState(), CONNECTION_ID),
       async decide(name, decision) {
         await dispatch(applyDecision(helpers.getDocument(name), decision));

@@ -1,10 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {useAsyncAction} from 'hooks/useAsyncAction';
 import {useServices} from 'hooks/useServices';
-import {importPdf} from 'store/documents/importPdf';
-import {selectDocument} from 'store/documents/selectors';
 import {getDocumentName} from 'store/imports/thunks';
+import {importPageSource} from 'store/pages/sources';
 import {isPasswordError} from 'store/pdf/source';
 
 /**
@@ -14,9 +13,6 @@ import {isPasswordError} from 'store/pdf/source';
 export function useSourceChoice(documentId, openSource) {
   const dispatch = useDispatch();
   const {documentPicker, fileSystem, crashReporter} = useServices();
-  const directoryId = useSelector(
-    state => selectDocument(state, documentId)?.directoryId,
-  );
   const [source, setSource] = useState(null);
   const [locked, setLocked] = useState(null);
   const [pickedPaths] = useState(() => []);
@@ -36,7 +32,7 @@ export function useSourceChoice(documentId, openSource) {
     const {signal} = controllerRef.current;
     const chosen =
       document ??
-      (await dispatch(importPdf({file, directoryId, password, signal})));
+      (await dispatch(importPageSource(documentId, {file, password, signal})));
     await openSource(chosen.id, password);
     setSource(chosen);
   }

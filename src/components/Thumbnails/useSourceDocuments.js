@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {checkPagesCanBeCopied} from 'store/pages/thunks';
+import {checkPagesCanBeCopied} from 'store/pages/sources';
 import {lockPdf, unlockPdf} from 'store/pdf/thunks';
 import {loadDocument, releaseDocument} from 'store/records/loadDocument';
 

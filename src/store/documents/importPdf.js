@@ -7,9 +7,11 @@ import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
 const createDocument =
-  ({id, file, directoryId, extraFields, ...options}) =>
+  ({id, file, directoryId, getExtraFields, ...options}) =>
   async (dispatch, getState, {pdfPasswords}) => {
-    function saveRevision({fields, records}) {
+    async function saveRevision(revision) {
+      const {fields, records} = revision;
+      const extraFields = await getExtraFields?.(revision);
       const now = Date.now();
       const document = {
         id,
@@ -42,7 +44,8 @@ const createDocument =
   };
 
 /**
- * Adds a picked file to the account's documents and resolves the document, which includes `extraFields`.
+ * Adds a picked file to the account's documents and resolves the document. The optional `getExtraFields`
+ * receives the result of `analyzePdfFile`, and resolves more fields for the document or rejects the import.
  * After a failure `file` is still at its path, so the caller can try again, with a password for example.
  */
 export const importPdf =

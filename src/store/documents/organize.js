@@ -79,24 +79,35 @@ export const moveDocument =
     return dispatch(updateDocument(documentId, {directoryId}));
   };
 
-/** Removes the document's record first, so that an interruption never leaves a document without its files. */
+/**
+ * Removes the document's record first, so that an interruption never leaves a document without its files.
+ * Resolves whether it did: `canDelete(state)` is asked after every earlier load and write has finished.
+ */
 export const deleteDocument =
-  documentId =>
+  (documentId, {canDelete = () => true} = {}) =>
   async (
     dispatch,
     getState,
     {recordStorage, fileSystem, documentWriteQueue},
   ) => {
     const userId = selectUser(getState()).id;
-    await documentWriteQueue.runTask(async () => {
+    const isDeleted = await documentWriteQueue.runTask(async () => {
+      if (!canDelete(getState())) {
+        return false;
+      }
       await recordStorage.remove([{collection: 'documents', id: documentId}]);
       dispatch(documentRemoved(documentId));
       dispatch(documentUnloaded({documentId}));
+      return true;
     });
+    if (!isDeleted) {
+      return false;
+    }
     for (const kind of RECORD_KINDS) {
       await recordStorage.removeCollection(getCollectionName(kind, documentId));
     }
     await fileSystem.remove(`${getDocumentsDirectory(userId)}/${documentId}`);
+    return true;
   };
 
 export const hasProjectWork = document =>

@@ -2,7 +2,6 @@ import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {listRevisionPaths} from 'services/pdfFiles/revisionPaths';
 import {createOutlineEntries} from 'store/bookmarks/outlineEdits';
-import {selectDocumentAccess} from 'store/documents/access';
 import {selectDocument} from 'store/documents/selectors';
 import {
   commitRevision,
@@ -33,20 +32,6 @@ import {
 } from 'store/records/selectors';
 import {copyRecords} from './copyRecords';
 import {isCopiedPage} from './stagedPages';
-
-/** Throws unless the pages of a loaded document may be copied into another. */
-export const checkPagesCanBeCopied = documentId => (dispatch, getState) => {
-  const {canSave} = selectDocumentAccess(getState(), documentId);
-  if (
-    !canSave ||
-    !selectStructure(getState(), documentId).permissions.canModify
-  ) {
-    throw new AppError(
-      'copyForbidden',
-      `Document ${documentId} forbids copying its pages`,
-    );
-  }
-};
 
 function findPageIndex(state, {origin, page}) {
   const pageIndex = selectPages(state, origin.documentId).findIndex(

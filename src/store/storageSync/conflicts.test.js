@@ -3,6 +3,9 @@ import fc from 'fast-check';
 import {AppError} from 'services/errors';
 import {applyDecision} from './decisions';
 import {connectivityChanged} from 'store/network/slice';
+import {selectLatestNotice} from 'store/notices/slice';
+import {loadDocument} from 'store/records/thunks';
+import {openViewer} from 'store/viewer/thunks';
 import {createTextPdf} from '../../../test/pdfWorker/createTextPdf';
 
 const PLAN = 'Set/Plan.pdf';
@@ -13,16 +16,6 @@ async function createConflict(options, path = PLAN) {
   await remote.addMarkup(path, 'theirs');
   await device.sync();
   return {device, remote};
-}
-
-/** Runs `action` once, at the given phase of the next call named `callName`. */
-function interceptOnce({server}, callName, callPhase, action) {
-  server.interceptCall = (name, phase) => {
-    if (name === callName && phase === callPhase) {
-      server.interceptCall = () => {};
-      return action();
-    }
-  };
 }
 
 function dropConnection() {
@@ -72,6 +65,34 @@ test('keep both works for a PDF that was chosen on its own', async () => {
   expect(await remote.readComments('Plan (conflict).pdf')).toEqual(['mine']);
 });
 
+test('keep both keeps the suffix of a very long name', async () => {
+  const name = 'A'.repeat(120);
+  const path = `Set/${name}.pdf`;
+  const {device, remote} = await createSyncTestDevice({paths: [path]});
+  await device.addMarkup(name, 'mine');
+  await remote.addMarkup(path, 'theirs');
+  await device.sync();
+
+  await device.decide(name, 'keepBoth');
+
+  expect(
+    await remote.readComments(`Set/${'A'.repeat(109)} (conflict).pdf`),
+  ).toEqual(['mine']);
+});
+
+test('keep theirs in the Viewer says that the document has to be closed', async () => {
+  const {device} = await createConflict();
+  const {id} = device.getDocument('Plan');
+  await device.dispatch(loadDocument(id));
+  device.dispatch(openViewer(id));
+
+  await device.decide('Plan', 'keepTheirs');
+
+  expect(selectLatestNotice(device.getState()).text).toMatch(
+    /^Close this document/,
+  );
+});
+
 test('a new sheet saved over synced markups is a conflict', async () => {
   const {device, remote} = await createSyncTestDevice();
   await device.addMarkup('Plan', 'mine');
@@ -88,7 +109,7 @@ test('a new sheet saved over synced markups is a conflict', async () => {
 test('a remote change between the listing and the upload is a conflict', async () => {
   const {device, remote} = await createSyncTestDevice();
   await device.addMarkup('Plan', 'mine');
-  interceptOnce(device, 'uploadRemoteFile', 'before', () =>
+  device.interceptOnce('uploadRemoteFile', 'before', () =>
     remote.addMarkup(PLAN, 'theirs'),
   );
 
@@ -100,7 +121,7 @@ test('a remote change between the listing and the upload is a conflict', async (
 test('an upload whose response was lost is not a conflict', async () => {
   const {device} = await createSyncTestDevice();
   await device.addMarkup('Plan', 'mine');
-  interceptOnce(device, 'uploadRemoteFile', 'after', dropConnection);
+  device.interceptOnce('uploadRemoteFile', 'after', dropConnection);
   await device.sync();
 
   await device.sync();
@@ -111,7 +132,7 @@ test('an upload whose response was lost is not a conflict', async () => {
 test('a markup made during an upload stays pending', async () => {
   const {device} = await createSyncTestDevice();
   await device.addMarkup('Plan', 'first');
-  interceptOnce(device, 'uploadRemoteFile', 'before', () =>
+  device.interceptOnce('uploadRemoteFile', 'before', () =>
     device.addMarkup('Plan', 'second'),
   );
 
@@ -123,7 +144,7 @@ test('a markup made during an upload stays pending', async () => {
 test('a markup made during a download is kept', async () => {
   const {device, remote} = await createSyncTestDevice();
   await remote.addMarkup(PLAN, 'theirs');
-  interceptOnce(device, 'getMedia', 'after', () =>
+  device.interceptOnce('getMedia', 'after', () =>
     device.addMarkup('Plan', 'mine'),
   );
 

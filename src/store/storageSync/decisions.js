@@ -3,7 +3,9 @@
 import {connectionsText} from 'localization/connections';
 import {updateConnection} from 'store/connections/storage';
 import {getDocumentName} from 'store/imports/thunks';
+import {noticePosted} from 'store/notices/slice';
 import {linkToNewFile, unlinkDocument, updateLink} from './links';
+import {getConflictName} from './names';
 import {runBetweenSyncs} from './scheduling';
 import {getPasswordKey} from './staging';
 import {DISCARDED_REVISION} from './status';
@@ -30,11 +32,7 @@ const DECISIONS = {
 
   /** The original file is left without a document, so the sync downloads it. */
   keepBoth: ({id, remote}) =>
-    linkToNewFile(
-      id,
-      remote,
-      connectionsText.conflictName(getDocumentName(remote.name)),
-    ),
+    linkToNewFile(id, remote, getConflictName(getDocumentName(remote.name))),
 
   uploadAgain: ({id, remote}) =>
     linkToNewFile(id, remote, getDocumentName(remote.name)),
@@ -45,12 +43,25 @@ const DECISIONS = {
 };
 
 /** `decision` is a key of DECISIONS. */
-export const applyDecision = (document, decision) => dispatch =>
-  dispatch(
-    runBetweenSyncs(document.remote.connectionId, () =>
-      dispatch(DECISIONS[decision](document)),
-    ),
-  );
+export const applyDecision =
+  (document, decision) => async (dispatch, getState) => {
+    await dispatch(
+      runBetweenSyncs(document.remote.connectionId, () =>
+        dispatch(DECISIONS[decision](document)),
+      ),
+    );
+    if (
+      decision === 'keepTheirs' &&
+      getState().viewer.documentId === document.id
+    ) {
+      dispatch(
+        noticePosted({
+          tone: 'information',
+          text: connectionsText.closeToReplace,
+        }),
+      );
+    }
+  };
 
 /** Syncs again with the password of the PDF `fileName`, which is kept in memory only. */
 export const retryWithPassword =

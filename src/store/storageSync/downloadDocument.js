@@ -2,14 +2,9 @@ import {createId} from 'services/createId';
 import {createMediaUrl} from 'shared/mediaProtocol';
 import {runStorageCommand} from 'store/connections/runStorageCommand';
 import {importPdf} from 'store/documents/importPdf';
-import {deleteDocument} from 'store/documents/organize';
-import {selectDocument} from 'store/documents/selectors';
 import {getDocumentName} from 'store/imports/thunks';
-import {selectContent} from 'store/records/selectors';
-import {hasLostAllMarkups} from './hasLostAllMarkups';
-import {createDocumentLink, updateLink} from './links';
+import {createDocumentLink} from './links';
 import {assertSyncableSize, getPasswordKey, removeStagedMedia} from './staging';
-import {DISCARDED_REVISION} from './status';
 
 /** Has the server fetch `file`, then runs `task({entry, sha256, url})` while the bytes are staged. */
 export const withStagedFile =
@@ -28,9 +23,9 @@ export const withStagedFile =
     }
   };
 
-/** Imports the remote `file` as a new, linked document with `fields`, and resolves it. */
+/** Imports the remote `file` as a new, linked document, and resolves it. `getExtraFields` is as for `importPdf`. */
 export const downloadDocument =
-  (run, file, fields) =>
+  (run, file, getExtraFields) =>
   (dispatch, getState, {fileSystem, mediaStore, storagePasswords}) => {
     const {connection, signal} = run;
     const path = `cache/storage/${createId()}`;
@@ -55,7 +50,11 @@ export const downloadDocument =
           password: storagePasswords.get(
             getPasswordKey(connection.id, file.name),
           ),
-          extraFields: {...fields, updatedAt, remote},
+          getExtraFields: async revision => ({
+            ...(await getExtraFields?.(revision)),
+            updatedAt,
+            remote,
+          }),
           signal,
         }),
       );
@@ -64,48 +63,4 @@ export const downloadDocument =
     return dispatch(withStagedFile(run, file, importStagedFile)).finally(() =>
       fileSystem.remove(path),
     );
-  };
-
-/** True while the document is on screen, or holds an edit that is not stored yet. */
-export const selectIsInUse = (state, documentId) =>
-  Boolean(selectContent(state, documentId));
-
-/**
- * Replaces an unedited document with the remote version. The old one goes last, so an interruption
- * loses nothing. Resolves false, and keeps the old one, if the new version has lost all markups:
- * somebody has saved a new sheet over the file, and the user has to decide.
- */
-export const replaceDocument =
-  (run, document, file) => async (dispatch, getState) => {
-    const {id, name, directoryId, createdAt, openedAt, listPreferences} =
-      document;
-    const canReplace = () =>
-      !selectIsInUse(getState(), id) &&
-      selectDocument(getState(), id)?.updatedAt === document.updatedAt;
-
-    if (canReplace()) {
-      const keptFields = {
-        name,
-        directoryId,
-        createdAt,
-        openedAt,
-        listPreferences,
-      };
-      const replacement = await dispatch(
-        downloadDocument(run, file, keptFields),
-      );
-      const losesMarkups =
-        document.remote.revision !== DISCARDED_REVISION &&
-        (await dispatch(hasLostAllMarkups(id, replacement.id)));
-      if (canReplace() && !losesMarkups) {
-        await dispatch(deleteDocument(id));
-        return true;
-      }
-      await dispatch(deleteDocument(replacement.id));
-      if (losesMarkups) {
-        return false;
-      }
-    }
-    await dispatch(updateLink(id, {isOutdated: true}));
-    return true;
   };

@@ -9,6 +9,7 @@ import {
 } from 'store/connections/thunks';
 import {importPdf} from 'store/documents/importPdf';
 import {selectDirectories, selectDirectory} from 'store/documents/selectors';
+import {importPageSource} from 'store/pages/sources';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {createTextPdf, protectPdf} from '../../../test/pdfWorker/createTextPdf';
 import {retryWithPassword} from './decisions';
@@ -101,6 +102,18 @@ test('uploads a PDF that is imported into a synced directory', async () => {
   await device.sync();
 
   expect(await remote.listNames('Set')).toEqual(['Plan.pdf', 'RFI 3-4.pdf']);
+});
+
+test('does not upload a file that was picked to insert pages from', async () => {
+  const {device, remote} = await createSyncTestDevice();
+  const file = await device.pickBytes(await createTextPdf(['Prices']), 'Bid');
+  await device.dispatch(
+    importPageSource(device.getDocument('Plan').id, {file}),
+  );
+
+  await device.sync();
+
+  expect(await remote.listNames('Set')).toEqual(['Plan.pdf']);
 });
 
 test('replaces an open document only after it is closed', async () => {

@@ -15,9 +15,18 @@ import {isSyncNeeded, syncFile} from './syncFile';
 // Keeps the connection's record small. A file beyond this is tried again at every sync.
 const MAX_STORED_FAILURES = 200;
 
+const hasWorkToSend = ({document}) =>
+  Boolean(document) && hasLocalChanges(document);
+
+/** A download that fills the device or outlasts the connection must not hold back the user's work. */
+const sortUploadsFirst = pairs => [
+  ...pairs.filter(hasWorkToSend),
+  ...pairs.filter(pair => !hasWorkToSend(pair)),
+];
+
 /** Returns the earlier failure of a download that would fail in the same way. */
 function findLastingFailure({failures}, {document, file}) {
-  return document && hasLocalChanges(document)
+  return hasWorkToSend({document})
     ? undefined
     : failures.find(
         failure =>
@@ -79,7 +88,9 @@ const runPass = (connectionId, signal) => async (dispatch, getState) => {
     isListingComplete: failures.length === 0,
   };
 
-  const pairs = matchFiles(getDocuments(), files).filter(isSyncNeeded);
+  const pairs = sortUploadsFirst(
+    matchFiles(getDocuments(), files).filter(isSyncNeeded),
+  );
   for (const [doneCount, pair] of pairs.entries()) {
     throwIfAborted(signal);
     const {name} = pair.document ?? pair.file;

@@ -1,16 +1,11 @@
 import {connectionsText} from 'localization/connections';
-import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {getDocumentName} from 'store/imports/thunks';
 import {noticePosted} from 'store/notices/slice';
-import {
-  downloadDocument,
-  replaceDocument,
-  selectIsInUse,
-  withStagedFile,
-} from './downloadDocument';
+import {downloadDocument, withStagedFile} from './downloadDocument';
 import {unlinkDocument, updateLink} from './links';
+import {deleteUntouchedDocument, replaceDocument} from './replaceDocument';
 import {getSyncState, hasLocalChanges} from './status';
 import {markUploaded, uploadDocument} from './uploadDocument';
 
@@ -48,18 +43,19 @@ const updateLocation = (run, documentId, file) =>
   }));
 
 /** Only a document without any work in it follows its remote file into deletion. */
-const handleRemoteDeletion = document => async (dispatch, getState) => {
+const handleRemoteDeletion = document => async dispatch => {
   const {id, name, markupCount, remote} = document;
   if (hasLocalChanges(document)) {
     await dispatch(
       updateLink(id, {conflictRevision: null, errorCode: 'remoteDeleted'}),
     );
-  } else if (markupCount > 0 || selectIsInUse(getState(), id)) {
+  } else if (
+    markupCount > 0 ||
+    !(await dispatch(deleteUntouchedDocument(document)))
+  ) {
     await dispatch(unlinkDocument(id));
     const text = connectionsText.keptAfterDeletion(name, remote.provider);
     dispatch(noticePosted({tone: 'warning', text}));
-  } else {
-    await dispatch(deleteDocument(id));
   }
 };
 

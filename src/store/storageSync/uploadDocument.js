@@ -3,8 +3,9 @@ import {runStorageCommand} from 'store/connections/runStorageCommand';
 import {selectDocument} from 'store/documents/selectors';
 import {createExportPath, PDF_MIME_TYPE} from 'store/export/exportFiles';
 import {writeEditablePdf} from 'store/export/thunks';
-import {closePdf, openPdf} from 'store/pdf/thunks';
+import {lockPdf, unlockPdf} from 'store/pdf/thunks';
 import {withLoadedDocument} from 'store/records/loadDocument';
+import {selectContent} from 'store/records/selectors';
 import {updateLink} from './links';
 import {assertSyncableSize, getPasswordKey, removeStagedMedia} from './staging';
 
@@ -12,20 +13,26 @@ const MAX_UPLOAD_ATTEMPTS_KEPT = 10;
 
 const exportDocument =
   ({id, remote}, path, signal) =>
-  (dispatch, getState, {storagePasswords}) =>
-    dispatch(
-      withLoadedDocument(id, async () => {
-        const key = getPasswordKey(remote.connectionId, remote.name);
-        try {
-          await dispatch(openPdf(id, {password: storagePasswords.get(key)}));
-          await dispatch(writeEditablePdf(id, path, {signal}));
-        } finally {
-          if (getState().viewer.documentId !== id) {
-            await dispatch(closePdf(id));
-          }
+  (dispatch, getState, {pdfEditQueue, pdfPasswords, storagePasswords}) => {
+    async function writeUnlockedPdf() {
+      const password =
+        pdfPasswords.get(id) ??
+        storagePasswords.get(getPasswordKey(remote.connectionId, remote.name));
+      try {
+        await dispatch(unlockPdf(id, {password}));
+        await dispatch(writeEditablePdf(id, path, {signal}));
+      } finally {
+        // A screen that also holds the document locks it when it closes.
+        if (selectContent(getState(), id)?.holderCount === 1) {
+          await dispatch(lockPdf(id));
         }
-      }),
+      }
+    }
+    // A page or bookmark edit replaces the stored PDF and its records in several steps.
+    return pdfEditQueue.runTask(() =>
+      dispatch(withLoadedDocument(id, writeUnlockedPdf)),
     );
+  };
 
 const sendFile =
   (document, path, signal) =>
