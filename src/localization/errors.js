@@ -1,3 +1,5 @@
+import {formatCount} from './format';
+
 export const commonErrorText = {
   storageFull:
     'This device is out of storage. Free up some space and try again.',
@@ -14,6 +16,9 @@ export const commonErrorText = {
     'Your work was saved by a newer version of Keelmark. Update the app to open it.',
   unknown: 'Something went wrong. Please try again.',
 };
+
+export const describeCorruptRecords = count =>
+  `Keelmark couldn’t read ${formatCount(count, 'saved item')} on this device. The rest of your work is here.`;
 
 /** Returns the user's sentence for `error.code`. A message may be a function of `error.details`. */
 export function describeError(error, domainMessages = {}) {

@@ -10,7 +10,7 @@ export function createAppServices(platformServices) {
     mediaStore: createMediaStore(platformServices),
     ...createPdfServices(platformServices),
     ...platformServices,
-    recordStorage: createRecordStorage(platformServices.keyValueStorage),
+    recordStorage: createRecordStorage(platformServices),
     documentWriteQueue: createSerialQueue(),
     mediaDownloadQueue: createSerialQueue(),
     mediaWriteQueue: createSerialQueue(),

@@ -17,8 +17,19 @@ function serializeRecord(key, record) {
   return json;
 }
 
+/** Returns null unless `json` is the record that `key` names. */
+function parseRecord(key, json) {
+  try {
+    const record = JSON.parse(json);
+    return key.endsWith(`/${record?.id}`) ? record : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Stores one JSON record per key, as `USER_ID/COLLECTION/RECORD_ID`. */
-export function createRecordStorage(keyValueStorage) {
+export function createRecordStorage({keyValueStorage, crashReporter}) {
+  const corruptKeys = new Set();
   let userId = null;
   let scheduledKeyRead = null;
 
@@ -43,18 +54,30 @@ export function createRecordStorage(keyValueStorage) {
     return keys.filter(key => key.startsWith(prefix));
   }
 
+  function reportCorruptKey(key) {
+    if (!corruptKeys.has(key)) {
+      corruptKeys.add(key);
+      crashReporter.notify(new Error(`The value of key ${key} is corrupt`));
+    }
+  }
+
   async function removeKeys(keys) {
     for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
       await keyValueStorage.removeMany(batch);
+      batch.forEach(key => corruptKeys.delete(key));
     }
   }
 
   return {
     setUserId(nextUserId) {
       userId = nextUserId;
+      corruptKeys.clear();
     },
 
-    /** Returns the records of `collection`, including those of collections nested in it. */
+    /** Counts the records that `load` has skipped in this account. They stay stored. */
+    getCorruptRecordCount: () => corruptKeys.size,
+
+    /** Returns the records of `collection`, including those of collections nested in it. Skips corrupt ones. */
     async load(collection) {
       const batches = await Promise.all(
         splitIntoBatches(
@@ -62,34 +85,49 @@ export function createRecordStorage(keyValueStorage) {
           MAX_KEYS_PER_CALL,
         ).map(keys => keyValueStorage.getMany(keys)),
       );
-      return batches
-        .flatMap(batch => Object.values(batch))
-        .filter(json => json !== null)
-        .map(json => JSON.parse(json));
+      const records = [];
+      for (const [key, json] of batches.flatMap(Object.entries)) {
+        const record = parseRecord(key, json);
+        if (record) {
+          records.push(record);
+        } else if (json !== null) {
+          reportCorruptKey(key);
+        }
+      }
+      return records;
     },
 
     /** Writes all `entries` in one transaction. */
     async save(entries) {
+      // Only a record's last version counts, so undoing an oversized edit lets the save succeed.
+      const recordsByKey = new Map(
+        entries.map(({collection, record}) => [
+          getKey(collection, record.id),
+          record,
+        ]),
+      );
       const jsonByKey = {};
-      for (const {collection, record} of entries) {
-        const key = getKey(collection, record.id);
+      for (const [key, record] of recordsByKey) {
         jsonByKey[key] = serializeRecord(key, record);
       }
       await keyValueStorage.setMany(jsonByKey);
     },
 
-    async remove(entries) {
-      await removeKeys(
-        entries.map(entry => getKey(entry.collection, entry.id)),
+    /** Removes `entries` and then all of `collections`, in one transaction up to MAX_KEYS_PER_CALL records. */
+    async remove(entries, collections = []) {
+      const keys = entries.map(entry => getKey(entry.collection, entry.id));
+      const collectionKeys = await Promise.all(
+        collections.map(collection => listKeys(getKey(collection, ''))),
       );
-    },
-
-    async removeAccount(deletedUserId) {
-      await removeKeys(await listKeys(`${deletedUserId}/`));
+      await removeKeys([...keys, ...collectionKeys.flat()]);
     },
 
     async removeCollection(collection) {
       await removeKeys(await listKeys(getKey(collection, '')));
+    },
+
+    async removeAccount(deletedUserId) {
+      await removeKeys(await listKeys(`${deletedUserId}/`));
     },
   };
 }

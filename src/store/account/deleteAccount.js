@@ -18,5 +18,6 @@ export const deleteAccount =
     await endAuthSession(firebase);
     await recordStorage.removeAccount(id);
     await fileSystem.remove(`accounts/${id}`);
+    await fileSystem.remove('cache/pages');
     await fileSystem.remove('cache/tiles');
   };

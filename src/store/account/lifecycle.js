@@ -1,4 +1,5 @@
 import {checkFormatVersion} from 'services/formatVersion';
+import {withCorruptionNotice} from 'store/notices/withCorruptionNotice';
 import {saveUnsavedRecords} from 'store/records/saveRecords';
 import {ACCOUNT_LOADERS, ACCOUNT_WATCHERS} from './accountTasks';
 import {accountClosed, accountOpened, launchFailed} from './slice';
@@ -10,12 +11,25 @@ export const cacheUser =
   (dispatch, getState, {keyValueStorage}) =>
     keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(user));
 
+/** Returns null for a corrupt value, which the next sign-in replaces. */
+function parseUser(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 const loadAccount =
   user =>
   async (dispatch, getState, {recordStorage, crashReporter}) => {
     recordStorage.setUserId(user.id);
     crashReporter.setUser(user.id);
-    await Promise.all(ACCOUNT_LOADERS.map(load => dispatch(load())));
+    await dispatch(
+      withCorruptionNotice(() =>
+        Promise.all(ACCOUNT_LOADERS.map(load => dispatch(load()))),
+      ),
+    );
     dispatch(accountOpened(user));
   };
 
@@ -25,10 +39,8 @@ export const launchApp =
   async (dispatch, getState, {keyValueStorage, crashReporter}) => {
     try {
       await checkFormatVersion(keyValueStorage);
-      const cachedUser = await keyValueStorage.getItem(CACHED_USER_KEY);
-      await dispatch(
-        cachedUser ? loadAccount(JSON.parse(cachedUser)) : accountClosed(),
-      );
+      const user = parseUser(await keyValueStorage.getItem(CACHED_USER_KEY));
+      await dispatch(user?.id ? loadAccount(user) : accountClosed());
     } catch (error) {
       crashReporter.notify(error);
       dispatch(launchFailed(error.code ?? 'unknown'));

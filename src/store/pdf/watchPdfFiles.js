@@ -11,7 +11,11 @@ import {reportBackgroundError} from './source';
 /** Removes revision files from before `startTime` that no record refers to: what an interrupted import or save left. */
 export const removeOrphanFiles =
   startTime =>
-  async (dispatch, getState, {fileSystem}) => {
+  async (dispatch, getState, {fileSystem, recordStorage}) => {
+    // A corrupt record may refer to any file.
+    if (recordStorage.getCorruptRecordCount() > 0) {
+      return;
+    }
     // Taken once: the store is emptied if the user signs out meanwhile.
     const documentsById = selectDocumentsById(getState());
     const root = getDocumentsDirectory(selectUser(getState()).id);

@@ -9,6 +9,7 @@ import {
   createCloudDevice,
   createSharedProject,
 } from '../../../test/createCloudDevice';
+import {failFromCall, stopAtWrite} from '../../../test/interruptCalls';
 import {syncDocument} from './syncDocument';
 import {checkInDocument, checkOutFile} from './thunks';
 
@@ -84,32 +85,15 @@ async function checkInWithInterruptions(interruptAt) {
   }
 }
 
-/** Makes `target[methodName]` call `fail` from its `failingCall`th call on. */
-function failFromCall(target, methodName, failingCall, fail) {
-  const original = target[methodName];
-  let callCount = 0;
-  jest.spyOn(target, methodName).mockImplementation((...args) => {
-    callCount += 1;
-    return callCount < failingCall
-      ? original(...args)
-      : fail(() => original(...args));
-  });
-  return () => callCount >= failingCall;
-}
-
 test('stopping the app at each storage write of a check-in raises the version by exactly 1', async () => {
-  const interruptionCount = await checkInWithInterruptions((device, step) =>
-    failFromCall(device.keyValueStorage, 'setMany', step, () =>
-      Promise.reject(new Error('The app has stopped')),
-    ),
-  );
+  const interruptionCount = await checkInWithInterruptions(stopAtWrite);
 
   expect(interruptionCount).toBeGreaterThanOrEqual(3);
 }, 180_000);
 
 test('dropping each response of a check-in raises the version by exactly 1', async () => {
   const interruptionCount = await checkInWithInterruptions((device, step) =>
-    failFromCall(global, 'fetch', step, async sendRequest => {
+    failFromCall([[global, 'fetch']], step, async sendRequest => {
       await sendRequest();
       throw new TypeError('The response was lost');
     }),

@@ -1,5 +1,6 @@
 import {AppError} from 'services/errors';
 import {selectDocument} from 'store/documents/selectors';
+import {withCorruptionNotice} from 'store/notices/withCorruptionNotice';
 import {getCollectionName, RECORD_KINDS} from './collections';
 import {
   documentLoaded,
@@ -35,7 +36,11 @@ export const loadDocument =
       }
       const [structureJson, recordsByKind] = await Promise.all([
         fileSystem.readText(document.structurePath),
-        readRecordsByKind(recordStorage, documentId),
+        dispatch(
+          withCorruptionNotice(() =>
+            readRecordsByKind(recordStorage, documentId),
+          ),
+        ),
       ]);
       dispatch(
         documentLoaded({

@@ -115,6 +115,16 @@ test('stores the edits of a failed save once storage is free', async () => {
   );
 });
 
+test('saves again once an oversized edit is undone', async () => {
+  const {dispatch, getState, services} = await openDocument();
+  jest.spyOn(services.crashReporter, 'notify').mockImplementation();
+  await addRectangle(dispatch, {geometry: Array(100_000).fill(100)});
+
+  await dispatch(undoEdit(DOCUMENT_ID));
+
+  expect(selectSaveState(getState())).toBe('saved');
+});
+
 test('refuses to sign out while an edit cannot be stored', async () => {
   const {dispatch, services} = await openDocument();
   services.keyValueStorage.setStorageFull(true);

@@ -1,5 +1,8 @@
+import {starterText} from 'localization/tools';
 import {createMapById} from 'services/collections';
+import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {splitIntoBatches} from 'services/splitIntoBatches';
 import {createStarterSets} from './defaultSets';
 import {MAX_SET_COUNT, MAX_TOOL_COUNT, MAX_TOOLS_PER_SET} from './limits';
 import {selectSavedTools, selectToolSets} from './selectors';
@@ -8,6 +11,18 @@ import {toolSetsChanged} from './slice';
 // Each tool is a record of its own, because a custom symbol can be large. One index record names and orders them.
 const INDEX_COLLECTION = 'toolSetIndex';
 const TOOL_COLLECTION = 'savedTools';
+
+/** Tools without an index mean that the index record is corrupt. Their sets are lost, but they are not. */
+function createUnindexedSets(tools) {
+  if (tools.length === 0) {
+    return createStarterSets();
+  }
+  return splitIntoBatches(tools, MAX_TOOLS_PER_SET).map(setTools => ({
+    id: createId(),
+    name: starterText.recoveredSetName,
+    tools: setTools,
+  }));
+}
 
 export const loadToolSets =
   () =>
@@ -19,11 +34,11 @@ export const loadToolSets =
     const toolsById = createMapById(tools);
     const sets = index?.sets.map(({toolIds, ...set}) => ({
       ...set,
-      tools: toolIds.map(id => toolsById.get(id)),
+      tools: toolIds.flatMap(id => toolsById.get(id) ?? []),
     }));
     dispatch(
       toolSetsChanged({
-        sets: sets ?? createStarterSets(),
+        sets: sets ?? createUnindexedSets(tools),
         isStored: Boolean(index),
       }),
     );
