@@ -150,7 +150,9 @@ service cloud.firestore {
           allow read: if canReadRecord();
           allow create: if canWriteRecord(request.resource.data, ['markupId', 'text'])
             && isText(request.resource.data.markupId, 1, 200)
-            && isText(request.resource.data.text, 1, 2000);
+            && (isText(request.resource.data.text, 1, 2000)
+              // Other PDF software allows an empty or a longer reply.
+              || ('importedAuthorName' in request.resource.data && isText(request.resource.data.text, 0, 100000)));
         }
       }
     }

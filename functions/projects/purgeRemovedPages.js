@@ -31,10 +31,13 @@ export async function purgeRemovedPages(fileReference, pageIds) {
     ...pageIds,
     ...removedMarkups.map(markup => markup.id),
   ]);
+  // The id of another program's annotation is its page's id and an index.
+  const isRemoved = (id = '') =>
+    removedIds.has(id) || pageIds.includes(id.replace(/-\d+$/, ''));
   const dependents = dependentCollections
     .flatMap(collection => collection.docs)
     .filter(record =>
-      removedIds.has(record.get('markupId') ?? record.get('targetId')),
+      isRemoved(record.get('markupId') ?? record.get('targetId')),
     );
 
   // Dependents go first, so that a repeat after a failure still finds them through their markups.

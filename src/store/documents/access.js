@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {accessText} from 'localization/access';
+import {hasSessionPermission} from 'store/projectSync/remote';
 import {getProjectStatus, isCheckedOut} from 'store/projectSync/status';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {selectStructure} from 'store/records/selectors';
@@ -31,16 +32,9 @@ function getProjectReadOnlyReason(document) {
   return accessText.lockStates[name]?.(holderName) ?? accessText.notCheckedOut;
 }
 
-/** A session's permissions bind a member while it runs, and a guest for as long as they keep the file. */
-function isOutputAllowed(document, permissionName) {
-  if (!document?.filePath) {
-    return false;
-  }
-  const {session, isGuest} = document.remote ?? {};
-  return session && (session.isActive || isGuest)
-    ? session.permissions[permissionName]
-    : true;
-}
+/** `permissionName` is 'save' or 'print'. A sheet that shows tiles has no PDF to output yet. */
+export const isOutputAllowed = (document, permissionName) =>
+  Boolean(document?.filePath) && hasSessionPermission(document, permissionName);
 
 /** What the user may do with a loaded document. `readOnlyReason` is null or the sentence that explains `canMarkup: false`. */
 export const selectDocumentAccess = createSelector(

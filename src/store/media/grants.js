@@ -11,10 +11,11 @@ export function selectMediaGrant(state, documentId, mediaId) {
     return undefined;
   }
   const {projectId, fileId} = document.remote;
+  // Only a record of the media's owner grants access, and a colleague's copy of it is newer.
   const [entry] = listEntries(
     content,
     record => getRecordMediaId(record) === mediaId,
-  );
+  ).sort((a, b) => a.record.createdAt - b.record.createdAt);
   return (
     entry && {
       projectId,

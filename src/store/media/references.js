@@ -1,8 +1,9 @@
+import {getRecordMediaId} from 'services/projects/cloudRecords';
 import {selectDocuments} from 'store/documents/selectors';
 import {selectContent} from 'store/records/selectors';
 import {selectToolMediaIds} from 'store/toolSets/selectors';
 
-const getMediaId = record => record.mediaId ?? record.properties?.mediaId ?? [];
+const getMediaId = record => getRecordMediaId(record) ?? [];
 
 /** The media that a document's records use. An attachment of a deleted markup uses none. */
 export function listUsedMediaIds({markups, attachments}) {

@@ -7,7 +7,7 @@ import {
   getCustomField,
   selectCustomColumns,
 } from 'store/markupsList/customColumns';
-import {createAuthorship} from 'store/records/createStep';
+import {claimRecord, createAuthorship} from 'store/records/createStep';
 import {
   clearPending,
   isProjectDocument,
@@ -176,12 +176,8 @@ export function copyRecords(state, documentId, copiedPages, newStructure) {
       authorship,
     ),
   };
-  // The server accepts a record only from its author.
-  const owner = isProjectDocument(selectDocument(state, documentId))
-    ? {authorId: authorship.authorId}
-    : {};
-  return mapRecords(recordsByKind, record => ({
-    ...clearPending(record),
-    ...owner,
-  }));
+  const isShared = isProjectDocument(selectDocument(state, documentId));
+  return mapRecords(recordsByKind, record =>
+    clearPending(isShared ? claimRecord(record, selectUser(state)) : record),
+  );
 }

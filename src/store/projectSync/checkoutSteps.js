@@ -2,17 +2,26 @@ import {projectErrors, projectsText} from 'localization/projects';
 import {describeError} from 'localization/errors';
 import {AppError} from 'services/errors';
 import {getRecordMediaId} from 'services/projects/cloudRecords';
-import {callServer, runCommand} from 'store/cloud/callServer';
+import {callServer} from 'store/cloud/callServer';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {selectMedia} from 'store/media/selectors';
 import {noticePosted} from 'store/notices/slice';
 import {transferProgressed} from 'store/projects/slice';
-import {listEntries} from 'store/records/pendingRecords';
-import {historyCleared, punchNumberReserved} from 'store/records/reducer';
+import {listStorageEntries} from 'store/records/collections';
+import {
+  clearPending,
+  listEntries,
+  mapRecords,
+} from 'store/records/pendingRecords';
+import {
+  historyCleared,
+  punchNumberReserved,
+  recordsReceived,
+} from 'store/records/reducer';
 import {selectContent, selectPages} from 'store/records/selectors';
-import {beginRollback, rollBackDocument} from './conflicts';
-import {discardPendingRecords} from './receiveRecords';
+import {abandonCheckout, beginRollback, rollBackDocument} from './conflicts';
+import {dropOrphanedRecords} from './prepareEntries';
 import {fetchServerFile, refreshDocument} from './refreshDocument';
 import {
   hasEditedPdf,
@@ -20,24 +29,12 @@ import {
   updateCheckout,
   updateRemote,
 } from './remote';
+import {runCheckoutCommand} from './runCheckoutCommand';
 import {sendPendingRecords} from './sendRecords';
 
 const PERMANENT_UPLOAD_ERRORS = ['quotaExceeded', 'fileTooLarge'];
 const CHECKOUT_REFUSALS = ['fileCheckedOut', 'fileInSession'];
 const ADD_REFUSALS = [...PERMANENT_UPLOAD_ERRORS, 'notMember', 'fileExists'];
-
-const runCheckoutCommand =
-  (documentId, command, args) => (dispatch, getState) => {
-    const {projectId, fileId, checkout} = selectRemote(getState(), documentId);
-    return dispatch(
-      runCommand(command, {
-        projectId,
-        fileId,
-        checkoutId: checkout.id,
-        ...args,
-      }),
-    );
-  };
 
 /** Uploads the PDF if the server lacks it, and resolves the arguments that describe the file's content. */
 export const uploadContent =
@@ -65,6 +62,7 @@ export const uploadContent =
 
 /** A failed upload does not hold the lock: it has its own retry, and colleagues fetch the file once it arrives. */
 const sendRecordsAndMedia = documentId => async (dispatch, getState) => {
+  await dispatch(dropOrphanedRecords(documentId));
   await dispatch(sendPendingRecords(documentId));
   const isQueued = record =>
     selectMedia(getState(), getRecordMediaId(record))?.uploadState === 'queued';
@@ -156,11 +154,20 @@ const checkIn = documentId => async (dispatch, getState) => {
   }
 };
 
-const undoCheckout = documentId => async dispatch => {
-  await dispatch(runCheckoutCommand(documentId, 'undoCheckout'));
-  await dispatch(discardPendingRecords(documentId));
-  await dispatch(refreshDocument(documentId));
-  await dispatch(updateRemote(documentId, {checkout: null}));
+/** A change that stayed pending would outrank every later change of its field. */
+const revertToLocalDocument = documentId => async (dispatch, getState) => {
+  const recordsByKind = mapRecords(
+    selectContent(getState(), documentId),
+    clearPending,
+  );
+  await dispatch(
+    updateDocument(
+      documentId,
+      {remote: null, directoryId: null, pendingCount: 0},
+      listStorageEntries(documentId, recordsByKind),
+    ),
+  );
+  dispatch(recordsReceived({documentId, recordsByKind}));
 };
 
 const createServerFile = documentId => async (dispatch, getState) => {
@@ -179,13 +186,7 @@ const createServerFile = documentId => async (dispatch, getState) => {
     if (!ADD_REFUSALS.includes(error.code)) {
       throw error;
     }
-    await dispatch(
-      updateDocument(documentId, {
-        remote: null,
-        directoryId: null,
-        pendingCount: 0,
-      }),
-    );
+    await dispatch(revertToLocalDocument(documentId));
     dispatch(postFailure(documentId, error));
     return;
   }
@@ -207,7 +208,7 @@ export const CHECKOUT_STEPS = {
   requested: acquireLock,
   active: verifyLock,
   checkingIn: checkIn,
-  undoing: undoCheckout,
+  undoing: abandonCheckout,
   adding: createServerFile,
   filling: fillServerFile,
   refused: rollBackDocument,

@@ -5,31 +5,49 @@ import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {noticePosted} from 'store/notices/slice';
+import {selectIsAwaitingPdf} from 'store/pdf/source';
 import {saveUnsavedRecords} from 'store/records/saveRecords';
 import {discardPendingRecords} from './receiveRecords';
 import {refreshDocument} from './refreshDocument';
-import {hasUnsentWork, updateRemote} from './remote';
+import {
+  hasSessionPermission,
+  hasUnsentWork,
+  runAfterPdfEdits,
+  selectRemote,
+  updateRemote,
+} from './remote';
+import {runCheckoutCommand} from './runCheckoutCommand';
+
+export const isAccessLostError = error =>
+  ['notMember', 'permissionDenied'].includes(error.code);
+
+function createRefusedCheckout(document, reason) {
+  const {checkout} = document.remote;
+  const mayKeepCopy = checkout || hasSessionPermission(document, 'save');
+  return {
+    id: checkout?.id ?? null,
+    state: 'refused',
+    reason,
+    conflictCopyId: mayKeepCopy ? createId() : null,
+  };
+}
 
 /** Makes the document read-only and records that its unsent work is to be set aside. `reason` selects the notice. */
 export const beginRollback = (documentId, reason) =>
-  updateDocument(documentId, ({remote}) => {
-    const mayKeepCopy =
-      Boolean(remote.checkout) || (remote.session?.permissions.save ?? true);
-    return {
+  runAfterPdfEdits(
+    updateDocument(documentId, document => ({
       remote: {
-        ...remote,
-        checkout: {
-          id: null,
-          state: 'refused',
-          reason,
-          conflictCopyId: mayKeepCopy ? createId() : null,
-        },
+        ...document.remote,
+        checkout: createRefusedCheckout(document, reason),
       },
-    };
-  });
+    })),
+  );
 
-/** Resolves the conflict copy, or undefined when there is no unsent work or the session forbids saving. */
+/** Makes the conflict copy, unless there is no unsent work or the session forbids saving. */
 const keepUnsentWork = documentId => async (dispatch, getState) => {
+  if (selectIsAwaitingPdf(getState(), documentId)) {
+    await dispatch(refreshDocument(documentId));
+  }
   await dispatch(saveUnsavedRecords());
   const document = selectDocument(getState(), documentId);
   const {conflictCopyId: id} = document.remote.checkout;
@@ -42,25 +60,33 @@ const keepUnsentWork = documentId => async (dispatch, getState) => {
     );
     await dispatch(updateDocument(id, {isConflictCopy: true}));
   }
-  return selectDocument(getState(), id);
+};
+
+/** Releases the lock of the checkout, if it still holds one, and returns the document to the server's version. */
+export const abandonCheckout = documentId => async (dispatch, getState) => {
+  if (selectRemote(getState(), documentId).checkout.id) {
+    await dispatch(runCheckoutCommand(documentId, 'undoCheckout'));
+  }
+  await dispatch(discardPendingRecords(documentId));
+  await dispatch(refreshDocument(documentId));
+  await dispatch(updateRemote(documentId, {checkout: null}));
 };
 
 /** The step of the 'refused' state: copy first, then roll back. */
 export const rollBackDocument = documentId => async (dispatch, getState) => {
-  const copy = await dispatch(keepUnsentWork(documentId));
   const {name, remote} = selectDocument(getState(), documentId);
   let {reason} = remote.checkout;
   try {
-    await dispatch(discardPendingRecords(documentId));
-    await dispatch(refreshDocument(documentId));
-    await dispatch(updateRemote(documentId, {checkout: null}));
+    await dispatch(keepUnsentWork(documentId));
+    await dispatch(abandonCheckout(documentId));
   } catch (error) {
-    if (error.code !== 'permissionDenied') {
+    if (!isAccessLostError(error)) {
       throw error;
     }
     reason = 'accessLost';
     await dispatch(deleteDocument(documentId));
   }
+  const copy = selectDocument(getState(), remote.checkout.conflictCopyId);
   dispatch(
     noticePosted({
       tone: 'warning',

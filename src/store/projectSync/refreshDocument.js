@@ -1,15 +1,14 @@
 import {AppError} from 'services/errors';
-import {getRecordMediaId} from 'services/projects/cloudRecords';
 import {fetchFile, fetchPinnedFile} from 'services/projects/projectGateway';
 import {createMediaUrl} from 'shared/mediaProtocol';
 import {callServer} from 'store/cloud/callServer';
 import {updateDocument} from 'store/documents/thunks';
 import {fetchMedia} from 'store/media/fetchMedia';
+import {listUsedMediaIds} from 'store/media/references';
 import {analyzePdfFile} from 'store/pdf/analyzePdfFile';
 import {commitRevision} from 'store/pdf/revisions';
 import {transferProgressed} from 'store/projects/slice';
 import {withLoadedDocument} from 'store/records/loadDocument';
-import {listEntries} from 'store/records/pendingRecords';
 import {summarizeContent} from 'store/records/saveRecords';
 import {selectContent} from 'store/records/selectors';
 import {pullRecords} from './receiveRecords';
@@ -87,16 +86,16 @@ const replacePdf = (documentId, file) => async (dispatch, getState) => {
 /** Fetches colleagues' photos and videos for offline use. One that is not available yet is fetched when it is shown. */
 export const downloadDocumentMedia = documentId => (dispatch, getState) =>
   dispatch(
-    withLoadedDocument(documentId, () =>
-      Promise.allSettled(
-        listEntries(
-          selectContent(getState(), documentId),
-          getRecordMediaId,
-        ).map(({record}) =>
-          dispatch(fetchMedia(getRecordMediaId(record), {documentId})),
-        ),
-      ),
-    ),
+    withLoadedDocument(documentId, () => {
+      const {markups, attachments} = selectContent(getState(), documentId);
+      const mediaIds = listUsedMediaIds({
+        markups: [...markups.values()],
+        attachments: [...attachments.values()],
+      });
+      return Promise.allSettled(
+        mediaIds.map(mediaId => dispatch(fetchMedia(mediaId, {documentId}))),
+      );
+    }),
   );
 
 /** Brings a loaded document to the server's version. It replaces edited pages, and keeps pending records. */

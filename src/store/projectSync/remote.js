@@ -35,11 +35,24 @@ export const updateCheckout = (documentId, fields) =>
     remote: {...remote, checkout: {...remote.checkout, ...fields}},
   }));
 
+/** Dispatches `thunk` once running page and bookmark edits have been stored, so that a checkout does not end without them. */
+export const runAfterPdfEdits =
+  thunk =>
+  (dispatch, getState, {pdfEditQueue}) =>
+    pdfEditQueue.runTask(() => dispatch(thunk));
+
 export const hasEditedPdf = document =>
   document.filePath !== document.remote.syncedFilePath;
 
 export const hasUnsentWork = document =>
   document.pendingCount > 0 || hasEditedPdf(document);
+
+/** A session's permissions bind a member while it runs, and a guest for as long as they keep the file. */
+export function hasSessionPermission({remote}, permissionName) {
+  const isRestricted =
+    remote?.session && (remote.session.isActive || remote.isGuest);
+  return isRestricted ? remote.session.permissions[permissionName] : true;
+}
 
 /** The `grant` with which serveMedia lets the user read the file's PDF and tiles. */
 export function getPdfGrant({projectId, fileId, isGuest, session}) {

@@ -2,6 +2,7 @@ import {AppError} from 'services/errors';
 import {writeRecords} from 'services/projects/recordGateway';
 import {callServer} from 'store/cloud/callServer';
 import {clearPending} from 'store/records/pendingRecords';
+import {saveUnsavedRecords} from 'store/records/saveRecords';
 import {selectContent} from 'store/records/selectors';
 import {prepareEntries, selectPendingEntries} from './prepareEntries';
 import {pullRecords, storeEntries} from './receiveRecords';
@@ -63,6 +64,7 @@ const sendBatch = documentId => async (dispatch, getState) => {
 /** Writes the pending records of a loaded document. Rejects with 'recordsRefused' when the server will never accept them. */
 export const sendPendingRecords = documentId => async (dispatch, getState) => {
   while (selectPendingEntries(getState(), documentId).length > 0) {
+    const entries = selectPendingEntries(getState(), documentId);
     try {
       await dispatch(sendBatch(documentId));
     } catch (cause) {
@@ -70,14 +72,13 @@ export const sendPendingRecords = documentId => async (dispatch, getState) => {
         throw cause;
       }
       // The rules also refuse the replay of a write whose acknowledgement was lost; the pull acknowledges those.
-      const entries = selectPendingEntries(getState(), documentId);
       await dispatch(pullRecords(documentId));
       const remainingCount = selectUnacknowledged(
         getState(),
         documentId,
         entries,
       ).length;
-      if (remainingCount > 0 && remainingCount === entries.length) {
+      if (remainingCount === entries.length) {
         throw new AppError(
           'recordsRefused',
           `The server refused ${remainingCount} records of ${documentId}`,
@@ -86,4 +87,6 @@ export const sendPendingRecords = documentId => async (dispatch, getState) => {
       }
     }
   }
+  // After a failed save, the document's `pendingCount` still counts the records that were sent.
+  await dispatch(saveUnsavedRecords());
 };

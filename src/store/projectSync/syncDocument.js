@@ -5,7 +5,7 @@ import {transferEnded} from 'store/projects/slice';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {CHECKOUT_STEPS} from './checkoutSteps';
-import {beginRollback} from './conflicts';
+import {beginRollback, isAccessLostError} from './conflicts';
 import {downloadDocumentMedia, refreshDocument} from './refreshDocument';
 import {selectRemote, updateRemote} from './remote';
 import {sendPendingRecords} from './sendRecords';
@@ -14,12 +14,6 @@ import {sendPendingRecords} from './sendRecords';
 const isTransientError = error =>
   isConnectionError(error) ||
   ['uploadsPending', 'fileCheckedOut', 'fileInSession'].includes(error.code);
-
-const ROLLBACK_REASONS = {
-  lockLost: 'lockLost',
-  notMember: 'accessLost',
-  permissionDenied: 'accessLost',
-};
 
 function isBehindServer(state, {remote}) {
   return (
@@ -47,10 +41,10 @@ export function selectNextStep(state, documentId) {
 }
 
 function getRollbackReason(error, {checkout}) {
-  if (error.code === 'recordsRefused') {
+  if (['recordsRefused', 'lockLost'].includes(error.code)) {
     return checkout ? 'lockLost' : 'sessionRefused';
   }
-  return ROLLBACK_REASONS[error.code];
+  return isAccessLostError(error) ? 'accessLost' : null;
 }
 
 const runStep = (documentId, step) => async (dispatch, getState) => {

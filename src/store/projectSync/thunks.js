@@ -7,6 +7,7 @@ import {duplicateDocument} from 'store/documents/duplicateDocument';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {listStorageEntries} from 'store/records/collections';
+import {claimRecord} from 'store/records/createStep';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {
   groupEntriesByKind,
@@ -20,6 +21,7 @@ import {ensureProjectDirectory} from './directories';
 import {downloadFile} from './downloadFile';
 import {
   createRemote,
+  runAfterPdfEdits,
   selectRemote,
   updateCheckout,
   updateRemote,
@@ -57,7 +59,7 @@ const leaveActiveState = (documentId, fields) => async (dispatch, getState) => {
   await dispatch(
     runExclusively(documentId, async () => {
       if (selectRemote(getState(), documentId).checkout?.state === 'active') {
-        await dispatch(updateCheckout(documentId, fields));
+        await dispatch(runAfterPdfEdits(updateCheckout(documentId, fields)));
       }
     }),
   );
@@ -74,20 +76,6 @@ export const undoCheckout = documentId => async (dispatch, getState) => {
   await dispatch(syncDocument(documentId));
 };
 
-/** The rules accept only the user's own records, so those of other authors are marked as imported. */
-function claimRecord(record, user) {
-  return markPending(
-    record.authorId === user.id
-      ? record
-      : {
-          ...record,
-          authorId: user.id,
-          authorName: user.displayName,
-          importedAuthorName: record.importedAuthorName ?? record.authorName,
-        },
-  );
-}
-
 /** Turns a local document into a project document whose records are all pending. `fields` has its `remote`. */
 export const convertToProjectDocument =
   (documentId, fields) => (dispatch, getState) =>
@@ -100,7 +88,7 @@ export const convertToProjectDocument =
           record => !record.deleted,
         ).map(({kind, record}) => ({
           kind,
-          record: claimRecord(record, user),
+          record: markPending(claimRecord(record, user)),
         }));
         const recordsByKind = groupEntriesByKind(entries);
         // Before the write, which starts the background sync. On a local document the marks mean nothing.
@@ -117,17 +105,19 @@ export const convertToProjectDocument =
     );
 
 /** Resolves the document's id, or that of a new local copy when the document is already synced somewhere. */
-const ensureLocalDocument = documentId => async (dispatch, getState) => {
-  const {name, remote} = selectDocument(getState(), documentId);
-  return remote
-    ? (await dispatch(duplicateDocument(documentId, {name}))).id
-    : documentId;
-};
+const ensureLocalDocument =
+  (documentId, copyId) => async (dispatch, getState) => {
+    const {name, remote} = selectDocument(getState(), documentId);
+    return remote
+      ? (await dispatch(duplicateDocument(documentId, {id: copyId, name}))).id
+      : documentId;
+  };
 
-/** Queues a PDF from Documents, with its markups and attachments, for upload. Resolves the new file's id. */
+/** Queues a PDF from Documents, with its markups and attachments, for upload. Resolves the new file's id, which is `copyId` if a copy was needed. */
 export const addDocumentToProject =
-  (documentId, project, directoryNames) => async dispatch => {
-    const fileId = await dispatch(ensureLocalDocument(documentId));
+  (documentId, project, directoryNames, copyId = createId()) =>
+  async dispatch => {
+    const fileId = await dispatch(ensureLocalDocument(documentId, copyId));
     const checkout = {
       id: createId(),
       state: 'adding',

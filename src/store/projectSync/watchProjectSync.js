@@ -68,6 +68,11 @@ const syncWhileConnected = () => (dispatch, getState) => {
     }
   }
 
+  function retryAtOnce() {
+    clearRetries();
+    startDueSyncs();
+  }
+
   const unsubscribeFunctions = [
     dispatch(subscribeToSelector(selectDocuments, startDueSyncs)),
     dispatch(
@@ -79,11 +84,12 @@ const syncWhileConnected = () => (dispatch, getState) => {
     dispatch(
       subscribeToSelector(
         state => selectPendingUploadCount(state) === 0,
-        () => {
-          clearRetries();
-          startDueSyncs();
-        },
+        retryAtOnce,
       ),
+    ),
+    // A protected PDF's new version can be read only while the Viewer holds its password.
+    dispatch(
+      subscribeToSelector(state => state.viewer.documentId, retryAtOnce),
     ),
   ];
   startDueSyncs();

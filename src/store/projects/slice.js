@@ -15,6 +15,11 @@ const projectsSlice = createSlice({
     projectsReceived(state, {payload: projects}) {
       state.projects = projects;
       state.hasFailed = false;
+      for (const projectId of Object.keys(state.filesByProjectId)) {
+        if (!projects.some(project => project.id === projectId)) {
+          delete state.filesByProjectId[projectId];
+        }
+      }
     },
     projectsFailed(state) {
       state.hasFailed = true;

@@ -20,6 +20,18 @@ export function createAuthorship(user, now) {
   };
 }
 
+/** The rules accept only the user's own records, so those of other authors are marked as imported. */
+export function claimRecord(record, user) {
+  return record.authorId === user.id
+    ? record
+    : {
+        ...record,
+        authorId: user.id,
+        authorName: user.displayName,
+        importedAuthorName: record.importedAuthorName ?? record.authorName,
+      };
+}
+
 /** A deleted record keeps none of its content. */
 export function createTombstone(record) {
   const {id, authorId, authorName, createdAt, modifiedAt} = record;

@@ -26,14 +26,18 @@ const LISTENER_TIMEOUT_MS = 20_000;
 
 /** Resolves the id of a project file, or of the file that a local document becomes. */
 const ensureProjectFile =
-  (documentId, project) => async (dispatch, getState) => {
-    const document = selectDocument(getState(), documentId);
+  (documentId, project, requestId) => async (dispatch, getState) => {
+    // A storage-synced document joins as a copy, which a repeated request must find again.
+    const copyId = `${requestId}-${documentId}`;
+    const document =
+      selectDocument(getState(), copyId) ??
+      selectDocument(getState(), documentId);
     if (!document) {
       return documentId;
     }
     const fileId = isProjectDocument(document)
-      ? documentId
-      : await dispatch(addDocumentToProject(documentId, project, []));
+      ? document.id
+      : await dispatch(addDocumentToProject(document.id, project, [], copyId));
     await dispatch(waitUntilSynced(fileId));
     return fileId;
   };
@@ -50,7 +54,11 @@ export const startSession =
     }
     const fileIds = [];
     for (const documentId of documentIds) {
-      fileIds.push(await dispatch(ensureProjectFile(documentId, project)));
+      fileIds.push(
+        await dispatch(
+          ensureProjectFile(documentId, project, settings.requestId),
+        ),
+      );
     }
     const {sessionId} = await dispatch(
       runCommand('createSession', {
