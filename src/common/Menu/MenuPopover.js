@@ -60,7 +60,9 @@ export default function MenuPopover({
         role="menu"
         aria-label={title}
         style={[styles.menu, {width}, position]}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
           {title ? (
             <SectionLabel style={styles.title}>{title}</SectionLabel>
           ) : null}

@@ -46,6 +46,7 @@ export default function Toolbar({
   const filters =
     query === null ? (
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}>

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectMediaDialog} from 'store/media/selectors';
 import {dialogChanged} from 'store/media/slice';
@@ -7,24 +8,34 @@ import CropDialog from './CropDialog';
 
 const DIALOGS = {attachments: AttachmentsSheet, crop: CropDialog};
 
-/** Rotating the device remounts the panel and the toolbar that open these dialogs, so they are mounted here. */
-export default function MediaDialogs({documentId}) {
+function OpenDialog({documentId, dialog}) {
   const dispatch = useDispatch();
-  const dialog = useSelector(selectMediaDialog);
-  const markup = useSelector(
-    state => dialog && selectMarkup(state, documentId, dialog.markupId),
+  const markup = useSelector(state =>
+    selectMarkup(state, documentId, dialog.markupId),
   );
-  if (!markup) {
-    return null;
-  }
+  // A colleague's deletion leaves the sheet open: iOS cannot dismiss it together with a layer above it.
+  const [initialMarkup] = useState(markup);
   const Dialog = DIALOGS[dialog.name];
   return (
     <Dialog
-      key={markup.id}
       documentId={documentId}
-      markup={markup}
+      markup={markup ?? initialMarkup}
       initialIndex={dialog.index}
       onClose={() => dispatch(dialogChanged(null))}
     />
+  );
+}
+
+/** Rotating the device remounts the panel and the toolbar that open these dialogs, so they are mounted here. */
+export default function MediaDialogs({documentId}) {
+  const dialog = useSelector(selectMediaDialog);
+  return (
+    dialog && (
+      <OpenDialog
+        key={dialog.markupId}
+        documentId={documentId}
+        dialog={dialog}
+      />
+    )
   );
 }

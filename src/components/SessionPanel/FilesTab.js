@@ -43,6 +43,7 @@ export default function FilesTab({documentId, session}) {
   return (
     <>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={listSessionFiles(session)}
         renderItem={({item}) => (
           <FileRow

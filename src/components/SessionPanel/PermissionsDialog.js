@@ -14,7 +14,7 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
   const dispatch = useDispatch();
   const [requestedPermissions, setRequestedPermissions] = useState({});
   const [error, setError] = useState(null);
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [step, setStep] = useState('permissions');
 
   async function changePermission(change) {
     setError(null);
@@ -29,8 +29,25 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
     }
   }
 
+  // Not nested: the removal unmounts both dialogs, and iOS would dismiss only the upper one.
+  if (step === 'remove') {
+    return (
+      <ConfirmDialog
+        title={sessionsText.removeTitle(attendee.displayName)}
+        message={sessionsText.removeMessage}
+        confirmLabel={sessionsText.remove}
+        isDestructive
+        errorMessages={sessionErrors}
+        onConfirm={() => dispatch(removeAttendee(sessionId, attendee.userId))}
+        onClose={onClose}
+      />
+    );
+  }
+
   return (
     <Dialog
+      isVisible={step === 'permissions'}
+      onClosed={() => setStep('remove')}
       title={sessionsText.permissionsOf(attendee.displayName)}
       subtitle={sessionsText.permissionsMessage}
       width={440}
@@ -45,19 +62,8 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
         variant="secondary"
         icon={UserMinus}
         label={sessionsText.remove}
-        onPress={() => setIsRemoving(true)}
+        onPress={() => setStep('closing')}
       />
-      {isRemoving && (
-        <ConfirmDialog
-          title={sessionsText.removeTitle(attendee.displayName)}
-          message={sessionsText.removeMessage}
-          confirmLabel={sessionsText.remove}
-          isDestructive
-          errorMessages={sessionErrors}
-          onConfirm={() => dispatch(removeAttendee(sessionId, attendee.userId))}
-          onClose={() => setIsRemoving(false)}
-        />
-      )}
     </Dialog>
   );
 }

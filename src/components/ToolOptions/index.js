@@ -54,6 +54,7 @@ export default function ToolOptionsBar({documentId}) {
     <View style={styles.frame}>
       <FloatingBar label={toolsText.toolOptions} style={styles.bar}>
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.content}>

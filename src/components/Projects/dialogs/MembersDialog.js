@@ -62,12 +62,11 @@ function AddMemberForm({projectId}) {
   );
 }
 
-function MemberRow({project, memberId}) {
+function MemberRow({project, memberId, onLeave}) {
   const userId = useSelector(state => selectUser(state)?.id);
   const name = useProfile(memberId)?.displayName ?? projectsText.unknownMember;
   const [isConfirming, setIsConfirming] = useState(false);
   const isSelf = memberId === userId;
-  const confirmRemoval = () => setIsConfirming(true);
 
   function renderTrailing() {
     if (memberId === project.adminId) {
@@ -75,11 +74,7 @@ function MemberRow({project, memberId}) {
     }
     if (isSelf) {
       return (
-        <Button
-          variant="ghost"
-          label={projectsText.leave}
-          onPress={confirmRemoval}
-        />
+        <Button variant="ghost" label={projectsText.leave} onPress={onLeave} />
       );
     }
     return (
@@ -87,7 +82,7 @@ function MemberRow({project, memberId}) {
         <IconButton
           icon={UserMinus}
           label={projectsText.removeMember(name)}
-          onPress={confirmRemoval}
+          onPress={() => setIsConfirming(true)}
         />
       )
     );
@@ -102,17 +97,9 @@ function MemberRow({project, memberId}) {
       />
       {isConfirming && (
         <ProjectConfirmDialog
-          title={
-            isSelf
-              ? projectsText.leaveTitle(project.name)
-              : projectsText.removeMemberTitle(name)
-          }
-          message={
-            isSelf
-              ? projectsText.leaveMessage
-              : projectsText.removeMemberMessage
-          }
-          confirmLabel={isSelf ? projectsText.leave : projectsText.remove}
+          title={projectsText.removeMemberTitle(name)}
+          message={projectsText.removeMemberMessage}
+          confirmLabel={projectsText.remove}
           isDestructive
           createThunk={() => removeMember(project.id, memberId)}
           onClose={() => setIsConfirming(false)}
@@ -123,18 +110,39 @@ function MemberRow({project, memberId}) {
 }
 
 export default function MembersDialog({project, onClose}) {
-  const isAdmin = useSelector(
-    state => selectUser(state)?.id === project.adminId,
-  );
+  const userId = useSelector(state => selectUser(state)?.id);
+  const [step, setStep] = useState('members');
+
+  // Not nested: leaving unmounts both dialogs, and iOS would dismiss only the upper one.
+  if (step === 'leave') {
+    return (
+      <ProjectConfirmDialog
+        title={projectsText.leaveTitle(project.name)}
+        message={projectsText.leaveMessage}
+        confirmLabel={projectsText.leave}
+        isDestructive
+        createThunk={() => removeMember(project.id, userId)}
+        onClose={onClose}
+      />
+    );
+  }
+
   return (
     <Dialog
+      isVisible={step === 'members'}
+      onClosed={() => setStep('leave')}
       title={projectsText.members}
       subtitle={project.name}
       onClose={onClose}>
-      {isAdmin && <AddMemberForm projectId={project.id} />}
+      {userId === project.adminId && <AddMemberForm projectId={project.id} />}
       <View>
         {project.memberIds.map(memberId => (
-          <MemberRow key={memberId} project={project} memberId={memberId} />
+          <MemberRow
+            key={memberId}
+            project={project}
+            memberId={memberId}
+            onLeave={() => setStep('closing')}
+          />
         ))}
       </View>
     </Dialog>
