@@ -14,6 +14,7 @@ import {keyValueStorage} from 'device/keyValueStorage';
 import {createSampleDrawings} from '../dev/sampleDrawings';
 import {TEST_USER} from './createTestStore';
 import {chooseFilesOnNextPick} from './nativeLibraries/documentsPicker';
+import {findAfterLayout, WAIT_OPTIONS} from './reportLayouts';
 
 jest.mock('react-native-webview', () => require('./nativeLibraries/webView'));
 jest.mock('react-native-get-random-values', () => ({}));
@@ -21,8 +22,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-
-const WAIT_OPTIONS = {timeout: 30_000};
 
 /** Runs index.js, and returns the component that it registers. */
 function bootReleaseEntry() {
@@ -43,22 +42,6 @@ const startTimer = globalThis.setTimeout;
 globalThis.setTimeout = (...args) => startTimer(...args).unref();
 
 const ReleaseApp = bootReleaseEntry();
-
-/** The test renderer lays nothing out, so this gives every measured view a tablet's size. */
-function reportLayouts() {
-  const layout = {x: 0, y: 0, width: 1000, height: 700};
-  screen.UNSAFE_root.findAll(
-    node => typeof node.type === 'string' && node.props.onLayout,
-  ).forEach(node =>
-    fireEvent(node, 'layout', {nativeEvent: {layout}, persist() {}}),
-  );
-}
-
-const findAfterLayout = findElement =>
-  waitFor(() => {
-    reportLayouts();
-    return findElement();
-  }, WAIT_OPTIONS);
 
 const readFileHeader = uri =>
   fs.readFileSync(fileURLToPath(uri), 'latin1').slice(0, 5);
