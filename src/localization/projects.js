@@ -68,7 +68,7 @@ export const projectsText = {
   directories: 'Folders',
   topLevel: 'Project files',
   uploading: count =>
-    `${formatCount(count, 'PDF')} will appear here once uploaded.`,
+    `${formatCount(count, 'PDF')} will appear in the project once uploaded.`,
   checkIn: 'Check in',
   checkInTitle: name => `Check in “${name}”?`,
   checkInMessage:

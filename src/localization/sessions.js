@@ -98,6 +98,7 @@ export const sessionsText = {
   online: 'Online',
   away: 'Offline',
   viewOnly: 'View only',
+  follow: 'Follow',
   followName: name => `Follow ${name}`,
   following: name => `Following ${name}`,
   stop: 'Stop',

@@ -17,6 +17,7 @@ export const colors = {
   textInverse: '#FFFFFF',
   canvas: '#D9DDE3',
   selection: '#1668DC',
+  online: '#22B35E',
   searchHit: '#FFC400',
   black: '#000000',
   backdrop: 'rgba(2, 21, 38, 0.55)',
@@ -65,5 +66,9 @@ export const sizes = {
 
 export const shadows = {
   raised: {boxShadow: '0 1px 3px rgba(2, 21, 38, 0.14)'},
-  floating: {boxShadow: '0 4px 16px rgba(2, 21, 38, 0.2)'},
+  // The ring separates a white bar from a white sheet.
+  floating: {
+    boxShadow:
+      '0 0 0 1px rgba(2, 21, 38, 0.1), 0 4px 16px rgba(2, 21, 38, 0.2)',
+  },
 };

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   markOnly: {width: sizes.touchTarget, justifyContent: 'center'},
-  labels: {flexShrink: 1},
+  labels: {flexShrink: 1, paddingVertical: spacing.xs},
 });

@@ -96,6 +96,7 @@ export default function Dialog({
               title={title}
               onClose={requestClose}
               footer={footer}
+              hasLargeTitle
               {...panelProps}
             />
           </View>

@@ -19,18 +19,19 @@ export default function Panel({
   header,
   footer,
   isScrollable = true,
+  hasLargeTitle = false,
   style,
   contentStyle,
   children,
 }) {
   return (
     <View role="region" aria-label={title} style={[styles.panel, style]}>
-      <View style={styles.titleBar}>
+      <View style={[styles.titleBar, hasLargeTitle && styles.largeTitleBar]}>
         {leading}
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant={subtitle ? 'subheading' : 'heading'}
+            variant={subtitle && !hasLargeTitle ? 'subheading' : 'heading'}
             numberOfLines={2}>
             {title}
           </Text>
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
+  largeTitleBar: {paddingTop: spacing.lg, paddingBottom: spacing.md},
   titles: {flex: 1},
   actions: {flexDirection: 'row', alignItems: 'center'},
   header: {gap: spacing.md, paddingHorizontal: 20, paddingBottom: spacing.md},

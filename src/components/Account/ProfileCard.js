@@ -1,7 +1,7 @@
 import {usePreventRemove, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useDispatch, useSelector} from 'react-redux';
 import Avatar from 'common/Avatar';
 import Banner from 'common/Banner';
@@ -83,7 +83,7 @@ export default function ProfileCard({user}) {
       </View>
       <ProfileColorPicker control={control} />
       {!isOnline && (
-        <Banner tone="neutral" icon={WifiOff} text={commonText.offline} />
+        <Banner tone="warning" icon={CloudOff} text={commonText.offline} />
       )}
       <ErrorBanner error={error} messages={accountErrors} />
       <Button

@@ -1,13 +1,16 @@
 import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import Dialog from 'common/Dialog';
 import ErrorBanner from 'common/ErrorBanner';
 import FormField from 'common/FormField';
+import SectionLabel from 'common/SectionLabel';
 import SegmentedControl from 'common/SegmentedControl';
 import {useActionForm} from 'hooks/useActionForm';
 import {commonText} from 'localization/common';
 import {listText} from 'localization/markupsList';
 import {saveCustomColumn} from 'store/markupsList/thunks';
+import {spacing} from 'theme';
 import {createCustomColumnSchema} from './customColumnSchema';
 
 const KIND_OPTIONS = Object.entries(listText.columnKinds).map(
@@ -52,12 +55,15 @@ export default function CustomColumnDialog({
         autoFocus
       />
       {!id && (
-        <SegmentedControl
-          label={listText.columnKind}
-          options={KIND_OPTIONS}
-          value={kindField.value}
-          onChange={kindField.onChange}
-        />
+        <View style={styles.kind}>
+          <SectionLabel>{listText.columnKind}</SectionLabel>
+          <SegmentedControl
+            label={listText.columnKind}
+            options={KIND_OPTIONS}
+            value={kindField.value}
+            onChange={kindField.onChange}
+          />
+        </View>
       )}
       {kindField.value === 'choice' && (
         <FormField
@@ -73,3 +79,5 @@ export default function CustomColumnDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({kind: {gap: spacing.sm}});

@@ -1,8 +1,8 @@
-import Eye from 'lucide-react-native/icons/eye';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Avatar from 'common/Avatar';
+import Chip from 'common/Chip';
 import IconButton from 'common/IconButton';
 import ListRow from 'common/ListRow';
 import {showErrorToast} from 'common/Toast';
@@ -13,7 +13,7 @@ import {selectUser} from 'store/account/selectors';
 import {followAttendee, stopFollowing} from 'store/sessions/follow';
 import {selectLive} from 'store/sessions/selectors';
 import {panelClosed} from 'store/viewer/slice';
-import {colors, radii, tones} from 'theme';
+import {colors, radii} from 'theme';
 
 function describeAttendee(attendee, session) {
   return [
@@ -68,10 +68,10 @@ export default function AttendeeRow({attendee, session, onEditPermissions}) {
         session.isActive && (
           <>
             {(isOnline || isFollowed) && (
-              <IconButton
-                icon={Eye}
-                label={sessionsText.followName(attendee.displayName)}
-                isActive={isFollowed}
+              <Chip
+                label={isFollowed ? sessionsText.stop : sessionsText.follow}
+                aria-label={sessionsText.followName(attendee.displayName)}
+                isSelected={isFollowed}
                 onPress={() =>
                   isFollowed ? dispatch(stopFollowing()) : follow()
                 }
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radii.round,
-    backgroundColor: tones.success.text,
+    backgroundColor: colors.online,
   },
 });

@@ -66,12 +66,15 @@ export default function BlankPageDialog({previousPage, onInsert, onClose}) {
           ))}
         </View>
       </View>
-      <SegmentedControl
-        label={pagesText.orientation}
-        options={ORIENTATIONS}
-        value={isLandscape}
-        onChange={setIsLandscape}
-      />
+      <View style={styles.orientation}>
+        <SectionLabel>{pagesText.orientation}</SectionLabel>
+        <SegmentedControl
+          label={pagesText.orientation}
+          options={ORIENTATIONS}
+          value={isLandscape}
+          onChange={setIsLandscape}
+        />
+      </View>
     </Dialog>
   );
 }
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  orientation: {gap: spacing.sm},
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

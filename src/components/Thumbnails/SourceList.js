@@ -14,6 +14,7 @@ import {
   getNaturalSortKey,
   sortByKey,
 } from 'localization/collation';
+import {documentsText} from 'localization/documents';
 import {pagesErrors, pagesText} from 'localization/pages';
 import {selectDocuments} from 'store/documents/selectors';
 import {colors, spacing} from 'theme';
@@ -66,7 +67,7 @@ export default function SourceList({documentId, choice}) {
         renderItem={({item: document}) => (
           <ListRow
             title={document.name}
-            subtitle={`${pagesText.pageCount(document.pageCount)} · ${pagesText.markupCount(document.markupCount)}`}
+            subtitle={documentsText.pdfSummary(document)}
             leading={<IconTile icon={FileText} tone="neutral" />}
             onPress={() => choice.chooseDocument(document)}
           />

@@ -5,6 +5,9 @@ import {formatCircle} from './screenSpace';
 
 const RADIUS = 9.5;
 const MAX_INSET = 3;
+// On a wide markup, badges start past the corner's resize handle.
+const WIDE_MARKUP_WIDTH = 64;
+const HANDLE_CLEARANCE = 22;
 const MIN_SCALE = 0.6;
 const FULL_SIZE_MARKUP_LENGTH = 32;
 
@@ -32,7 +35,13 @@ function calculateBadgePosition({bounds, index}, matrix) {
     1,
   );
   const inset = Math.min(length * 0.08, MAX_INSET);
-  return {x: right - inset - index * 2 * RADIUS * scale, y: top + inset, scale};
+  const rightInset =
+    right - left >= WIDE_MARKUP_WIDTH ? HANDLE_CLEARANCE : inset;
+  return {
+    x: right - rightInset - index * 2 * RADIUS * scale,
+    y: top + inset,
+    scale,
+  };
 }
 
 function formatGlyph(glyph, {x, y, scale}) {

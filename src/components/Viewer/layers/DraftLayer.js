@@ -28,11 +28,28 @@ const HANDLE_STYLES = {
   resize: {radius: 6.5, fill: colors.surface},
   vertex: {radius: 6.5, fill: colors.surface},
   move: {radius: 6.5, fill: colors.surface},
-  rotate: {radius: 6.5, fill: colors.selection},
+  rotate: {radius: 10, fill: colors.selection},
   insert: {radius: 3.5, fill: colors.selection},
   point: {radius: 4, fill: colors.surface},
   eraser: {radius: 12, fill: 'none'},
 };
+
+// A clockwise arrow, in commands relative to the handle's centre.
+const ROTATE_GLYPH = 'm5.2 1.2a5.3 5.3 0 1 1 -1.4 -5l1.6 1.6m0 -3.2v3.2h-3.2';
+
+function RotateGlyph({handle, matrix}) {
+  const [x, y] = transformPoint(matrix, handle.x, handle.y);
+  return (
+    <Path
+      d={`M${x} ${y}${ROTATE_GLYPH}`}
+      fill="none"
+      stroke={colors.surface}
+      strokeWidth={1.6}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
 
 function Handles({handles, matrix}) {
   return Object.entries(HANDLE_STYLES).map(([kind, {radius, fill}]) => {
@@ -67,6 +84,7 @@ export default function DraftLayer({camera, scene}) {
     return null;
   }
   const matrix = getScreenMatrix(camera);
+  const rotateHandle = handles.find(({kind}) => kind === 'rotate');
   const screenBounds = clipBounds(
     expandBounds(transformBounds(matrix, mergeBounds(contentBounds)), MARGIN),
     expandBounds(getViewBounds(camera.size), OVERSCAN),
@@ -97,6 +115,7 @@ export default function DraftLayer({camera, scene}) {
           />
         )}
         <Handles handles={handles} matrix={matrix} />
+        {rotateHandle && <RotateGlyph handle={rotateHandle} matrix={matrix} />}
       </SvgLayer>
     )
   );

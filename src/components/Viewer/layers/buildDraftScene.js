@@ -1,4 +1,8 @@
-import {calculateBounds, getBoundsCorners} from 'markup/geometry/bounds';
+import {
+  calculateBounds,
+  expandBounds,
+  getBoundsCorners,
+} from 'markup/geometry/bounds';
 import {
   getPrimitives,
   getSelectionOutline,
@@ -7,9 +11,12 @@ import {
 import {getToolGesture} from 'markup/tools';
 import {getSelectionHandles} from '../editing/selection';
 
-function getOutline(markup) {
+// Screen points. Without a gap the outline is hidden in the annotation's own border.
+const FOREIGN_OUTLINE_GAP = 5;
+
+function getOutline(markup, {zoom}) {
   return markup.isForeign
-    ? getBoundsCorners(markup.bounds)
+    ? getBoundsCorners(expandBounds(markup.bounds, FOREIGN_OUTLINE_GAP / zoom))
     : getSelectionOutline(markup);
 }
 
@@ -39,7 +46,7 @@ function listHandles(draft, environment) {
   }
 }
 
-function listOutlines(draft, {selection}, handles) {
+function listOutlines(draft, {selection, context}, handles) {
   if (draft?.kind === 'marquee') {
     const bounds = calculateBounds([...draft.start, ...draft.point]);
     return [getBoundsCorners(bounds)];
@@ -50,7 +57,9 @@ function listOutlines(draft, {selection}, handles) {
   // An outline would cover the stroke whose style is being edited.
   const isShownByHandles =
     handles.length > 0 && hasHandlesOnStroke(selection[0]);
-  return isShownByHandles ? [] : selection.map(getOutline);
+  return isShownByHandles
+    ? []
+    : selection.map(markup => getOutline(markup, context));
 }
 
 /** Returns what the draft layer draws, in user space. `textMarkup` is the markup being typed in. */
