@@ -1,6 +1,6 @@
 import {PDFDict, PDFName, PDFNull, PDFRef} from 'pdf-lib';
 import {getDictionary, getRawElements} from '../pdfLib/readObjects';
-import {getXObjects, pruneXObjects} from './pruneXObjects';
+import {pruneErasedXObjects} from './pruneXObjects';
 
 /** Structure elements can repeat a page's text as alternate descriptions. */
 function listStructureElements(context, pageReferences) {
@@ -66,9 +66,9 @@ export function erasePages({catalog, context}, erasedPages, keptNodes) {
       filterFields(context, getRawElements(form, 'Fields'), erasedReferences),
     ),
   );
-  const xObjectDictionaries = erasedPages.map(page => getXObjects(page.node));
-  for (const xObjects of new Set(xObjectDictionaries.filter(Boolean))) {
-    pruneXObjects(xObjects, keptNodes);
-  }
+  pruneErasedXObjects(
+    erasedPages.map(page => page.node),
+    keptNodes,
+  );
   erasedReferences.forEach(reference => context.assign(reference, PDFNull));
 }

@@ -55,17 +55,31 @@ function findDrawnNames(xObjects, pageNodes) {
   return names;
 }
 
-/**
- * Some producers give all pages one resource dictionary, and draw each sheet as a form or an image in it.
- * Removes from `xObjects` what none of `pageNodes` draws; otherwise other sheets' content would stay in the file.
- */
-export function pruneXObjects(xObjects, pageNodes) {
+/** Removes from `xObjects` what none of `pageNodes` draws; with `candidates`, only XObjects in that set. */
+export function pruneXObjects(xObjects, pageNodes, candidates) {
   const users = pageNodes.filter(node => getXObjects(node) === xObjects);
-  if (users.length > 0) {
-    const drawnNames = findDrawnNames(xObjects, users);
-    xObjects
-      .keys()
-      .filter(name => !drawnNames.has(name))
-      .forEach(name => xObjects.delete(name));
+  const drawnNames = findDrawnNames(xObjects, users);
+  for (const [name, xObject] of xObjects.entries()) {
+    if (!drawnNames.has(name) && (candidates?.has(xObject) ?? true)) {
+      xObjects.delete(name);
+    }
+  }
+}
+
+/**
+ * Some producers draw each sheet as a form or an image, and list all of them in every page's resources.
+ * Removes those of `erasedNodes` from `keptNodes`, or the erased sheets' content would stay in the file.
+ */
+export function pruneErasedXObjects(erasedNodes, keptNodes) {
+  const erasedDictionaries = new Set(erasedNodes.map(getXObjects));
+  const candidates = new Set(
+    [...erasedDictionaries].flatMap(xObjects => xObjects?.values() ?? []),
+  );
+  for (const xObjects of new Set(keptNodes.map(getXObjects))) {
+    if (xObjects?.values().some(xObject => candidates.has(xObject))) {
+      pruneXObjects(xObjects, keptNodes, candidates);
+      // What a kept page draws stays anyway, so a shared logo does not have every sheet decoded.
+      xObjects.values().forEach(xObject => candidates.delete(xObject));
+    }
   }
 }

@@ -16,8 +16,9 @@ export const searchText = {
   searching: 'Searching pages',
   searchingPage: (number, count) => `Searching page ${number} of ${count}…`,
   noResultsTitle: 'No results',
+  // A sentence that started with an Arabic query would be laid out from right to left.
   noResults: query =>
-    `“${query}” was not found. Check the spelling or try fewer words.`,
+    `The text “${query}” was not found. Check the spelling or try fewer words.`,
   failedTitle: 'Search stopped',
   resultCount: count => formatCount(count, 'result'),
   limitedCount: count => `First ${formatCount(count, 'result')}`,

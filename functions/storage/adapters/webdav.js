@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import {setTimeout as delay} from 'node:timers/promises';
 import {parseXML} from 'webdav';
 import {
@@ -27,7 +28,11 @@ function parseResource({href, propstat}) {
   const properties = propstat?.prop ?? {};
   const {pathname} = new URL(getText(href), 'https://relative.invalid');
   return {
-    segments: pathname.split('/').filter(Boolean).map(decodeURIComponent),
+    // Unlike decodeURIComponent, this does not throw for a name that is not UTF-8.
+    segments: pathname
+      .split('/')
+      .filter(Boolean)
+      .map(segment => querystring.unescape(segment)),
     isDirectory: properties.resourcetype?.collection !== undefined,
     etag: getText(properties.getetag),
     modifiedAt: getText(properties.getlastmodified),

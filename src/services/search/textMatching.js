@@ -8,6 +8,7 @@ const COMBINING_MARK = new RegExp(`[${COMBINING_MARKS}]`, 'g');
 const LINE_END_HYPHEN = new RegExp(`[${LINE_END_HYPHENS}]`, 'g');
 const IGNORED_CHARACTERS = `[${COMBINING_MARKS}${LINE_END_HYPHENS}]*`;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/g;
+const RIGHT_TO_LEFT_TEXT = /^[\u0590-\u06ff ]+$/;
 const CONTEXT_BEFORE_LENGTH = 24;
 const CONTEXT_AFTER_LENGTH = 70;
 
@@ -48,19 +49,25 @@ function getCharacterPattern(character) {
   return character.replace(/[\\^$.*+?()[\]{}|/]/, '\\$&');
 }
 
+function getTextPattern(text) {
+  return Array.from(text, character =>
+    character === ' '
+      ? '\\s+'
+      : getCharacterPattern(character) + IGNORED_CHARACTERS,
+  ).join('');
+}
+
 /** Returns a regular expression for folded text, or null for a blank query. A space also matches a line break. */
 export function createQueryPattern(query) {
-  const words = foldCharacters(query.normalize('NFC'))
+  const text = foldCharacters(query.normalize('NFC'))
     .replace(COMBINING_MARK, '')
-    .split(/\s+/)
-    .filter(Boolean)
-    .map(word =>
-      Array.from(
-        word,
-        character => getCharacterPattern(character) + IGNORED_CHARACTERS,
-      ).join(''),
-    );
-  return words.length > 0 ? new RegExp(words.join('\\s+'), 'g') : null;
+    .replace(/\s+/g, ' ')
+    .trim();
+  // Some PDFs yield Arabic and Hebrew in visual order, from left to right.
+  const variants = RIGHT_TO_LEFT_TEXT.test(text)
+    ? [text, Array.from(text).reverse().join('')]
+    : [text];
+  return text ? new RegExp(variants.map(getTextPattern).join('|'), 'g') : null;
 }
 
 /** Returns up to `limit` matches as `{start, length}`. */

@@ -23,6 +23,8 @@ test.each([
   ['a line break between words', 'FIRE\r\nRATED', 'fire rated'],
   ['a hyphen at the end of a line', 'founda\u0002tion', 'foundation'],
   ['full-width forms', 'Ａ１０１', 'a101'],
+  ['Arabic vowel marks', 'حَبيبي', 'حبيبي'],
+  ['the visual order of right-to-left text', 'يبيبَح', 'حبيبي'],
   ['the Greek final sigma', 'ΟΔΟΣ', 'οδοσ'],
 ])('ignores %s', (_, text, query) => {
   expect(findTexts(`İ ${text} .`, query)).toEqual([text]);

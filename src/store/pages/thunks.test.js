@@ -155,37 +155,55 @@ test('deleting a page removes links to it and marks its bookmark as missing', as
   expect(checkWithQpdf(await app.readStoredPdf(id))).toBe('ok');
 });
 
-test('a deleted sheet leaves a resource dictionary that all pages share', async () => {
-  const pdfDocument = await PDFDocument.create();
-  const {context} = pdfDocument;
-  const font = await pdfDocument.embedFont(StandardFonts.Helvetica);
-  const resources = context.nextRef();
-  const createForm = text =>
-    context.register(
-      context.stream(`BT /F 12 Tf 9 9 Td ${font.encodeText(text)} Tj ET`, {
-        Subtype: 'Form',
-        BBox: [0, 0, 99, 99],
-        Resources: resources,
-      }),
-    );
-  context.assign(
-    resources,
-    context.obj({
+describe('a deleted sheet’s form leaves the file', () => {
+  /** `createResources(context, entries)` returns the resources of the two pages. */
+  async function createFormSheets(createResources) {
+    const pdfDocument = await PDFDocument.create();
+    const {context} = pdfDocument;
+    const font = await pdfDocument.embedFont(StandardFonts.Helvetica);
+    const createForm = text =>
+      context.register(
+        context.stream(`BT /F 12 Tf 9 9 Td ${font.encodeText(text)} Tj ET`, {
+          Subtype: 'Form',
+          BBox: [0, 0, 99, 99],
+        }),
+      );
+    const resources = createResources(context, {
       Font: {F: font.ref},
       XObject: {Kept: createForm('Kept'), Secret: createForm('Secret')},
-    }),
-  );
-  for (const name of ['Kept', 'Secret']) {
-    const {node} = pdfDocument.addPage([99, 99]);
-    node.set(PDFName.Resources, resources);
-    node.set(PDFName.Contents, context.register(context.stream(`/${name} Do`)));
+    });
+    ['Kept', 'Secret'].forEach((name, index) => {
+      const {node} = pdfDocument.addPage([99, 99]);
+      node.set(PDFName.Resources, resources[index]);
+      node.set(
+        PDFName.Contents,
+        context.register(context.stream(`/${name} Do`)),
+      );
+    });
+    return pdfDocument.save();
   }
-  const {id, pages} = await app.importDocument(pdfDocument.save());
 
-  await app.savePages(id, deletePages(app.stage(id), [pages[1].id]));
+  const RESOURCE_LAYOUTS = {
+    'share one resource dictionary': (context, entries) =>
+      Array(2).fill(context.register(context.obj(entries))),
+    'each list every form': (context, entries) => [
+      context.obj(entries),
+      context.obj(entries),
+    ],
+  };
 
-  expect(await app.readPageTexts(id)).toEqual(['Kept']);
-  expect(await isTextInFile(await app.readStoredPdf(id), 'Secret')).toBe(false);
+  test.each(Object.keys(RESOURCE_LAYOUTS))('when the pages %s', async name => {
+    const {id, pages} = await app.importDocument(
+      createFormSheets(RESOURCE_LAYOUTS[name]),
+    );
+
+    await app.savePages(id, deletePages(app.stage(id), [pages[1].id]));
+
+    expect(await app.readPageTexts(id)).toEqual(['Kept']);
+    expect(await isTextInFile(await app.readStoredPdf(id), 'Secret')).toBe(
+      false,
+    );
+  });
 });
 
 test('a save with thumbnails still queued reads the new file once', async () => {
