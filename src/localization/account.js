@@ -73,6 +73,8 @@ export const accountText = {
   deviceSummary: (documents, size) => `${documents} · ${size}`,
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
+  unsentAtSignOut: count =>
+    `${formatCount(count, 'change hasn’t', 'changes haven’t')} been sent to your projects yet. Nothing is deleted: sign in again on this device to send your work.`,
   signOutMessage:
     'Your documents and markups stay on this device and come back when you sign in again. Signing in needs a connection.',
 };

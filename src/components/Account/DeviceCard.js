@@ -14,11 +14,13 @@ import {mediaText} from 'localization/media';
 import {signOut} from 'store/account/thunks';
 import {selectDocuments} from 'store/documents/selectors';
 import {selectPendingUploadCount} from 'store/media/selectors';
+import {selectUnsentChangeCount} from 'store/projects/selectors';
 
 export default function DeviceCard() {
   const dispatch = useDispatch();
   const documents = useSelector(selectDocuments);
   const pendingUploadCount = useSelector(selectPendingUploadCount);
+  const unsentChangeCount = useSelector(selectUnsentChangeCount);
   const [isConfirming, setIsConfirming] = useState(false);
   const sizeBytes = documents.reduce(
     (total, document) => total + (document.sizeBytes ?? 0),
@@ -47,6 +49,12 @@ export default function DeviceCard() {
           confirmLabel={accountText.signOut}
           onConfirm={() => dispatch(signOut())}
           onClose={() => setIsConfirming(false)}>
+          {unsentChangeCount > 0 && (
+            <Banner
+              tone="warning"
+              text={accountText.unsentAtSignOut(unsentChangeCount)}
+            />
+          )}
           {pendingUploadCount > 0 && (
             <Banner
               tone="warning"

@@ -13,7 +13,7 @@ import {useServices} from 'hooks/useServices';
 import {createTextMatcher, foldText} from 'localization/collation';
 import {commonText} from 'localization/common';
 import {mediaText} from 'localization/media';
-import {selectDocuments} from 'store/documents/selectors';
+import {selectAttachableDocuments} from 'store/documents/access';
 import {colors, radii, spacing} from 'theme';
 import MediaThumbnail from './MediaThumbnail';
 
@@ -60,9 +60,8 @@ export default function DocumentChooser({
   const [query, setQuery] = useState('');
   const [chosenIds, setChosenIds] = useState([]);
   const columnCount = useLayout().isPhone ? 3 : 4;
-  const documents = useSelector(selectDocuments)
+  const documents = useSelector(selectAttachableDocuments)
     .filter(document => kinds.includes(getMediaKind(document)))
-    .filter(document => document.mediaId ?? document.filePath)
     .sort((a, b) => b.createdAt - a.createdAt);
   const matchesQuery = createTextMatcher(query);
   const matches = documents.filter(({name}) => matchesQuery(foldText(name)));

@@ -4,8 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import {viewerText} from 'localization/viewer';
-import {selectDocumentAccess} from 'store/documents/access';
 import {pasteMarkups} from 'store/viewer/editThunks';
+import {selectCanPaste} from 'store/viewer/selectors';
 import {clipboardChanged} from 'store/viewer/slice';
 import {colors} from 'theme';
 import {getVisibleCenter} from './camera/getVisibleCenter';
@@ -18,10 +18,7 @@ export default function PasteBar({documentId}) {
   const dispatchEdit = useEditDispatch();
   const {camera, isTyping} = useSheet();
   const canPaste = useSelector(
-    state =>
-      state.viewer.clipboard !== null &&
-      state.viewer.tool === null &&
-      selectDocumentAccess(state, documentId).canMarkup,
+    state => state.viewer.tool === null && selectCanPaste(state, documentId),
   );
 
   function pasteAtCenter() {

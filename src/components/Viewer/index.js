@@ -7,6 +7,7 @@ import {usePdfWorkerStatus} from 'hooks/usePdfWorkerStatus';
 import {selectUser} from 'store/account/selectors';
 import {selectDocumentAccess} from 'store/documents/access';
 import {selectDocument} from 'store/documents/selectors';
+import {selectIsAwaitingPdf} from 'store/pdf/source';
 import {selectStructure} from 'store/records/selectors';
 import {colors} from 'theme';
 import FallbackView from './FallbackView';
@@ -34,7 +35,10 @@ function DocumentViewer({documentId, onBack}) {
   );
   const isReady = opening.status === 'ready' && isLoaded;
   const hasWorker = usePdfWorkerStatus() !== 'unavailable';
-  const hasWorkspace = isReady && hasWorker;
+  const showsTiles = useSelector(state =>
+    selectIsAwaitingPdf(state, documentId),
+  );
+  const hasWorkspace = isReady && (hasWorker || showsTiles);
   const canMarkup = useSelector(
     state => hasWorkspace && selectDocumentAccess(state, documentId).canMarkup,
   );
@@ -58,7 +62,7 @@ function DocumentViewer({documentId, onBack}) {
             onBack={onBack}
           />
         )}
-        {isReady && !hasWorker && <FallbackView documentId={documentId} />}
+        {isReady && !hasWorkspace && <FallbackView documentId={documentId} />}
         {hasWorkspace && (
           <Workspace
             documentId={documentId}

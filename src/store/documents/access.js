@@ -4,7 +4,7 @@ import {hasSessionPermission} from 'store/projectSync/remote';
 import {getProjectStatus, isCheckedOut} from 'store/projectSync/status';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {selectStructure} from 'store/records/selectors';
-import {selectDocument} from './selectors';
+import {selectDocument, selectDocuments} from './selectors';
 
 const NO_ACCESS = {
   canMarkup: false,
@@ -33,8 +33,17 @@ function getProjectReadOnlyReason(document) {
 }
 
 /** `permissionName` is 'save' or 'print'. A sheet that shows tiles has no PDF to output yet. */
-export const isOutputAllowed = (document, permissionName) =>
+const isOutputAllowed = (document, permissionName) =>
   Boolean(document?.filePath) && hasSessionPermission(document, permissionName);
+
+/** An attached PDF can be shared from its markup, so attaching it counts as saving it. */
+export const selectAttachableDocuments = createSelector(
+  selectDocuments,
+  documents =>
+    documents.filter(
+      document => document.mediaId || isOutputAllowed(document, 'save'),
+    ),
+);
 
 /** What the user may do with a loaded document. `readOnlyReason` is null or the sentence that explains `canMarkup: false`. */
 export const selectDocumentAccess = createSelector(

@@ -122,7 +122,7 @@ export const prefetchOpeningPage =
     const {pages, requiresPassword} = JSON.parse(
       await fileSystem.readText(structurePath),
     );
-    if (requiresPassword) {
+    if (requiresPassword || source.path === null) {
       return;
     }
     const lastIndex = pages.findIndex(({id}) => id === lastViewport?.pageId);

@@ -65,3 +65,8 @@ export const selectAddableDocuments = createSelector(
       ),
     ),
 );
+
+export const selectUnsentChangeCount = state =>
+  selectDocuments(state)
+    .filter(isProjectDocument)
+    .reduce((total, document) => total + document.pendingCount, 0);

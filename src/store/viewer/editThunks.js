@@ -9,6 +9,7 @@ import {calculateSheetScale} from 'markup/style';
 import {withProperties} from 'markup/transform';
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {selectDocumentAccess} from 'store/documents/access';
 import {
   selectAttachmentsByMarkup,
   selectContent,
@@ -73,7 +74,13 @@ export const duplicateMarkups =
   };
 
 export const copyMarkups = (documentId, markups) => (dispatch, getState) => {
-  dispatch(clipboardChanged(captureMarkups(getState(), documentId, markups)));
+  const {canSave} = selectDocumentAccess(getState(), documentId);
+  dispatch(
+    clipboardChanged({
+      ...captureMarkups(getState(), documentId, markups),
+      restrictedDocumentId: canSave ? null : documentId,
+    }),
+  );
 };
 
 function calculateGroupCenter(markups, context) {

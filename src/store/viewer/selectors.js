@@ -126,3 +126,13 @@ export const selectSheetBadges = createSelector(
     ];
   },
 );
+
+/** Markups copied from a document that forbids saving can be pasted only into that document. */
+export function selectCanPaste(state, documentId) {
+  const {clipboard} = state.viewer;
+  return (
+    clipboard !== null &&
+    [null, documentId].includes(clipboard.restrictedDocumentId) &&
+    selectDocumentAccess(state, documentId).canMarkup
+  );
+}
