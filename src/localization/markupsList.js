@@ -33,6 +33,8 @@ export const listText = {
     `${shownCount.toLocaleString('en-US')} of ${totalCount.toLocaleString('en-US')} shown`,
   selectionFiltered: 'The selected markup is filtered out',
   totals: texts => `Total ${texts.join(' · ')}`,
+  foreignNotTotalled: count => `without ${count} measured in other programs`,
+  pageWithoutMarkups: 'A page without markups',
 
   selectRows: 'Select rows',
   selectRow: title => `Select ${title}`,

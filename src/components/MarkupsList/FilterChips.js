@@ -12,10 +12,15 @@ import {
   updateListPreferences,
 } from 'store/markupsList/thunks';
 
-function FacetMenu({documentId, facet, values = []}) {
+const NO_VALUES = [];
+
+function FacetMenu({documentId, facet, values = NO_VALUES}) {
   const dispatchEdit = useEditDispatch();
   const rows = useSelector(state => selectRows(state, documentId));
-  const options = useMemo(() => listFacetOptions(rows, facet), [rows, facet]);
+  const options = useMemo(
+    () => listFacetOptions(rows, facet, values),
+    [rows, facet, values],
+  );
   const items = options.map(({value, label, count}) => ({
     key: value,
     label,

@@ -24,11 +24,16 @@ function formatDetail(column, row) {
   return text !== '' && needsLabel ? `${column.label} ${text}` : text;
 }
 
+/** The line is cut off at its end, and on site the page matters most. */
+const compareDetailColumns = (a, b) =>
+  Number(b.id === 'page') - Number(a.id === 'page');
+
 /** A row on a phone. The other visible columns form its last line. */
 function MarkupCard({documentId, columns, onOpenThread, ...frameProps}) {
   const {row, canEdit, isChecking, isChecked, onToggle} = frameProps;
   const details = columns
     .filter(column => !COLUMN_IDS_WITH_OWN_SLOT.includes(column.id))
+    .sort(compareDetailColumns)
     .map(column => formatDetail(column, row))
     .filter(Boolean);
 

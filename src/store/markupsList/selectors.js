@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {sortByKey} from 'localization/collation';
+import {listText} from 'localization/markupsList';
 import {calculateTotals} from 'markup/measurement/measure';
 import {selectDocument} from 'store/documents/selectors';
 import {BUILT_IN_COLUMNS, createCustomColumn} from './columns';
@@ -95,14 +96,18 @@ export function hasStoredFilters({facetValues, isCurrentPageOnly}) {
   );
 }
 
-/** Returns the sums of the rows' measurements, one text for each unit. */
+/** Returns the sums of the rows' measurements, one text for each unit, and says what they leave out. */
 export function getTotalTexts(rows) {
   const measuredRows = rows.filter(row => row.measurementText !== '');
   const calibrations = new Map(
     measuredRows.map(row => [row.page.id, row.calibration]),
   );
-  return calculateTotals(
+  const totalTexts = calculateTotals(
     measuredRows.map(row => row.markup),
     pageId => calibrations.get(pageId),
   ).map(total => total.text);
+  const foreignCount = measuredRows.filter(row => row.markup.isForeign).length;
+  return totalTexts.length > 0 && foreignCount > 0
+    ? [...totalTexts, listText.foreignNotTotalled(foreignCount)]
+    : totalTexts;
 }

@@ -15,6 +15,7 @@ import {
 } from '../../../test/buildDocument';
 import {createTestStore} from '../../../test/createTestStore';
 import {selectCustomColumns} from './customColumns';
+import {FACETS, listFacetOptions} from './filters';
 import {selectRows} from './rows';
 import {
   getTotalTexts,
@@ -134,6 +135,19 @@ describe('rows', () => {
 
     expect(getTotalTexts(getRows('wall'))).toEqual(['3.50 m']);
   });
+
+  test('a total says that it leaves out another program’s measurement', async () => {
+    await openDocument({
+      markups: [buildLength('Wall', 250)],
+      annotations: [buildAnnotation({measurementLabel: '4 m'})],
+    });
+    await calibratePage(TEST_PAGE, 'm', 0.01);
+
+    expect(getTotalTexts(getRows())).toEqual([
+      '2.50 m',
+      'without 1 measured in other programs',
+    ]);
+  });
 });
 
 describe('sorting', () => {
@@ -194,6 +208,16 @@ describe('filters', () => {
     await store.dispatch(toggleFacetValue(DOCUMENT_ID, 'status', 'none'));
 
     expect(getTitles()).toEqual(['Open']);
+  });
+
+  test('a checked status stays in its menu when no row has it any more', async () => {
+    await openDocument({annotations: [buildAnnotation({status: 'completed'})]});
+    const statusFacet = FACETS.find(({id}) => id === 'status');
+
+    expect(listFacetOptions(getRows(), statusFacet, ['none'])).toMatchObject([
+      {label: 'Completed', count: 1},
+      {label: 'None', count: 0},
+    ]);
   });
 
   test('"This sheet" follows the Viewer’s page', async () => {
