@@ -17,7 +17,7 @@ const IMPERIAL = {
 };
 const METRIC = {size: [1684, 1191], paperName: 'A2', scaleText: '1:100'};
 
-export const SAMPLE_SHEETS = [
+const SAMPLE_SHEETS = [
   {
     ...IMPERIAL,
     number: 'A101',

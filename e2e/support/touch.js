@@ -3,7 +3,7 @@ const sessions = new WeakMap();
 
 const STEPS_PER_SEGMENT = 6;
 
-async function send(page, method, parameters) {
+async function sendCommand(page, method, parameters) {
   if (!sessions.has(page)) {
     sessions.set(page, await page.context().newCDPSession(page));
   }
@@ -13,7 +13,7 @@ async function send(page, method, parameters) {
 /** `type` is 'touchStart', 'touchMove' or 'touchEnd'; `points` are all fingers down, or [] to lift them. */
 function dispatchTouch(page, type, points) {
   const touchPoints = points.map(([x, y], id) => ({x, y, id}));
-  return send(page, 'Input.dispatchTouchEvent', {type, touchPoints});
+  return sendCommand(page, 'Input.dispatchTouchEvent', {type, touchPoints});
 }
 
 function interpolate([startX, startY], [endX, endY], fraction) {
@@ -45,7 +45,7 @@ async function dragFinger(page, points, beforeRelease) {
 
 async function dragStylus(page, points) {
   const dispatchPen = (type, [x, y]) =>
-    send(page, 'Input.dispatchMouseEvent', {
+    sendCommand(page, 'Input.dispatchMouseEvent', {
       type,
       x,
       y,

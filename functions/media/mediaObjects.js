@@ -111,7 +111,7 @@ export async function readMediaPart(manifest, partIndex) {
 }
 
 /** Yields the object's parts in order, as Buffers. The caller checks access. */
-export async function* readMediaParts(manifest) {
+async function* readMediaParts(manifest) {
   for (const partIndex of manifest.partHashes.keys()) {
     yield await readMediaPart(manifest, partIndex);
   }

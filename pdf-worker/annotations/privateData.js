@@ -16,7 +16,7 @@ import {
   registerStream,
 } from './pdfValues';
 
-export const PRIVATE_DATA_KEY = 'KeelmarkData';
+const PRIVATE_DATA_KEY = 'KeelmarkData';
 export const PRIVATE_IMAGE_KEY = 'KeelmarkImage';
 export const PRIVATE_DATA_VERSION = 1;
 

@@ -33,7 +33,7 @@ function readBox(node) {
   return hasArea(box) ? box : mediaBox;
 }
 
-export function readRotation(node) {
+function readRotation(node) {
   const degrees = decodeNumber(getInheritedEntry(node, 'Rotate')) ?? 0;
   return (((Math.trunc(degrees / 90) % 4) + 4) % 4) * 90;
 }

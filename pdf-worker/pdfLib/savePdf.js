@@ -13,7 +13,7 @@ function getChildObjects(object) {
 }
 
 /** pdf-lib writes every object that it has parsed, including the content of removed pages and annotations. */
-export function deleteUnreachableObjects(context) {
+function deleteUnreachableObjects(context) {
   const reachableReferences = new Set();
   const pendingObjects = [context.trailerInfo.Root, context.trailerInfo.Info];
   while (pendingObjects.length > 0) {

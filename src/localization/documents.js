@@ -7,11 +7,11 @@ const formatMarkupCount = count =>
 export const documentsText = {
   title: 'Documents',
   search: 'Search documents',
-  newFolder: 'New folder',
+  newDirectory: 'New folder',
   importPdf: 'Import PDF',
   importFirst: 'Choose a PDF',
   empty: 'No documents yet — import a PDF or connect a storage account.',
-  emptyFolder: 'This folder is empty — import a PDF or move documents here.',
+  emptyDirectory: 'This folder is empty — import a PDF or move documents here.',
   noMatches: query => `Nothing is named “${query}”.`,
   noFilterMatches: 'No documents match this filter.',
   showAll: 'Show all documents',
@@ -36,20 +36,20 @@ export const documentsText = {
   pdfSummary: ({pageCount, markupCount}) =>
     `${formatCount(pageCount, 'sheet')} · ${formatMarkupCount(markupCount)}`,
   open: name => `Open ${name}`,
-  openFolder: name => `Open folder ${name}`,
+  openDirectory: name => `Open folder ${name}`,
   actionsFor: name => `Actions for ${name}`,
   renameDocument: 'Rename document',
-  renameFolder: 'Rename folder',
+  renameDirectory: 'Rename folder',
   move: 'Move to…',
   moveTitle: name => `Move “${name}”`,
   moveHere: 'Move here',
-  parentFolder: 'Parent folder',
-  noSubfolders: 'No folders in here.',
-  moved: (name, folder) => `Moved “${name}” to ${folder}`,
+  parentDirectory: 'Parent folder',
+  noSubdirectories: 'No folders in here.',
+  moved: (name, directoryName) => `Moved “${name}” to ${directoryName}`,
   deleteTitle: name => `Delete “${name}”?`,
   deleteDocumentMessage: markupCount =>
     `The document${markupCount > 0 ? ` and its ${formatCount(markupCount, 'markup')}` : ''} will be removed from this device. This can’t be undone.`,
-  deleteFolderMessage: (documentCount, markupCount) =>
+  deleteDirectoryMessage: (documentCount, markupCount) =>
     documentCount === 0
       ? 'This folder has no documents.'
       : `The folder and its ${formatCount(documentCount, 'document')}, with ${formatMarkupCount(markupCount)}, will be removed from this device. This can’t be undone.`,

@@ -45,7 +45,3 @@ export function convertToUser(page, x, y) {
 export function convertBoundsToDisplay(page, bounds) {
   return transformBounds(getDisplayMatrix(page), bounds);
 }
-
-export function convertBoundsToUser(page, bounds) {
-  return transformBounds(getUserMatrix(page), bounds);
-}

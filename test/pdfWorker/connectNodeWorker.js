@@ -1,6 +1,5 @@
 import {readFile} from 'node:fs/promises';
 import {setImmediate} from 'node:timers';
-import {useEffect} from 'react';
 import {handlers} from '../../pdf-worker/handlers';
 import {startRuntime} from '../../pdf-worker/runtime/startRuntime';
 import {encodeImage, getAssetPath} from './createNodeHost';
@@ -30,7 +29,7 @@ export function startNodeRuntime({
 }
 
 /** Connects a WorkerInstance to the real handlers, or to `workerHandlers`, through the real protocol. */
-export function connectInstance(instance, {workerHandlers, readUrl} = {}) {
+function connectInstance(instance, {workerHandlers, readUrl} = {}) {
   const readStoredFile = async path =>
     new Uint8Array(
       Buffer.from(await instance.fileSystem.readBase64(path), 'base64'),
@@ -56,10 +55,4 @@ export function connectNodeWorker(pdfWorker, options) {
   };
   pdfWorker.subscribe(connectNewInstance);
   connectNewInstance();
-}
-
-/** The `PdfWorkerHost` service for tests that render the whole app. */
-export function NodePdfWorkerHost({instance}) {
-  useEffect(() => connectInstance(instance), [instance]);
-  return null;
 }

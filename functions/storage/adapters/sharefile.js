@@ -21,7 +21,7 @@ import {
 const ROOT_ID = 'top';
 const PAGE_SIZE = 1000;
 const FILE_TYPE = 'ShareFile.Api.Models.File';
-const FOLDER_TYPE = 'ShareFile.Api.Models.Folder';
+const DIRECTORY_TYPE = 'ShareFile.Api.Models.Folder';
 const DNS_LABEL = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/i;
 
 /**
@@ -47,7 +47,7 @@ export function parseSharefileAccount(settings, {subdomain, apicp, appcp}) {
 
 // Every version of a file has a new item Id, so a file's entry id is `PARENT_ID/NAME`.
 function convertToEntry(item, parentId) {
-  const isDirectory = item['odata.type'] === FOLDER_TYPE;
+  const isDirectory = item['odata.type'] === DIRECTORY_TYPE;
   return {
     id: isDirectory ? item.Id : `${parentId}/${item.Name}`,
     name: item.Name,
@@ -163,7 +163,9 @@ export function createSharefileAdapter({account, getAccessToken}) {
         assertEntryCount(items);
       } while (page.value.length > 0 && items.length < page['odata.count']);
       return items
-        .filter(item => [FILE_TYPE, FOLDER_TYPE].includes(item['odata.type']))
+        .filter(item =>
+          [FILE_TYPE, DIRECTORY_TYPE].includes(item['odata.type']),
+        )
         .map(item => convertToEntry(item, parentId));
     },
 

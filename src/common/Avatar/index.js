@@ -7,7 +7,6 @@ export default function Avatar({
   color = colors.textSecondary,
   size = 32,
   label,
-  style,
 }) {
   const fontSize = size * (initials.length > 2 ? 0.32 : 0.38);
   return (
@@ -18,7 +17,6 @@ export default function Avatar({
       style={[
         styles.avatar,
         {width: size, height: size, backgroundColor: color},
-        style,
       ]}>
       <Text
         weight="semibold"

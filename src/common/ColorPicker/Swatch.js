@@ -8,7 +8,6 @@ export default function Swatch({
   label,
   isSelected,
   children,
-  style,
   ...touchableProps
 }) {
   const isPlain = !color || color === colors.surface;
@@ -17,7 +16,7 @@ export default function Swatch({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.target, style]}
+      style={styles.target}
       {...touchableProps}>
       <View
         style={[

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import PromptDialog from 'common/PromptDialog';
-import {commonText} from 'localization/common';
+import {documentsText} from 'localization/documents';
 import {viewerText} from 'localization/viewer';
 
-const passwordSchema = z.string().min(1, commonText.required);
+const passwordSchema = z.string().min(1, documentsText.passwordMissing);
 
 /** Asks for the password of the PDF called `name`. Other props go to PromptDialog. */
 export default function PasswordDialog({name, ...promptProps}) {

@@ -5,7 +5,7 @@ import {colors, radii} from 'theme';
 export default function ProgressBar({
   progress,
   label,
-  color = colors.accent,
+
   style,
 }) {
   const percent = Math.round(progress * 100);
@@ -18,9 +18,7 @@ export default function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percent}
       style={[styles.track, style]}>
-      <View
-        style={[styles.fill, {width: `${percent}%`, backgroundColor: color}]}
-      />
+      <View style={[styles.fill, {width: `${percent}%`}]} />
     </View>
   );
 }
@@ -32,5 +30,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  fill: {height: 6, borderRadius: radii.round},
+  fill: {height: 6, borderRadius: radii.round, backgroundColor: colors.accent},
 });

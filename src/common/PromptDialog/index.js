@@ -1,18 +1,14 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
+import {createNameSchema} from 'common/createNameSchema';
 import Dialog from 'common/Dialog';
 import FormField from 'common/FormField';
 import Text from 'common/Text';
 import {commonText} from 'localization/common';
 import {describeError} from 'localization/errors';
 
-const MAX_NAME_LENGTH = 120;
-const nameSchema = z
-  .string()
-  .trim()
-  .min(1, commonText.required)
-  .max(MAX_NAME_LENGTH, commonText.tooLong(MAX_NAME_LENGTH));
+const nameSchema = createNameSchema();
 
 /**
  * Asks for one value, validated by the zod `schema`. Awaits `onSubmit(value)`, then calls

@@ -5,20 +5,11 @@ import {colors, sizes, spacing} from 'theme';
 const TRACK_COLORS = {false: colors.borderStrong, true: colors.accent};
 
 /** A labelled row with the platform's switch. */
-export default function Switch({
-  label,
-  description,
-  value,
-  onChange,
-  isDisabled = false,
-  style,
-}) {
+export default function Switch({label, description, value, onChange}) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={styles.labels}>
-        <Text variant="label" isSecondary={isDisabled}>
-          {label}
-        </Text>
+        <Text variant="label">{label}</Text>
         {description ? (
           <Text variant="caption" isSecondary>
             {description}
@@ -30,7 +21,7 @@ export default function Switch({
           aria-label={label}
           value={value}
           onValueChange={onChange}
-          disabled={isDisabled}
+
           trackColor={TRACK_COLORS}
           thumbColor={colors.surface}
           activeThumbColor={colors.surface}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {calculateColumnCount, calculateColumnWidth} from 'common/gridLayout';
 import SectionLabel from 'common/SectionLabel';
 import {splitIntoBatches} from 'services/splitIntoBatches';
 import {spacing} from 'theme';
@@ -40,11 +41,8 @@ export default function ToolGrid({
 }) {
   const [listWidth, setListWidth] = useState(0);
   const rowWidth = listWidth - 2 * sidePadding;
-  const columnCount = Math.max(
-    1,
-    Math.floor((rowWidth + GAP) / (minTileWidth + GAP)),
-  );
-  const width = (rowWidth + GAP) / columnCount - GAP;
+  const columnCount = calculateColumnCount(rowWidth, minTileWidth, GAP);
+  const width = calculateColumnWidth(rowWidth, columnCount, GAP);
 
   function renderRow({item: {section, tools, firstIndex}}) {
     if (!tools) {

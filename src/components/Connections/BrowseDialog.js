@@ -44,7 +44,7 @@ export default function BrowseDialog({connection, onClose}) {
         path.length > 0 && (
           <IconButton
             icon={ChevronLeft}
-            label={connectionsText.parentFolder}
+            label={connectionsText.parentDirectory}
             isOutlined
             onPress={() => setPath(path.slice(0, -1))}
           />

@@ -14,7 +14,7 @@ import {
 } from 'store/storageSync/status';
 import {colors, spacing} from 'theme';
 import {getSyncBadge} from './appearance';
-import PasswordDialog from './PasswordDialog';
+import SyncPasswordDialog from './SyncPasswordDialog';
 import SyncProblemDialog from './SyncProblemDialog';
 
 const COLLAPSED_COUNT = 4;
@@ -39,7 +39,7 @@ function describeFailure({name, code}, connectionId) {
     syncState: 'error',
     message: describeError({code}, connectionErrors),
     dialog: PASSWORD_ERROR_CODES.includes(code) && {
-      Dialog: PasswordDialog,
+      Dialog: SyncPasswordDialog,
       connectionId,
       fileName: name,
     },

@@ -21,8 +21,10 @@ const SKELETON_ROW_COUNT = 5;
 function EntryRow({entry, isChosen, onChoose, onOpen}) {
   const {name, isDirectory, sizeBytes} = entry;
   const directoryProps = {
-    'aria-label': connectionsText.openFolder(name),
-    subtitle: isChosen ? connectionsText.wholeFolder : connectionsText.folder,
+    'aria-label': connectionsText.openDirectory(name),
+    subtitle: isChosen
+      ? connectionsText.wholeDirectory
+      : connectionsText.directory,
     leading: <IconTile icon={Folder} size={36} />,
     trailing: (
       <Icon icon={ChevronRight} size={18} color={colors.textSecondary} />

@@ -2,7 +2,7 @@ import {connectionErrors, connectionsText} from 'localization/connections';
 import {describeError} from 'localization/errors';
 import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
 import DecisionDialog from './DecisionDialog';
-import PasswordDialog from './PasswordDialog';
+import SyncPasswordDialog from './SyncPasswordDialog';
 
 /** Offers what can be done about `entry`, a document with a conflict or a sync error. */
 export default function SyncProblemDialog({entry: document, onClose}) {
@@ -33,7 +33,7 @@ export default function SyncProblemDialog({entry: document, onClose}) {
   }
   if (PASSWORD_ERROR_CODES.includes(errorCode)) {
     return (
-      <PasswordDialog
+      <SyncPasswordDialog
         connectionId={connectionId}
         fileName={name}
         onClose={onClose}

@@ -38,14 +38,14 @@ export default function AccessNotice({documentId, selection, editableCount}) {
       />
     );
   }
-  const unlock = () =>
+  const unlockMarkup = () =>
     dispatchEdit(setMarkupsLocked(documentId, selection, false));
   return (
     <Banner
       tone="neutral"
       icon={Lock}
       text={detailsText.locked}
-      action={{label: detailsText.unlock, onPress: unlock}}
+      action={{label: detailsText.unlock, onPress: unlockMarkup}}
     />
   );
 }

@@ -34,7 +34,7 @@ function DirectoryTile({directory, width, onOpen, onOpenDialog}) {
       aria-label={directory.name}
       style={[styles.tile, {width}]}>
       <Touchable
-        aria-label={documentsText.openFolder(directory.name)}
+        aria-label={documentsText.openDirectory(directory.name)}
         onPress={() => onOpen(directory.id)}
         style={styles.content}>
         <IconTile icon={icon} />

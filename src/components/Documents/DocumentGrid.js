@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {calculateColumnCount, calculateColumnWidth} from 'common/gridLayout';
 import {useLayout} from 'hooks/useLayout';
 import {splitIntoBatches} from 'services/splitIntoBatches';
 import {spacing} from 'theme';
@@ -24,8 +25,8 @@ export default function DocumentGrid({
   const [width, setWidth] = useState(0);
   const columnCount = isPhone
     ? 1
-    : Math.max(1, Math.floor((width + GAP) / (MIN_CARD_WIDTH + GAP)));
-  const cardWidth = (width - GAP * (columnCount - 1)) / columnCount;
+    : calculateColumnCount(width, MIN_CARD_WIDTH, GAP);
+  const cardWidth = calculateColumnWidth(width, columnCount, GAP);
 
   const rows = [
     ...splitIntoBatches(directories, columnCount).map(entries => ({

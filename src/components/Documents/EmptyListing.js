@@ -35,7 +35,9 @@ export default function EmptyListing({
   return (
     <EmptyState
       icon={isInDirectory ? Folder : FilePlus}
-      message={isInDirectory ? documentsText.emptyFolder : documentsText.empty}
+      message={
+        isInDirectory ? documentsText.emptyDirectory : documentsText.empty
+      }
       action={{label: documentsText.importFirst, icon: Plus, onPress: onImport}}
       secondaryAction={
         !isInDirectory && {

@@ -15,7 +15,7 @@ export default function HeaderActions({onNewDirectory, onImport}) {
         isOutlined
         icon={FolderPlus}
         size={20}
-        label={documentsText.newFolder}
+        label={documentsText.newDirectory}
         onPress={onNewDirectory}
       />
       <IconButton
@@ -31,7 +31,7 @@ export default function HeaderActions({onNewDirectory, onImport}) {
       <Button
         variant="secondary"
         icon={FolderPlus}
-        label={documentsText.newFolder}
+        label={documentsText.newDirectory}
         onPress={onNewDirectory}
       />
       <Button icon={Plus} label={documentsText.importPdf} onPress={onImport} />

@@ -1,6 +1,6 @@
 import {z} from 'zod';
+import {createNameSchema} from 'common/createNameSchema';
 import {foldText} from 'localization/collation';
-import {commonText} from 'localization/common';
 import {listText} from 'localization/markupsList';
 import {CUSTOM_COLUMN_KINDS} from 'markup/review';
 
@@ -19,15 +19,10 @@ export function createCustomColumnSchema(takenNames) {
   const foldedNames = takenNames.map(foldText);
   return z
     .object({
-      name: z
-        .string()
-        .trim()
-        .min(1, commonText.required)
-        .max(MAX_NAME_LENGTH, commonText.tooLong(MAX_NAME_LENGTH))
-        .refine(
-          name => !foldedNames.includes(foldText(name)),
-          listText.columnNameTaken,
-        ),
+      name: createNameSchema(MAX_NAME_LENGTH).refine(
+        name => !foldedNames.includes(foldText(name)),
+        listText.columnNameTaken,
+      ),
       kind: z.enum(CUSTOM_COLUMN_KINDS),
       choices: z.string(),
     })

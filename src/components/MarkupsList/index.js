@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import BottomDock from 'components/Viewer/BottomDock';
-import {useMeasuredSize} from 'components/Viewer/Sheet/useMeasuredSize';
 import {useEditDispatch} from 'components/Viewer/useEditDispatch';
 import {useLayout} from 'hooks/useLayout';
+import {useMeasuredSize} from 'hooks/useMeasuredSize';
 import {listText} from 'localization/markupsList';
 import {selectListPreferences} from 'store/markupsList/selectors';
 import {updateListPreferences} from 'store/markupsList/thunks';

@@ -18,7 +18,7 @@ const WIDTHS = {
 };
 const GROWTH_WEIGHTS = {subject: 2, comment: 8, author: 1};
 
-const sum = values => values.reduce((total, value) => total + value, 0);
+const sumValues = values => values.reduce((total, value) => total + value, 0);
 
 /** Returns each column's width. Text columns share what is left of `availableWidth`; if nothing is, the table scrolls. */
 export function calculateColumnWidths(columns, availableWidth, fontScale) {
@@ -27,7 +27,7 @@ export function calculateColumnWidths(columns, availableWidth, fontScale) {
   );
   const weights = columns.map(({id}) => GROWTH_WEIGHTS[id] ?? 0.35);
   const widthPerWeight =
-    Math.max(0, availableWidth - sum(widths)) / sum(weights);
+    Math.max(0, availableWidth - sumValues(widths)) / sumValues(weights);
   return widths.map((width, index) =>
     Math.floor(width + weights[index] * widthPerWeight),
   );

@@ -3,7 +3,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import Dialog from 'common/Dialog';
 import {showErrorToast} from 'common/Toast';
-import {useMeasuredSize} from 'components/Viewer/Sheet/useMeasuredSize';
+import {useMeasuredSize} from 'hooks/useMeasuredSize';
 import {useMedia} from 'hooks/useMedia';
 import {commonText} from 'localization/common';
 import {mediaText} from 'localization/media';

@@ -5,7 +5,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import ModalLayer from 'common/ModalLayer';
-import {useMeasuredSize} from 'components/Viewer/Sheet/useMeasuredSize';
+import {useMeasuredSize} from 'hooks/useMeasuredSize';
 import {useMedia} from 'hooks/useMedia';
 import {commonText} from 'localization/common';
 import {mediaText} from 'localization/media';

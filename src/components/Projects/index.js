@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
+import {calculateColumnCount, calculateColumnWidth} from 'common/gridLayout';
 import PromptDialog from 'common/PromptDialog';
 import Screen from 'common/Screen';
 import {projectErrors, projectsText} from 'localization/projects';
@@ -23,11 +24,8 @@ const GAP = spacing.lg;
 
 function ProjectGrid({projects, onOpen}) {
   const [width, setWidth] = useState(0);
-  const columnCount = Math.max(
-    1,
-    Math.floor((width + GAP) / (MIN_CARD_WIDTH + GAP)),
-  );
-  const cardWidth = Math.floor((width - GAP * (columnCount - 1)) / columnCount);
+  const columnCount = calculateColumnCount(width, MIN_CARD_WIDTH, GAP);
+  const cardWidth = Math.floor(calculateColumnWidth(width, columnCount, GAP));
 
   return (
     <View

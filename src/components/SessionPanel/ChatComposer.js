@@ -1,15 +1,11 @@
-import Send from 'lucide-react-native/icons/send';
-import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import IconButton from 'common/IconButton';
-import TextField from 'common/TextField';
+import MessageComposer from 'common/MessageComposer';
 import {useAsyncAction} from 'hooks/useAsyncAction';
 import {describeError} from 'localization/errors';
 import {sessionErrors, sessionsText} from 'localization/sessions';
 import {MAX_MESSAGE_LENGTH} from 'services/sessions/schemas';
 import {changeChatDraft, sendChatDraft} from 'store/sessions/chat';
 import {selectChatDraft} from 'store/sessions/selectors';
-import {colors, sizes} from 'theme';
 
 export default function ChatComposer({sessionId}) {
   const dispatch = useDispatch();
@@ -22,11 +18,10 @@ export default function ChatComposer({sessionId}) {
   const isEmpty = text.trim() === '';
 
   return (
-    <TextField
-      multiline
-      rows={text === '' ? 1 : 2}
-      aria-label={sessionsText.writeMessage}
-      placeholder={sessionsText.writeMessage}
+    <MessageComposer
+      label={sessionsText.writeMessage}
+      sendLabel={sessionsText.sendMessage}
+      rows={2}
       maxLength={MAX_MESSAGE_LENGTH}
       error={
         error && !isEmpty ? describeError(error, sessionErrors) : undefined
@@ -36,21 +31,8 @@ export default function ChatComposer({sessionId}) {
       onChangeText={nextText =>
         !isBusy && dispatch(changeChatDraft(sessionId, nextText))
       }
-      inputStyle={styles.input}
-      trailing={
-        <IconButton
-          icon={Send}
-          size={20}
-          label={sessionsText.sendMessage}
-          color={isEmpty ? colors.text : colors.accent}
-          isDisabled={isEmpty || isBusy}
-          onPress={() => run()}
-        />
-      }
+      isSending={isBusy}
+      onSend={() => run()}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  input: {minHeight: sizes.touchTarget, maxHeight: 120},
-});

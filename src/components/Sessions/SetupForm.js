@@ -8,6 +8,7 @@ import {useDispatch} from 'react-redux';
 import {z} from 'zod';
 import Button from 'common/Button';
 import Card from 'common/Card';
+import {createNameSchema} from 'common/createNameSchema';
 import ErrorBanner from 'common/ErrorBanner';
 import FormField from 'common/FormField';
 import SectionLabel from 'common/SectionLabel';
@@ -15,11 +16,9 @@ import Text from 'common/Text';
 import {useActionForm} from 'hooks/useActionForm';
 import {useLayout} from 'hooks/useLayout';
 import {useServices} from 'hooks/useServices';
-import {commonText} from 'localization/common';
 import {sessionErrors, sessionsText} from 'localization/sessions';
 import {createId} from 'services/createId';
 import {
-  MAX_NAME_LENGTH,
   MAX_SESSION_DAYS,
   MAX_SESSION_FILES,
   permissionsSchema,
@@ -43,11 +42,7 @@ const isAllowedEnd = date =>
   endOfDay(date) < addDays(new Date(), MAX_SESSION_DAYS);
 
 const setupSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, commonText.required)
-    .max(MAX_NAME_LENGTH, commonText.tooLong(MAX_NAME_LENGTH)),
+  name: createNameSchema(),
   endDate: z.date().refine(isAllowedEnd, sessionsText.endDateInvalid),
   projectId: z.string(),
   documentIds: z

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {calculateColumnCount, calculateColumnWidth} from 'common/gridLayout';
 import ReorderArea from 'common/Reorder/ReorderArea';
 import ReorderItem from 'common/Reorder/ReorderItem';
 import {splitIntoBatches} from 'services/splitIntoBatches';
@@ -19,20 +20,20 @@ function useGridLayout() {
   const innerWidth = (size?.width ?? 0) - 2 * INSET;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
-    Math.floor((innerWidth + GAP) / (MIN_TILE_WIDTH + GAP)),
+    calculateColumnCount(innerWidth, MIN_TILE_WIDTH, GAP),
   );
   const tileWidth = Math.floor(
-    (innerWidth - GAP * (columnCount - 1)) / columnCount,
+    calculateColumnWidth(innerWidth, columnCount, GAP),
   );
   const tileHeight = getTileHeight(tileWidth, fontScale);
-  const measure = event => setSize(event.nativeEvent.layout);
+  const measureSize = event => setSize(event.nativeEvent.layout);
   return {
     size,
     columnCount,
     tileWidth,
     tileHeight,
     rowHeight: tileHeight + GAP,
-    measure,
+    measureSize,
   };
 }
 
@@ -46,7 +47,7 @@ export default function PageGrid({
   onToggle,
   onDrop,
 }) {
-  const {size, columnCount, tileWidth, tileHeight, rowHeight, measure} =
+  const {size, columnCount, tileWidth, tileHeight, rowHeight, measureSize} =
     useGridLayout();
   const revealedIndex = stagedPages.findIndex(({id}) => id === revealedId);
 
@@ -77,7 +78,7 @@ export default function PageGrid({
   );
 
   return (
-    <View onLayout={measure} style={styles.grid}>
+    <View onLayout={measureSize} style={styles.grid}>
       {size && (
         <ReorderArea onMove={onDrop} style={styles.area}>
           {scrollProps => (

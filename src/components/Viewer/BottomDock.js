@@ -24,7 +24,7 @@ export default function BottomDock({
   // Several gesture updates can arrive between two renders.
   const fractionRef = useRef(initialFraction);
 
-  function resize(change) {
+  function resizeDock(change) {
     fractionRef.current = clampValue(
       fractionRef.current + change,
       MIN_FRACTION,
@@ -34,7 +34,7 @@ export default function BottomDock({
   }
 
   function handleAccessibilityAction({nativeEvent: {actionName}}) {
-    resize(
+    resizeDock(
       actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP,
     );
     onResized?.(fractionRef.current);
@@ -42,7 +42,7 @@ export default function BottomDock({
 
   const pan = usePanGesture({
     runOnJS: true,
-    onUpdate: event => resize(-event.changeY / areaHeight),
+    onUpdate: event => resizeDock(-event.changeY / areaHeight),
     onDeactivate: () => onResized?.(fractionRef.current),
   });
 

@@ -45,7 +45,7 @@ export default function OpeningState({documentId, opening, onBack}) {
       return (
         <LockedState
           documentId={documentId}
-          onUnlock={opening.unlock}
+          onUnlock={opening.unlockDocument}
           onBack={onBack}
         />
       );
@@ -56,7 +56,7 @@ export default function OpeningState({documentId, opening, onBack}) {
           tone="error"
           title={viewerText.openFailedTitle}
           message={describeError(opening.error, viewerErrorText)}
-          action={{label: commonText.retry, onPress: opening.retry}}
+          action={{label: commonText.retry, onPress: opening.retryOpening}}
           secondaryAction={{label: viewerText.backToDocuments, onPress: onBack}}
           style={styles.message}
         />

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLayout} from 'hooks/useLayout';
+import {useMeasuredSize} from 'hooks/useMeasuredSize';
 import {selectCurrentPage} from 'store/viewer/selectors';
 import PageSheet from './PageSheet';
 import PanelHost from './PanelHost';
 import RegisteredComponents from './RegisteredComponents';
 import {OVERLAYS} from './registries/overlays';
-import {useMeasuredSize} from './Sheet/useMeasuredSize';
 import VariantFlyout from './ToolRail/VariantFlyout';
 
 /** The area below the header: the sheet, and over it the panels and floating controls. */

@@ -47,16 +47,16 @@ export function useOpenDocument(documentId) {
     };
   }, [dispatch, documentId, attempt]);
 
-  async function unlock(password) {
+  async function unlockDocument(password) {
     await dispatch(openPdf(documentId, {password}));
     dispatch(openViewer(documentId));
     setState({status: 'ready'});
   }
 
-  function retry() {
+  function retryOpening() {
     setState(OPENING);
     setAttempt(attempt + 1);
   }
 
-  return {...state, unlock, retry};
+  return {...state, unlockDocument, retryOpening};
 }

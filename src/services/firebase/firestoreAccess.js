@@ -26,7 +26,7 @@ function rethrowConverted(error) {
 }
 
 /** Returns the snapshot's data with its `id`, and a server-stamped `updatedAt` in epoch milliseconds. */
-export function readSnapshot(snapshot) {
+function readSnapshot(snapshot) {
   const data = snapshot.data({serverTimestamps: 'estimate'});
   const updatedAt = data.updatedAt?.toMillis?.() ?? data.updatedAt;
   return {...data, updatedAt, id: snapshot.id};

@@ -93,7 +93,10 @@ export function createMediaStore({firebase, fileSystem, fileTransfer}) {
     );
   }
 
-  async function download(mediaId, {targetPath, grant, signal, onProgress}) {
+  async function downloadObject(
+    mediaId,
+    {targetPath, grant, signal, onProgress},
+  ) {
     const manifest = await api.getManifest(mediaId, {grant, signal});
     const {sizeBytes, mimeType, partHashes} = manifest;
     // Parts stay here after a failure, so the next attempt fetches only the missing ones.
@@ -133,9 +136,10 @@ export function createMediaStore({firebase, fileSystem, fileTransfer}) {
     const mediaId = parseMediaUrl(url);
     const {targetPath = `cache/downloads/${mediaId}`} = options;
     if (!downloadsByTarget.has(targetPath)) {
-      const transfer = download(mediaId, {...options, targetPath}).finally(() =>
-        downloadsByTarget.delete(targetPath),
-      );
+      const transfer = downloadObject(mediaId, {
+        ...options,
+        targetPath,
+      }).finally(() => downloadsByTarget.delete(targetPath));
       downloadsByTarget.set(targetPath, transfer);
     }
     return downloadsByTarget.get(targetPath);

@@ -1,10 +1,9 @@
+import {MAX_NAME_LENGTH} from 'shared/commandSchemas';
 import {saveDocument} from 'store/documents/thunks';
 import {mediaUnpinned} from './slice';
 import {importItems} from './sources';
 
 export const DOCUMENT_MEDIA_KINDS = ['photo', 'video'];
-
-const MAX_NAME_LENGTH = 120;
 
 function createMediaDocument(id, media, directoryId) {
   const {kind, thumbnailPath, sizeBytes, durationSeconds, capturedAt} = media;

@@ -5,7 +5,7 @@ import {selectAttachmentsByMarkup} from 'store/records/selectors';
 
 const EMPTY_LIST = [];
 
-export const selectMediaById = state => state.media.mediaById;
+const selectMediaById = state => state.media.mediaById;
 export const selectMedia = (state, mediaId) => selectMediaById(state)[mediaId];
 export const selectAllMedia = createSelector(selectMediaById, Object.values);
 export const selectRemovalsById = state => state.media.removalsById;

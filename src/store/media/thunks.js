@@ -12,7 +12,7 @@ export const ALL_KINDS = ['photo', 'video', 'file'];
 // A compression that terminates the app is tried once more, not at every launch.
 const MAX_COMPRESSION_ATTEMPTS = 2;
 
-export const QUEUED_FIELDS = {
+const QUEUED_FIELDS = {
   uploadState: 'queued',
   failureCount: 0,
   errorCode: null,

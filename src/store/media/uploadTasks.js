@@ -5,7 +5,7 @@ import {selectMediaDirectory} from './selectors';
 import {activeTaskChanged, removalFinished} from './slice';
 import {REMOVALS_COLLECTION, updateMedia} from './thunks';
 
-export const RETRY_DELAYS_MS = [2000, 6000, 18_000];
+const RETRY_DELAYS_MS = [2000, 6000, 18_000];
 const UNAVAILABLE_DELAY_MS = 60_000;
 
 // No retry can fix these, but the deployment or a new sign-in can.

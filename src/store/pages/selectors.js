@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectForeignAnnotations, selectMarkups} from 'store/records/selectors';
 
 /** A Map from page id to its number of markups, other programs' included. */
-export const selectMarkupCountByPage = createSelector(
+const selectMarkupCountByPage = createSelector(
   [selectMarkups, selectForeignAnnotations],
   (markups, annotations) => {
     const counts = new Map();

@@ -8,7 +8,8 @@ import {
 import {callServer} from 'store/cloud/callServer';
 import {getPdfGrant, selectRemote} from './remote';
 
-const overlaps = (a, b) =>
+// Unlike doBoundsIntersect, this excludes a tile that only touches the region.
+const doRegionsOverlap = (a, b) =>
   a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
 
 /** Lists the overview tile, then the tiles that show `region` (display space) at `scale` pixels per point. */
@@ -17,7 +18,9 @@ export function listVisibleTiles(pageSize, region, scale) {
   const level = Math.min(idealLevel, TILE_LEVEL_COUNT - 1);
   const details =
     level > 0
-      ? listTiles(pageSize, level).filter(tile => overlaps(tile.region, region))
+      ? listTiles(pageSize, level).filter(tile =>
+          doRegionsOverlap(tile.region, region),
+        )
       : [];
   return [...listTiles(pageSize, 0), ...details];
 }

@@ -4,7 +4,7 @@ const MAX_UNDO_STEPS = 200;
  * A step is `{markups, attachments, fields, coalesceKey}`. Each list holds
  * `{key, before, after}`: two records, or two values of `{targetId, field}`.
  */
-export const STEP_LISTS = ['markups', 'attachments', 'fields'];
+const STEP_LISTS = ['markups', 'attachments', 'fields'];
 
 function mergeTransitions(earlierTransitions, laterTransitions) {
   const transitionsByKey = new Map(

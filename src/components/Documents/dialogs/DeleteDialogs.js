@@ -49,7 +49,10 @@ export function DeleteDirectoryDialog({entry, onClose}) {
   return (
     <DeleteDialog
       entry={entry}
-      message={documentsText.deleteFolderMessage(documents.length, markupCount)}
+      message={documentsText.deleteDirectoryMessage(
+        documents.length,
+        markupCount,
+      )}
       remove={deleteDirectory}
       onClose={onClose}
     />

@@ -50,7 +50,7 @@ function MoveDialog({entry, sourceId, move, onClose}) {
         target && (
           <IconButton
             icon={ChevronLeft}
-            label={documentsText.parentFolder}
+            label={documentsText.parentDirectory}
             isOutlined
             onPress={() => setTargetId(target.parentId)}
           />
@@ -81,7 +81,7 @@ function MoveDialog({entry, sourceId, move, onClose}) {
       ))}
       {children.length === 0 && (
         <Text isSecondary align="center" style={styles.empty}>
-          {documentsText.noSubfolders}
+          {documentsText.noSubdirectories}
         </Text>
       )}
     </Dialog>

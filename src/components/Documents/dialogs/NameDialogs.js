@@ -35,7 +35,7 @@ export function RenameDocumentDialog(props) {
 export function RenameDirectoryDialog(props) {
   return (
     <RenameDialog
-      title={documentsText.renameFolder}
+      title={documentsText.renameDirectory}
       rename={renameDirectory}
       {...props}
     />
@@ -47,7 +47,7 @@ export function NewDirectoryDialog({entry, onClose}) {
   const dispatch = useDispatch();
   return (
     <PromptDialog
-      title={documentsText.newFolder}
+      title={documentsText.newDirectory}
       submitLabel={commonText.create}
       errorMessages={documentsErrors}
       onSubmit={name =>

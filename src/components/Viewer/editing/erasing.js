@@ -2,7 +2,7 @@ import {calculateBounds, expandBounds} from 'markup/geometry/bounds';
 import {eraseStrokes} from 'markup/ink';
 import {findMarkupsInBounds} from 'markup/spatialIndex';
 
-export const ERASER_RADIUS = 12;
+const ERASER_RADIUS = 12;
 
 /** Returns `replacements`, a Map of id to the changed markup or null, after erasing along `segment`. */
 function eraseSegment(replacements, segment, {markups, context, canEdit}) {
