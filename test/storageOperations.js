@@ -148,10 +148,13 @@ async function describeDocument({store, readBytes}, document) {
   };
 }
 
-/** Resolves what the user finds in the account's documents, without ids or times. */
+/** Resolves what the user finds in the account's PDFs, without ids or times. */
 export function describeAccount(app) {
+  const pdfDocuments = selectDocuments(app.store.getState()).filter(
+    ({kind}) => kind === 'pdf',
+  );
   return Promise.all(
-    selectDocuments(app.store.getState()).map(document =>
+    pdfDocuments.map(document =>
       app.store.dispatch(
         withLoadedDocument(document.id, () => describeDocument(app, document)),
       ),

@@ -122,10 +122,6 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
       await removeKeys([...keys, ...collectionKeys.flat()]);
     },
 
-    async removeCollection(collection) {
-      await removeKeys(await listKeys(getKey(collection, '')));
-    },
-
     async removeAccount(deletedUserId) {
       await removeKeys(await listKeys(`${deletedUserId}/`));
     },

@@ -95,16 +95,16 @@ export const deleteDocument =
       if (!canDelete(getState())) {
         return false;
       }
-      await recordStorage.remove([{collection: 'documents', id: documentId}]);
+      await recordStorage.remove(
+        [{collection: 'documents', id: documentId}],
+        RECORD_KINDS.map(kind => getCollectionName(kind, documentId)),
+      );
       dispatch(documentRemoved(documentId));
       dispatch(documentUnloaded({documentId}));
       return true;
     });
     if (!isDeleted) {
       return false;
-    }
-    for (const kind of RECORD_KINDS) {
-      await recordStorage.removeCollection(getCollectionName(kind, documentId));
     }
     await fileSystem.remove(`${getDocumentsDirectory(userId)}/${documentId}`);
     return true;

@@ -89,8 +89,14 @@ export const freeUnusedMedia = () => async (dispatch, getState, services) => {
     return getState();
   }
 
+  // A corrupt record may refer to any media.
+  const hasCorruptRecord = () => recordStorage.getCorruptRecordCount() > 0;
+
   const usageByDocument = await dispatch(loadUsage());
   const captures = await recordStorage.load(CAPTURES_COLLECTION);
+  if (hasCorruptRecord()) {
+    return;
+  }
   const findUnscanned = () =>
     selectUnscannedDocuments(getAccountState(), usageByDocument)[0];
 
@@ -124,6 +130,9 @@ export const freeUnusedMedia = () => async (dispatch, getState, services) => {
       usageByDocument,
     )) {
       const usage = await scanDocument(recordStorage, document);
+      if (hasCorruptRecord()) {
+        return;
+      }
       usageByDocument.set(document.id, usage);
       getAccountState();
       await recordStorage.save([{collection: USAGE_COLLECTION, record: usage}]);
