@@ -5,7 +5,7 @@ export default function VideoPlayer({uri, label, style, onError}) {
   return (
     <Video
       source={{uri}}
-      aria-label={label}
+      accessibilityLabel={label}
       style={style}
       resizeMode="contain"
       controls

@@ -85,6 +85,14 @@ test('reports an unreadable asset and still returns the others', async () => {
   ]);
 });
 
+test('refuses by name an iCloud photo that has no file while offline', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [{fileName: 'IMG_12'}]});
+
+  expect(await pickAll()).toMatchObject([
+    {name: 'IMG_12', error: {code: 'unreadableFile'}},
+  ]);
+});
+
 test.each([
   ['permission', 'cameraDenied'],
   ['camera_unavailable', 'cameraUnavailable'],

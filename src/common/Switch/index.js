@@ -18,7 +18,8 @@ export default function Switch({label, description, value, onChange}) {
       </View>
       <View>
         <NativeSwitch
-          aria-label={label}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
 

@@ -10,6 +10,7 @@ import IconButton from 'common/IconButton';
 import ModalLayer from 'common/ModalLayer';
 import Screen from 'common/Screen';
 import {showToast} from 'common/Toast';
+import StatusBarBackground from 'components/AppFrame/StatusBarBackground';
 import {useLayout} from 'hooks/useLayout';
 import {commonText} from 'localization/common';
 import {pagesErrors, pagesText} from 'localization/pages';
@@ -157,6 +158,7 @@ export default function PagesScreen({documentId}) {
           onInsertFromPdf={() => setDialogName('insert')}
         />
       )}
+      <StatusBarBackground />
       <PageDialogs
         name={dialogName}
         documentId={documentId}
