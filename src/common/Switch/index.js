@@ -4,7 +4,6 @@ import {colors, sizes, spacing} from 'theme';
 
 const TRACK_COLORS = {false: colors.borderStrong, true: colors.accent};
 
-/** A labelled row with the platform's switch. */
 export default function Switch({label, description, value, onChange}) {
   return (
     <View style={styles.row}>

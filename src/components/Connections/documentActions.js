@@ -4,7 +4,6 @@ import {connectionsText} from 'localization/connections';
 import {getSyncState} from 'store/storageSync/status';
 import SyncProblemDialog from './SyncProblemDialog';
 
-/** The menu items that Documents adds for a synced document. */
 export const STORAGE_DOCUMENT_ACTIONS = [
   {
     label: connectionsText.resolveConflict,

@@ -38,7 +38,6 @@ function getHeading(selection) {
       };
 }
 
-/** The properties of the selected markups. */
 export default function DetailsPanel({documentId}) {
   const dispatch = useDispatch();
   const {isLandscape, isPortrait, isPhone} = useLayout();

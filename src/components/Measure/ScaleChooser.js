@@ -13,7 +13,6 @@ import CustomScaleDialog from './CustomScaleDialog';
 import EmbeddedScales from './EmbeddedScales';
 import PresetPicker from './PresetPicker';
 
-/** The ways to give a page its scale. */
 export default function ScaleChooser({
   documentId,
   page,

@@ -2,7 +2,6 @@ import {useDispatch} from 'react-redux';
 import {addAttachments} from 'store/media/captures';
 import {useMediaSources} from './useMediaSources';
 
-/** `useMediaSources` for one markup. */
 export function useAttachmentSources(documentId, markupId) {
   const dispatch = useDispatch();
   return useMediaSources({

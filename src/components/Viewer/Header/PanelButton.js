@@ -2,7 +2,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import IconButton from 'common/IconButton';
 import {panelClosed, panelOpened} from 'store/viewer/slice';
 
-/** Toggles the panel named `panel`. */
 export default function PanelButton({panel, icon, label}) {
   const dispatch = useDispatch();
   const isOpen = useSelector(state => state.viewer.panel === panel);

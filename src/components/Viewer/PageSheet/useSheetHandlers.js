@@ -12,7 +12,6 @@ import {
 } from 'store/viewer/thunks';
 import {useEditDispatch} from '../useEditDispatch';
 
-/** Connects the Sheet's handlers to the store. */
 export function useSheetHandlers({documentId, page, tool, behavior}) {
   const dispatch = useDispatch();
   const dispatchEdit = useEditDispatch();
