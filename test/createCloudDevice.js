@@ -2,9 +2,8 @@ import {createId} from 'services/createId';
 import {waitForDelay} from 'services/waitForDelay';
 import {startAccountWatchers} from 'store/account/lifecycle';
 import {runCommand} from 'store/cloud/callServer';
-import {selectDocument, selectDocuments} from 'store/documents/selectors';
+import {selectDocument} from 'store/documents/selectors';
 import {connectivityChanged} from 'store/network/slice';
-import {runExclusively} from 'store/projectSync/syncDocument';
 import {addDocumentToProject, waitUntilSynced} from 'store/projectSync/thunks';
 import {selectMarkups, selectPages} from 'store/records/selectors';
 import {addMarkups, withLoadedDocument} from 'store/records/thunks';
@@ -88,12 +87,6 @@ export async function createCloudDevice({
 
     async close() {
       stopWatchers?.();
-      // A request that Firestore's termination interrupts would keep the process alive.
-      await Promise.all(
-        selectDocuments(getState()).map(({id}) =>
-          dispatch(runExclusively(id, () => {})),
-        ),
-      );
       await client.close();
     },
   };

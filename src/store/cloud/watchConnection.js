@@ -13,12 +13,27 @@ export const selectConnectedUserId = state =>
 export const watchFirestoreNetwork =
   () =>
   (dispatch, getState, {firebase, crashReporter}) => {
-    const applyConnectivity = isOnline =>
-      (isOnline ? enableNetwork : disableNetwork)(firebase.firestore).catch(
-        error => crashReporter.notify(error),
-      );
-    applyConnectivity(selectIsOnline(getState()));
-    return dispatch(subscribeToSelector(selectIsOnline, applyConnectivity));
+    let isEnabled = true;
+
+    // Enabling an enabled network opens a second stream and abandons the first.
+    function setNetworkEnabled(shouldEnable) {
+      if (shouldEnable !== isEnabled) {
+        isEnabled = shouldEnable;
+        (isEnabled ? enableNetwork : disableNetwork)(firebase.firestore).catch(
+          error => crashReporter.notify(error),
+        );
+      }
+    }
+
+    setNetworkEnabled(selectIsOnline(getState()));
+    const unsubscribe = dispatch(
+      subscribeToSelector(selectIsOnline, setNetworkEnabled),
+    );
+    return () => {
+      unsubscribe();
+      // The next sign-in reads its profile before this watcher starts again.
+      setNetworkEnabled(true);
+    };
   };
 
 const RESTART_DELAY_MS = 3000;
