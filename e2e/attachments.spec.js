@@ -3,6 +3,7 @@ import {createSampleDrawings} from '../dev/sampleDrawings/index.js';
 import {createCornerJpeg} from '../test/export/sampleImages.js';
 import {openSection, submitSignIn} from './support/account';
 import {WINDOW_SIZES} from './support/browser';
+import {getButton} from './support/buttons';
 import {getEntry, openDocument} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {
@@ -20,7 +21,7 @@ import {
   readColorName,
   takePhoto,
 } from './support/media';
-import {dragItemBefore, getButton} from './support/tools';
+import {dragItemBefore} from './support/tools';
 import {dragFinger, pinchFingers} from './support/touch';
 import {
   dragOnSheet,

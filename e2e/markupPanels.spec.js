@@ -1,7 +1,8 @@
 const {createSampleDrawings} = require('../dev/sampleDrawings');
+const {getButton} = require('./support/buttons');
 const {openDocument} = require('./support/documents');
 const {expect, test} = require('./support/fixtures');
-const {getButton, getSwatch, pickTextFile} = require('./support/tools');
+const {getSwatch, pickTextFile} = require('./support/tools');
 const {countTouches} = require('./support/touch');
 const {
   chooseTool,

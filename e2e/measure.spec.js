@@ -1,3 +1,4 @@
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import {getList, openList} from './support/markupsList';
 import {
@@ -27,8 +28,6 @@ const traceLine = length => [
   [200 + length, 400],
 ];
 const getLabel = (page, text) => getSheet(page).getByText(text, {exact: true});
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 test.describe('on blank sheets', () => {
   test.beforeEach(async ({page, account}) => {

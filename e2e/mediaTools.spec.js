@@ -1,5 +1,6 @@
 import {createSampleDrawings} from '../dev/sampleDrawings/index.js';
 import {createCornerPng} from '../test/export/sampleImages.js';
+import {getButton} from './support/buttons';
 import {getEntry} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {
@@ -9,7 +10,6 @@ import {
   readColorName,
   takePhoto,
 } from './support/media';
-import {getButton} from './support/tools';
 import {countTouches, dragFinger} from './support/touch';
 import {
   chooseTool,

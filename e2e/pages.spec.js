@@ -1,5 +1,6 @@
 import {PDFDocument, StandardFonts} from 'pdf-lib';
 import {createSampleDrawings} from '../dev/sampleDrawings/index.js';
+import {getButton} from './support/buttons';
 import {getEntry, openDocument} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {
@@ -13,7 +14,7 @@ import {
   savePages,
   togglePage,
 } from './support/pages';
-import {dragItemBefore, getButton} from './support/tools';
+import {dragItemBefore} from './support/tools';
 import {dispatchTouch} from './support/touch';
 import {
   chooseTool,

@@ -1,11 +1,11 @@
 const {readFile} = require('node:fs/promises');
 const {createSampleDrawings} = require('../dev/sampleDrawings');
 const {openSection, signIn} = require('./support/account');
+const {getButton} = require('./support/buttons');
 const {expect, test} = require('./support/fixtures');
 const {
   chooseSetAction,
   dragItemBefore,
-  getButton,
   getSwatch,
   pickTextFile,
 } = require('./support/tools');

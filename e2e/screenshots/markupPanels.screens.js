@@ -1,11 +1,11 @@
 const {PDFDocument, PDFString} = require('pdf-lib');
 const {createSampleDrawings} = require('../../dev/sampleDrawings');
 const {openSection, signIn} = require('../support/account');
+const {getButton} = require('../support/buttons');
 const {expect, test} = require('../support/fixtures');
 const {
   chooseSetAction,
   dragItemBefore,
-  getButton,
   getSwatch,
   pickTextFile,
 } = require('../support/tools');

@@ -1,4 +1,5 @@
 import {createSampleDrawings} from '../../dev/sampleDrawings/index.js';
+import {pressButton} from '../support/buttons';
 import {expect, test} from '../support/fixtures';
 import {
   createBlankSheets,
@@ -14,8 +15,6 @@ import {
   waitForSheet,
 } from '../support/viewer';
 
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 const cancelDialog = page =>
   page.getByRole('dialog').getByRole('button', {name: 'Cancel'}).click();
 

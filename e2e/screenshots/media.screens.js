@@ -1,5 +1,6 @@
 import {createSampleDrawings} from '../../dev/sampleDrawings/index.js';
 import {openSection, signIn} from '../support/account';
+import {getButton} from '../support/buttons';
 import {getEntry, importPdf, openDocument} from '../support/documents';
 import {expect, test} from '../support/fixtures';
 import {
@@ -15,7 +16,6 @@ import {
   openAddMenu,
   pickFromMenu,
 } from '../support/media';
-import {getButton} from '../support/tools';
 import {dragFinger} from '../support/touch';
 import {
   chooseTool,

@@ -1,6 +1,6 @@
 const {expect} = require('@playwright/test');
 const sharp = require('sharp');
-const {getButton} = require('./tools');
+const {getButton} = require('./buttons');
 const {chooseTool, dragOnSheet} = require('./viewer');
 
 const WALL_COLORS = ['#CFC6B4', '#B9C4CC', '#C9B8A8', '#BCC8B6'];

@@ -1,4 +1,5 @@
 const {expect} = require('@playwright/test');
+const {getButton} = require('./buttons');
 const {dispatchTouch} = require('./touch');
 
 async function getCenter(locator) {
@@ -17,10 +18,6 @@ async function dragItemBefore(page, source, target, beforeRelease) {
   await beforeRelease?.();
   await dispatchTouch(page, 'touchEnd', []);
   await expect(page.getByTestId('dragged-item')).toBeHidden();
-}
-
-function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
 }
 
 function getSwatch(scope, groupName, colorName) {
@@ -50,7 +47,6 @@ async function pickTextFile(page, openPicker, name, text) {
 module.exports = {
   chooseSetAction,
   dragItemBefore,
-  getButton,
   getSwatch,
   pickTextFile,
 };

@@ -1,3 +1,4 @@
+import {expectErrorCode} from '../../test/expectErrorCode';
 import '../../test/nativeLibraries/mockNativeLibraries';
 import fs from 'node:fs';
 import {fileURLToPath, pathToFileURL} from 'node:url';
@@ -9,9 +10,6 @@ import {fileSystem} from './fileSystem';
 import {mediaPicker} from './mediaPicker';
 
 const isIos = Platform.OS === 'ios';
-
-const expectErrorCode = (promise, code) =>
-  expect(promise).rejects.toMatchObject({code});
 
 const createAsset = (fileName, content) => ({
   fileName,

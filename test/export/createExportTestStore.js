@@ -1,4 +1,5 @@
 import {createAttachmentFields} from 'markup/attachments';
+import {BUILT_IN_TOOLS} from 'markup/tools';
 import {createPdfExport} from 'store/export/thunks';
 import {addMediaFromFile} from 'store/media/thunks';
 import {selectPages} from 'store/records/selectors';
@@ -55,6 +56,13 @@ export async function createExportTestStore(options) {
     return store.dispatch(addMarkups(document.id, fieldsList));
   }
 
+  /** Imports `bytes` and draws one rectangle on page 1. */
+  async function importMarkedSheet(bytes, importOptions) {
+    const document = await testStore.importBytes(bytes, importOptions);
+    const [markup] = await addTools(document, [BUILT_IN_TOOLS.rectangle]);
+    return {document, markup};
+  }
+
   /** Calibrates page 1 and resolves one new markup of each type on it. */
   async function addEveryType(document) {
     const page = getPage(document);
@@ -89,6 +97,7 @@ export async function createExportTestStore(options) {
     attachBytes,
     exportBytes,
     getPage,
+    importMarkedSheet,
     setField,
   };
 }

@@ -19,6 +19,7 @@ import {
   createSharedProject,
   waitUntil,
 } from '../createCloudDevice';
+import {expectErrorCode} from '../expectErrorCode';
 
 const SHEET_SIZE = {width: 2592, height: 432};
 
@@ -41,8 +42,6 @@ const readServerDocument = async path =>
 const getFilePath = ({projectId, fileId}) =>
   `projects/${projectId}/files/${fileId}`;
 const readServerFile = file => readServerDocument(getFilePath(file));
-const expectRefusal = (promise, code) =>
-  expect(promise).rejects.toMatchObject({code});
 const readMedia = (device, mediaId, grant) =>
   device.services.mediaStore.get(createMediaUrl(mediaId), {grant});
 
@@ -88,7 +87,7 @@ async function addLargeSheet() {
 
 describe('membership', () => {
   test('only the administrator adds members', () =>
-    expectRefusal(
+    expectErrorCode(
       member.runCommand('addMember', {
         projectId: project.id,
         email: admin.user.email,
@@ -101,7 +100,7 @@ describe('membership', () => {
       email: `${randomUUID()}@keelmark.test`,
     });
 
-    await expectRefusal(
+    await expectErrorCode(
       admin.runCommand('addMember', {projectId: project.id, email}),
       'noVerifiedAccount',
     );
@@ -116,13 +115,13 @@ describe('membership', () => {
   });
 
   test('a member cannot take over a project by creating it again', () =>
-    expectRefusal(
+    expectErrorCode(
       member.runCommand('createProject', {projectId: project.id, name: 'Mine'}),
       'notAdmin',
     ));
 
   test('an id with a slash is refused', () =>
-    expectRefusal(
+    expectErrorCode(
       admin.runCommand('createProject', {
         projectId: 'a/files/b',
         name: 'Nested',
@@ -150,7 +149,7 @@ describe('membership', () => {
     });
 
     for (const [id, grant] of reads) {
-      await expectRefusal(readMedia(member, id, grant), 'notFound');
+      await expectErrorCode(readMedia(member, id, grant), 'notFound');
     }
   });
 });
@@ -176,7 +175,7 @@ describe('locks', () => {
     const file = await addProjectFile(admin, project);
     const {checkoutId} = await checkOut(admin, file);
 
-    await expectRefusal(
+    await expectErrorCode(
       member.runCommand('releaseLock', {...file, lockId: checkoutId}),
       'notAdmin',
     );
@@ -189,7 +188,7 @@ describe('locks', () => {
     );
     const checkout = await checkOut(member, file);
 
-    await expectRefusal(
+    await expectErrorCode(
       member.runCommand('checkInFile', {
         ...checkout,
         mediaId,

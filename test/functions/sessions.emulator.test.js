@@ -8,6 +8,7 @@ import {
   createCloudDevice,
 } from '../createCloudDevice';
 import {ALL_PERMISSIONS, createLiveSession} from '../createLiveSession';
+import {expectErrorCode} from '../expectErrorCode';
 
 const UNKNOWN_SESSION_ID = '000000001';
 
@@ -29,8 +30,6 @@ beforeEach(async () => {
 afterEach(closeCloudDevices);
 
 const getServerDocument = path => getFirestore(getAdminApp()).doc(path);
-const expectRefusal = (promise, code) =>
-  expect(promise).rejects.toMatchObject({code});
 const join = () => guest.runCommand('joinSession', {sessionId});
 
 const createSession = (fileIds, requestId = randomUUID()) =>
@@ -62,7 +61,7 @@ test('repeating a request returns the same session', async () => {
 test('a session locks none of its files when one is taken', async () => {
   const freeFile = await addFreeFile();
 
-  await expectRefusal(
+  await expectErrorCode(
     createSession([freeFile.fileId, file.fileId]),
     'fileInSession',
   );
@@ -77,7 +76,7 @@ test('a session locks none of its files when one is taken', async () => {
 });
 
 test('a file cannot be checked out during a session', () =>
-  expectRefusal(host.dispatch(checkOutFile(file)), 'fileInSession'));
+  expectErrorCode(host.dispatch(checkOutFile(file)), 'fileInSession'));
 
 test('an expired session’s file can be checked out', async () => {
   await getServerDocument(
@@ -105,19 +104,19 @@ test.each([
     await join();
     await closeSession();
 
-    await expectRefusal(join(), 'sessionUnavailable');
+    await expectErrorCode(join(), 'sessionUnavailable');
   },
 );
 
 test('after 10 wrong ids even the right one is refused', async () => {
   for (let attempt = 0; attempt < 10; attempt += 1) {
-    await expectRefusal(
+    await expectErrorCode(
       guest.runCommand('previewSession', {sessionId: UNKNOWN_SESSION_ID}),
       'sessionUnavailable',
     );
   }
 
-  await expectRefusal(join(), 'tooManyAttempts');
+  await expectErrorCode(join(), 'tooManyAttempts');
 });
 
 test('joining again keeps the permissions that the host set', async () => {
@@ -144,7 +143,7 @@ test.each(['setAttendeePermissions', 'removeAttendee', 'endSession'])(
   async command => {
     await join();
 
-    await expectRefusal(
+    await expectErrorCode(
       guest.runCommand(command, {
         sessionId,
         userId: guest.user.id,
@@ -158,7 +157,7 @@ test.each(['setAttendeePermissions', 'removeAttendee', 'endSession'])(
 test('adding a file needs the addDocuments permission', async () => {
   await join();
 
-  await expectRefusal(
+  await expectErrorCode(
     guest.runCommand('addSessionFile', {sessionId, fileId: randomUUID()}),
     'permissionDenied',
   );
@@ -173,7 +172,7 @@ test('a guest cannot bring a project file into the session', async () => {
     permissions: {addDocuments: true},
   });
 
-  await expectRefusal(
+  await expectErrorCode(
     guest.runCommand('addSessionFile', {sessionId, fileId}),
     'notMember',
   );

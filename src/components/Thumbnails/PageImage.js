@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import Text from 'common/Text';
 import {pagesText} from 'localization/pages';
 import {getDisplaySize} from 'markup/pageSpace';
-import {renderThumbnail} from 'store/pdf/thunks';
+import {renderThumbnail} from 'store/pdf/renderThunks';
 import {colors, shadows} from 'theme';
 
 function useThumbnail(documentId, page) {

@@ -6,7 +6,7 @@ import {showErrorToast} from 'common/Toast';
 import {useServices} from 'hooks/useServices';
 import {commonText} from 'localization/common';
 import {viewerErrorText, viewerText} from 'localization/viewer';
-import {getPdfSource} from 'store/pdf/thunks';
+import {getPdfSource} from 'store/pdf/source';
 
 /** Shows the PDF in the platform's own view when the PDF worker cannot run. */
 export default function FallbackView({documentId}) {

@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
+import {prefetchOpeningPage} from 'store/pdf/renderThunks';
 import {isPasswordError, reportBackgroundError} from 'store/pdf/source';
-import {closePdf, openPdf, prefetchOpeningPage} from 'store/pdf/thunks';
+import {closePdf, openPdf} from 'store/pdf/thunks';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {viewerClosed} from 'store/viewer/slice';
 import {openViewer} from 'store/viewer/thunks';

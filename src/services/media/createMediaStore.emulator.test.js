@@ -8,6 +8,7 @@ import {AUTHORIZATION} from '../../../dev/backend/startFileServer';
 import {createMemoryFileSystem} from '../../../dev/standIns/createMemoryFileSystem';
 import {createNodeFileTransfer} from '../../../dev/standIns/createNodeFileTransfer';
 import {createFirebaseClient} from '../../../test/createFirebaseClient';
+import {expectErrorCode} from '../../../test/expectErrorCode';
 import {createMediaApi} from './createMediaApi';
 import {createMediaStore} from './createMediaStore';
 
@@ -69,9 +70,6 @@ function requestStoredPart(mediaId, options) {
 async function getUsedBytes(device) {
   return (await getAdminDocument(device.accountPath).get()).get('mediaBytes');
 }
-
-const expectErrorCode = (promise, code) =>
-  expect(promise).rejects.toMatchObject({code});
 
 let owner;
 let outsider;

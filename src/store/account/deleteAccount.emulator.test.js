@@ -1,4 +1,4 @@
-import {renderThumbnail} from 'store/pdf/thunks';
+import {renderThumbnail} from 'store/pdf/renderThunks';
 import {selectPages} from 'store/records/selectors';
 import {
   closeCloudDevices,

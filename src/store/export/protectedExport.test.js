@@ -1,4 +1,3 @@
-import {BUILT_IN_TOOLS} from 'markup/tools';
 import {selectRows} from 'store/markupsList/rows';
 import {encryptPdf} from '../../../pdf-worker/pdfium/encryption';
 import {createExportTestStore} from '../../../test/export/createExportTestStore';
@@ -6,8 +5,6 @@ import {extractText, isEncrypted} from '../../../test/export/pdfTools';
 import {createNodeHost} from '../../../test/pdfWorker/createNodeHost';
 import {createTextPdf, protectPdf} from '../../../test/pdfWorker/createTextPdf';
 import {createReportExport} from './listExports';
-
-const {rectangle} = BUILT_IN_TOOLS;
 
 // Every permission bit but printing (4), modification (8) and assembly (1024).
 const COMMENT_ONLY_PERMISSIONS = ~(3 | 4 | 8 | 1024);
@@ -18,12 +15,6 @@ beforeAll(async () => {
   testStore = await createExportTestStore();
 });
 
-async function importMarkedSheet(bytes, options) {
-  const document = await testStore.importBytes(bytes, options);
-  const [markup] = await testStore.addTools(document, [rectangle]);
-  return {document, markup};
-}
-
 describe('fault case 16: a PDF with only an owner password', () => {
   let originalBytes;
   let document;
@@ -31,7 +22,7 @@ describe('fault case 16: a PDF with only an owner password', () => {
 
   beforeAll(async () => {
     originalBytes = await protectPdf(await createTextPdf(['Level 2']), '');
-    ({document} = await importMarkedSheet(originalBytes));
+    ({document} = await testStore.importMarkedSheet(originalBytes));
     exportedBytes = await testStore.exportBytes(document);
   });
 
@@ -52,7 +43,9 @@ test.each(['editable', 'flattened'])(
   'the %s export of a protected PDF needs the same password',
   async format => {
     const bytes = await protectPdf(await createTextPdf(['Level 2']), 'secret');
-    const {document} = await importMarkedSheet(bytes, {password: 'secret'});
+    const {document} = await testStore.importMarkedSheet(bytes, {
+      password: 'secret',
+    });
     const exportedBytes = await testStore.exportBytes(document, {format});
 
     expect(() => extractText(exportedBytes)).toThrow(/Incorrect password/);
@@ -63,7 +56,9 @@ test.each(['editable', 'flattened'])(
 test('the photo report of a protected PDF needs the same password', async () => {
   const {store, readBytes} = testStore;
   const bytes = await protectPdf(await createTextPdf(['Level 2']), 'secret');
-  const {document} = await importMarkedSheet(bytes, {password: 'secret'});
+  const {document} = await testStore.importMarkedSheet(bytes, {
+    password: 'secret',
+  });
 
   const file = await store.dispatch(
     createReportExport(document.id, {

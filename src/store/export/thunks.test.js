@@ -33,12 +33,6 @@ beforeAll(async () => {
   testStore = await createExportTestStore();
 });
 
-async function importMarkedSheet(bytes, options) {
-  const document = await testStore.importBytes(bytes, options);
-  const [markup] = await testStore.addTools(document, [rectangle]);
-  return {document, markup};
-}
-
 const listExportFiles = () =>
   testStore.services.fileSystem.listDirectory('cache/exports');
 
@@ -119,7 +113,9 @@ test('an export of chosen pages contains nothing of the others', async () => {
 });
 
 test('videos are embedded unless they are left out', async () => {
-  const {document, markup} = await importMarkedSheet(await createSheet());
+  const {document, markup} = await testStore.importMarkedSheet(
+    await createSheet(),
+  );
   await testStore.attachBytes(
     document,
     markup.id,
@@ -182,7 +178,9 @@ describe('on a sheet at 1:100 in metres', () => {
 });
 
 test('attachments that exceed the import limit are refused', async () => {
-  const {document, markup} = await importMarkedSheet(await createSheet());
+  const {document, markup} = await testStore.importMarkedSheet(
+    await createSheet(),
+  );
   const {mediaId} = await testStore.attachBytes(
     document,
     markup.id,
@@ -197,7 +195,7 @@ test('attachments that exceed the import limit are refused', async () => {
 });
 
 test('a cancelled export leaves no file', async () => {
-  const {document} = await importMarkedSheet(
+  const {document} = await testStore.importMarkedSheet(
     await createTextPdf(['1', '2', '3']),
   );
   const previousFiles = await listExportFiles();
@@ -215,7 +213,7 @@ test('a cancelled export leaves no file', async () => {
 });
 
 test('an export that runs out of storage halfway leaves no file', async () => {
-  const {document} = await importMarkedSheet(await createSheet());
+  const {document} = await testStore.importMarkedSheet(await createSheet());
   const previousFiles = await listExportFiles();
   jest
     .spyOn(testStore.services.fileSystem, 'appendBase64')
@@ -228,7 +226,7 @@ test('an export that runs out of storage halfway leaves no file', async () => {
 });
 
 test('writeEditablePdf exports a document that is not open', async () => {
-  const {document} = await importMarkedSheet(await createSheet());
+  const {document} = await testStore.importMarkedSheet(await createSheet());
   testStore.store.dispatch(releaseDocument(document.id));
   await testStore.store.dispatch(
     writeEditablePdf(document.id, 'cache/upload.pdf'),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {PDFDocument, PDFName, StandardFonts} from 'pdf-lib';
-import {renderThumbnail, unlockPdf} from 'store/pdf/thunks';
+import {renderThumbnail} from 'store/pdf/renderThunks';
+import {unlockPdf} from 'store/pdf/thunks';
 import {selectFieldValue} from 'store/records/selectors';
 import {setFieldValues} from 'store/records/thunks';
 import {

@@ -1,19 +1,9 @@
-import {
-  calculatePageArea,
-  calculateRegionArea,
-  PAGE_IMAGE_PIXELS,
-  THUMBNAIL_PIXELS,
-} from 'services/pdfFiles/imageAreas';
-import {PRIORITIES} from 'services/pdfWorker/priorities';
-import {selectDocument} from 'store/documents/selectors';
 import {structureReplaced} from 'store/records/reducer';
-import {selectPages, selectStructure} from 'store/records/selectors';
+import {selectStructure} from 'store/records/selectors';
 import {searchCleared} from 'store/search/slice';
 import {indexTextInBackground} from 'store/search/textIndex';
 import {getStoredStructure, readStructure} from './revisions';
-import {getPdfSource, reportBackgroundError, runPageTask} from './source';
-
-export {getPdfSource};
+import {getPdfSource, reportBackgroundError} from './source';
 
 /** Rejects with `passwordRequired` or `wrongPassword`. The document must be loaded. */
 export const unlockPdf =
@@ -81,105 +71,3 @@ export const closePdf =
     dispatch(searchCleared());
     return dispatch(lockPdf(documentId));
   };
-
-const renderWholePage =
-  (documentId, pageId, longSidePixels, options) =>
-  (dispatch, getState, {pageFiles}) =>
-    dispatch(
-      runPageTask(documentId, pageId, target => {
-        const area = calculatePageArea(target.page, longSidePixels);
-        return pageFiles.getImage(target, area, options);
-      }),
-    );
-
-const prefetchNeighbours =
-  (documentId, pageId) =>
-  (dispatch, getState, {pdfTasks}) => {
-    const pages = selectPages(getState(), documentId);
-    const pageIndex = pages.findIndex(page => page.id === pageId);
-    const neighbours = [pages[pageIndex + 1], pages[pageIndex - 1]];
-    const options = {
-      priority: PRIORITIES.prefetch,
-      signal: pdfTasks.startTask(`prefetch/${documentId}`),
-    };
-    for (const {id} of neighbours.filter(Boolean)) {
-      dispatch(
-        renderWholePage(documentId, id, PAGE_IMAGE_PIXELS, options),
-      ).catch(error => dispatch(reportBackgroundError(error)));
-    }
-  };
-
-/** Starts the image of the page that a document opens at, so that it renders while the records load. */
-export const prefetchOpeningPage =
-  documentId =>
-  async (dispatch, getState, {fileSystem, pageFiles, pdfTasks}) => {
-    const signal = pdfTasks.startTask(`opening/${documentId}`);
-    const {structurePath, lastViewport} = selectDocument(
-      getState(),
-      documentId,
-    );
-    const source = dispatch(getPdfSource(documentId));
-    const {pages, requiresPassword} = JSON.parse(
-      await fileSystem.readText(structurePath),
-    );
-    if (requiresPassword || source.path === null) {
-      return;
-    }
-    const lastIndex = pages.findIndex(({id}) => id === lastViewport?.pageId);
-    const pageIndex = Math.max(lastIndex, 0);
-    const page = pages[pageIndex];
-    await pageFiles.getImage(
-      {source, page, pageIndex},
-      calculatePageArea(page, PAGE_IMAGE_PIXELS),
-      {priority: PRIORITIES.visible, signal},
-    );
-  };
-
-/** Resolves `{uri, pixelWidth, pixelHeight, region}` for a whole page; `region` is in display space. */
-export const renderPage =
-  (documentId, pageId, {signal} = {}) =>
-  async dispatch => {
-    const options = {priority: PRIORITIES.visible, signal};
-    const image = await dispatch(
-      renderWholePage(documentId, pageId, PAGE_IMAGE_PIXELS, options),
-    );
-    dispatch(prefetchNeighbours(documentId, pageId));
-    return image;
-  };
-
-export const renderThumbnail = (documentId, pageId, {signal} = {}) =>
-  renderWholePage(documentId, pageId, THUMBNAIL_PIXELS, {
-    priority: PRIORITIES.thumbnail,
-    signal,
-  });
-
-/** Resolves the image of `region` at `scale` pixels per point, or null if it is off the page. Cancels the previous call. */
-export const renderRegion =
-  (documentId, pageId, {region, scale, signal}) =>
-  (dispatch, getState, {pageFiles, pdfTasks}) => {
-    const options = {
-      priority: PRIORITIES.visible,
-      signal: pdfTasks.startTask(`region/${documentId}`, signal),
-      isTransient: true,
-    };
-    return dispatch(
-      runPageTask(documentId, pageId, target => {
-        const area = calculateRegionArea(target.page, region, scale);
-        return area && pageFiles.getImage(target, area, options);
-      }),
-    );
-  };
-
-/** Resolves `{path, password}` of a PDF that holds only this page. */
-export const extractPageFile =
-  (documentId, pageId, {signal} = {}) =>
-  (dispatch, getState, {pageFiles}) =>
-    dispatch(
-      runPageTask(documentId, pageId, async target => ({
-        path: await pageFiles.getPdfFile(target, {
-          priority: PRIORITIES.prefetch,
-          signal,
-        }),
-        password: target.source.password,
-      })),
-    );

@@ -7,13 +7,12 @@ import {createNavigationPdf} from '../../../test/pdfWorker/createNavigationPdf';
 import {createPdfTestStore} from '../../../test/pdfWorker/createPdfTestStore';
 import {createTextPdf, protectPdf} from '../../../test/pdfWorker/createTextPdf';
 import {
-  closePdf,
   extractPageFile,
-  openPdf,
   renderPage,
   renderRegion,
   renderThumbnail,
-} from './thunks';
+} from './renderThunks';
+import {closePdf, openPdf} from './thunks';
 
 let app;
 let documentId;

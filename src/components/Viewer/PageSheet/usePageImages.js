@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {renderPage, renderRegion} from 'store/pdf/thunks';
+import {renderPage, renderRegion} from 'store/pdf/renderThunks';
 import {alignToPixels, planDetailRequest} from './detailRegion';
 
 const NO_DETAIL = {shown: null, incoming: null};

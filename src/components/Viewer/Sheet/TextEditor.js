@@ -53,12 +53,14 @@ function useRevealText(camera, frame) {
   useEffect(revealText, [visibleSize, frame.width, frame.height, revealText]);
 }
 
-export default function TextEditor({text: {markup, changeText, finish}}) {
+export default function TextEditor({
+  text: {markup, changeText, finishEditing},
+}) {
   const {camera} = useSheet();
   const {current: liveTransform} = camera.live;
   const frame = getTextFrame(markup);
   useRevealText(camera, frame);
-  useBackHandler(true, finish);
+  useBackHandler(true, finishEditing);
 
   const layoutScale = LAYOUT_FONT_SIZE / frame.fontSize;
   const [x, y] = convertToDisplay(camera.page, frame.x, frame.y);
@@ -109,7 +111,7 @@ export default function TextEditor({text: {markup, changeText, finish}}) {
             {`${markup.comment.length} / ${MAX_COMMENT_LENGTH}`}
           </Text>
         )}
-        <Button icon={Check} label={commonText.done} onPress={finish} />
+        <Button icon={Check} label={commonText.done} onPress={finishEditing} />
       </FloatingBar>
     </>
   );

@@ -181,7 +181,7 @@ export default function Sheet({
           {children}
           {selection.length > 0 && !draft && !isTyping && (
             <SelectionAnchor environment={environment}>
-              {renderSelectionToolbar?.({editText: text.begin})}
+              {renderSelectionToolbar?.({editText: text.beginEditing})}
             </SelectionAnchor>
           )}
           {draft?.kind === 'drawing' && !draft.isDragging && (

@@ -59,14 +59,14 @@ export function useSheetEditing({
     switch (effect.type) {
       case 'create':
         return isTextTool(environment.tool)
-          ? text.begin(effect.fields)
+          ? text.beginEditing(effect.fields)
           : handlers.onCreate(effect.fields, effect.points);
       case 'replace':
         return handlers.onChange(Array.from(effect.replacements, createPatch));
       case 'select':
         return handlers.onSelect(effect.ids);
       case 'editText':
-        return text.begin(effect.markup);
+        return text.beginEditing(effect.markup);
       case 'zoom':
         return zoomAt(effect.point, transform);
       case 'tapPage':
@@ -105,7 +105,7 @@ export function useSheetEditing({
       handlers.onTouch?.();
     }
     if (text.markup) {
-      text.finish();
+      text.finishEditing();
       return;
     }
     if (isStarting && environment.tool && handlers.canStart?.() === false) {
@@ -136,7 +136,7 @@ export function useSheetEditing({
   });
 
   // Another tool, a lost permission or another page ends whatever is in progress.
-  const endText = useLatestCallback(text.end);
+  const endText = useLatestCallback(text.endEditing);
   useEffect(
     () => () => {
       endDraft();

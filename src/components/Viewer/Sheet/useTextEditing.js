@@ -23,7 +23,7 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
     onChange([patch], {coalesceKey: session.coalesceKey});
   }
 
-  function begin(target) {
+  function beginEditing(target) {
     const isNew = target.id === undefined;
     const next = isNew ? {...target, id: createId()} : target;
     sessionRef.current = {
@@ -51,18 +51,18 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
     }
   }
 
-  function discard() {
+  function clearSession() {
     sessionRef.current = null;
     setMarkup(null);
   }
 
   /** Returns the id of a markup that this session placed and kept, or null. */
-  function end() {
+  function endEditing() {
     const session = sessionRef.current;
     if (!session) {
       return null;
     }
-    discard();
+    clearSession();
     const {id} = session.markup;
     if (!isBlank(session.markup)) {
       return session.isNew ? id : null;
@@ -73,8 +73,8 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
     return null;
   }
 
-  function finish() {
-    const placedId = end();
+  function finishEditing() {
+    const placedId = endEditing();
     if (placedId) {
       onTextPlaced(placedId);
     }
@@ -82,10 +82,10 @@ export function useTextEditing(page, {onChange, onTextPlaced}) {
 
   return {
     markup,
-    begin,
+    beginEditing,
     changeText: comment => editMarkup({comment}),
     changeStyle: style => editMarkup({style}),
-    finish,
-    end,
+    finishEditing,
+    endEditing,
   };
 }
