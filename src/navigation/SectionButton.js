@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
-import {colors, radii, spacing} from 'theme';
+import {colors, radii, sizes, spacing} from 'theme';
 
 /** Shows `icon`, or `children` in its place. */
 export default function SectionButton({
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   compact: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: 52,
     gap: 2,
     paddingHorizontal: spacing.xs,

@@ -6,6 +6,7 @@ export const colors = {
   accentWash: '#FFF4F1',
   rail: '#021526',
   railRaised: '#16293D',
+  railBorder: '#33475C',
   railContent: '#B4BEC9',
   background: '#F4F5F7',
   surface: '#FFFFFF',

@@ -6,7 +6,8 @@ import {colors, radii, sizes} from 'theme';
 export default function IconButton({
   icon,
   label,
-  color = colors.text,
+  isPrimary = false,
+  color = isPrimary ? colors.textInverse : colors.text,
   size,
   isActive,
   isOutlined = false,
@@ -20,6 +21,7 @@ export default function IconButton({
       style={[
         styles.button,
         isOutlined && styles.outlined,
+        isPrimary && styles.primary,
         isActive && styles.active,
         style,
       ]}
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  primary: {backgroundColor: colors.accent},
   active: {backgroundColor: colors.accentTint},
 });

@@ -7,9 +7,10 @@ import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {colors, radii, shadows, sizes, spacing, tones} from 'theme';
+import {useToastClearance} from './clearance';
 import {presentActiveToast} from './showToast';
 
-// Clears the bottom bar, the tool strip and the page control.
+// Clears the bottom bar and the page control.
 const BOTTOM_OFFSET = 84;
 
 function renderMessage({props: {text, tone, action}, isVisible, hide}) {
@@ -49,18 +50,30 @@ const TOAST_CONFIG = {message: renderMessage, success: () => null};
 
 export default function ToastHost({position = 'bottom'}) {
   const insets = useSafeAreaInsets();
+  const clearance = useToastClearance();
   useEffect(() => presentActiveToast, []);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position={position}
-      topOffset={insets.top + spacing.lg}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <View style={[styles.frame, {bottom: Math.max(clearance, insets.bottom)}]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position={position}
+        topOffset={insets.top + spacing.lg}
+        bottomOffset={BOTTOM_OFFSET}
+        // A measured clearance includes the keyboard.
+        avoidKeyboard={clearance === 0}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   toast: {
     maxWidth: 560,
     minHeight: 48,

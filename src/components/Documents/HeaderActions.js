@@ -1,44 +1,26 @@
-import {StyleSheet} from 'react-native';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import Button from 'common/Button';
-import IconButton from 'common/IconButton';
+import CollapsibleButton from 'common/CollapsibleButton';
 import {useLayout} from 'hooks/useLayout';
 import {documentsText} from 'localization/documents';
-import {colors} from 'theme';
 
 export default function HeaderActions({onNewDirectory, onImport}) {
   const {isPhone} = useLayout();
-  return isPhone ? (
+  return (
     <>
-      <IconButton
-        isOutlined
-        icon={FolderPlus}
-        size={20}
-        label={documentsText.newDirectory}
-        onPress={onNewDirectory}
-      />
-      <IconButton
-        icon={Plus}
-        color={colors.textInverse}
-        label={documentsText.importPdf}
-        onPress={onImport}
-        style={styles.primary}
-      />
-    </>
-  ) : (
-    <>
-      <Button
+      <CollapsibleButton
+        isCollapsed={isPhone}
         variant="secondary"
         icon={FolderPlus}
-        label={documentsText.newDirectory}
+        label={documentsText.newFolder}
         onPress={onNewDirectory}
       />
-      <Button icon={Plus} label={documentsText.importPdf} onPress={onImport} />
+      <CollapsibleButton
+        isCollapsed={isPhone}
+        icon={Plus}
+        label={documentsText.importPdf}
+        onPress={onImport}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  primary: {backgroundColor: colors.accent},
-});

@@ -58,7 +58,7 @@ function MarkupCard({documentId, columns, onOpenThread, ...frameProps}) {
             {row.summary}
           </Text>
         )}
-        <Text variant="caption" isSecondary numberOfLines={1}>
+        <Text variant="caption" isSecondary numberOfLines={2}>
           {details.join(' · ')}
         </Text>
       </View>

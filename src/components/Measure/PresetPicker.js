@@ -4,6 +4,7 @@ import Chip from 'common/Chip';
 import SectionLabel from 'common/SectionLabel';
 import SegmentedControl from 'common/SegmentedControl';
 import Text from 'common/Text';
+import {useLayout} from 'hooks/useLayout';
 import {measureText} from 'localization/measure';
 import {createRatioCalibration} from 'markup/measurement/calibration';
 import {getPaperSize} from 'markup/measurement/paperSize';
@@ -32,7 +33,13 @@ export default function PresetPicker({
 }) {
   const [group, setGroup] = useState(() => findGroup(scaleLabel, format));
   const presets = SCALE_PRESETS[group];
-  const chipStyle = group === 'architectural' ? styles.wideChip : styles.chip;
+  const {layout} = useLayout();
+  const columnCount =
+    (group === 'architectural' ? 2 : 3) * (layout === 'portrait' ? 2 : 1);
+  const chipStyle = [
+    styles.chip,
+    {minWidth: `${Math.floor(100 / columnCount)}%`},
+  ];
 
   return (
     <View style={styles.section}>
@@ -72,8 +79,10 @@ export default function PresetPicker({
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  // Equal widths line the presets up in two or three columns of the side panel.
-  chip: {minWidth: 94},
-  wideChip: {minWidth: 145},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.xs,
+  },
+  chip: {paddingHorizontal: spacing.xs},
 });

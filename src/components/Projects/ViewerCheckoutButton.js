@@ -4,11 +4,11 @@ import {spacing} from 'theme';
 import CheckoutButton from './CheckoutButton';
 
 export default function ViewerCheckoutButton({documentId}) {
-  const {isLandscape, isPhone} = useLayout();
+  const {isPhone} = useLayout();
   return (
     <CheckoutButton
       documentId={documentId}
-      isCollapsed={!isLandscape}
+      isCollapsed={isPhone}
       style={!isPhone && styles.besideShare}
     />
   );

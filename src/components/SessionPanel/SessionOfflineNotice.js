@@ -7,12 +7,15 @@ import {sessionsText} from 'localization/sessions';
 import {selectDocument} from 'store/documents/selectors';
 import {selectIsOnline} from 'store/network/slice';
 import {selectDocumentSession} from 'store/sessions/selectors';
+import {SESSION_PANEL} from 'store/sessions/watchLiveSession';
 import {shadows, spacing} from 'theme';
 
 export default function SessionOfflineNotice({documentId}) {
   const isShown = useSelector(
     state =>
       !selectIsOnline(state) &&
+      // The panel has the same message.
+      state.viewer.panel !== SESSION_PANEL &&
       Boolean(selectDocumentSession(state, documentId)?.isActive),
   );
   const pendingCount = useSelector(

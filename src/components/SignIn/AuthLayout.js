@@ -11,7 +11,7 @@ import PlanArtwork from './PlanArtwork';
 
 const HERO_HEIGHTS = {phone: 200, portrait: 520};
 // Where the hero is short, the artwork stays clear of the slogan.
-const ARTWORK_OFFSETS = {phone: '60%', portrait: '54%', landscape: 0};
+const ARTWORK_OFFSETS = {phone: '60%', portrait: '58%', landscape: 0};
 
 function Hero() {
   const {layout, isPhone} = useLayout();

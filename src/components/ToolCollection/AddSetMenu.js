@@ -4,7 +4,7 @@ import Menu from 'common/Menu';
 import {toolsText} from 'localization/tools';
 
 /** `addSet` is the result of `useAddToolSet`. */
-export default function AddSetMenu({addSet, isOutlined}) {
+export default function AddSetMenu({addSet, isPrimary}) {
   return (
     <Menu
       items={[addSet.createAction, addSet.importAction]}
@@ -12,7 +12,7 @@ export default function AddSetMenu({addSet, isOutlined}) {
         <IconButton
           icon={Plus}
           label={toolsText.addSet}
-          isOutlined={isOutlined}
+          isPrimary={isPrimary}
           isDisabled={addSet.importAction.isBusy}
           onPress={openMenu}
         />

@@ -21,7 +21,7 @@ export default function ToolCollection() {
   const addSet = useAddToolSet();
 
   const actions = isPhone ? (
-    <AddSetMenu isOutlined addSet={addSet} />
+    <AddSetMenu isPrimary addSet={addSet} />
   ) : (
     <>
       <Button variant="secondary" {...addSet.importAction} />

@@ -1,6 +1,13 @@
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
+import {useReservedToastClearance} from 'common/Toast';
 import MarkupsList from 'components/MarkupsList';
 import {useBackHandler} from 'hooks/useBackHandler';
 import {useLayout} from 'hooks/useLayout';
@@ -41,6 +48,18 @@ export default function PanelHost({
     dispatch(panelName ? panelClosed() : listToggled()),
   );
 
+  const {height: windowHeight} = useWindowDimensions();
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const isMeasured = visibleHeight > 0;
+  useReservedToastClearance(
+    isMeasured ? windowHeight - areaTop - visibleHeight : 0,
+  );
+
+  function handleVisibleAreaLayout(event) {
+    setVisibleHeight(event.nativeEvent.layout.height);
+    onVisibleAreaLayout(event);
+  }
+
   const Panel = PANELS[panelName];
   const SidePanel = isLandscape ? Panel : null;
   const DockedPanel = isLandscape ? null : Panel;
@@ -56,7 +75,7 @@ export default function PanelHost({
       <View style={styles.column}>
         <View
           testID="visible-sheet-area"
-          onLayout={onVisibleAreaLayout}
+          onLayout={handleVisibleAreaLayout}
           style={[
             styles.visibleArea,
             !DockedPanel && !showsList && {marginBottom: bottomInset},

@@ -16,7 +16,7 @@ const NO_ACCESS = {
 
 /** Returns the sentence that says why a project document cannot be marked up, or null. */
 function getProjectReadOnlyReason(document) {
-  const {checkout, session, isGuest} = document.remote;
+  const {checkout, session, lock, isGuest} = document.remote;
   if (checkout) {
     return checkout.state === 'active'
       ? null
@@ -25,7 +25,8 @@ function getProjectReadOnlyReason(document) {
   if (session?.isActive) {
     return session.permissions.markup ? null : accessText.markupNotPermitted;
   }
-  if (isGuest) {
+  // The ended session's lock remains until the file is fetched again.
+  if (isGuest || (session && lock?.id === session.id)) {
     return accessText.sessionEnded;
   }
   const {name, holderName} = getProjectStatus(document);

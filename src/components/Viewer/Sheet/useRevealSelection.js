@@ -1,10 +1,13 @@
 import {useEffect} from 'react';
 import {useLatestCallback} from 'hooks/useLatestCallback';
+import {expandBounds} from 'markup/geometry/bounds';
 import {convertBoundsToDisplay} from 'markup/pageSpace';
 import {isSameTransform, revealBounds} from '../camera/viewTransform';
 import {getSelectionBounds} from '../editing/selection';
 
-const REVEAL_MARGIN = 72;
+// Screen points. The selection counts as covered once its handles are.
+const HANDLE_EXTENT = 12;
+const REVEAL_MARGIN = 60;
 
 /** Pans the selection back into view when a panel or the keyboard covers it. */
 export function useRevealSelection(camera, selection, context) {
@@ -18,7 +21,10 @@ export function useRevealSelection(camera, selection, context) {
     }
     const bounds = convertBoundsToDisplay(
       page,
-      getSelectionBounds(selection, context),
+      expandBounds(
+        getSelectionBounds(selection, context),
+        HANDLE_EXTENT / transform.scale,
+      ),
     );
     const target = revealBounds(transform, bounds, visibleSize, REVEAL_MARGIN);
     if (!isSameTransform(target, transform)) {

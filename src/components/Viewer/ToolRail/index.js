@@ -55,6 +55,7 @@ export default function ToolRail({rail, canMarkup, isHorizontal, onBack}) {
             keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             showsVerticalScrollIndicator={false}
+            style={isHorizontal && styles.stripScroller}
             contentContainerStyle={!isHorizontal && styles.column}>
             {!isHorizontal && renderEntry(SELECT_ENTRY)}
             {RAIL_ENTRIES.map(entry => renderEntry(entry))}
@@ -72,6 +73,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,
+  },
+  // The borders keep a clipped label apart from the pinned ones.
+  stripScroller: {
+    marginHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.railBorder,
   },
   column: {gap: 3, paddingVertical: spacing.sm},
 });
