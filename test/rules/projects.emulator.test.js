@@ -206,6 +206,10 @@ describe('a record write', () => {
       'with a comment of 4,001 characters',
       {record: {comment: 'x'.repeat(4001)}},
     ],
+    [
+      'with a reply over 2,000 characters',
+      {kind: 'replies', record: {text: 'x'.repeat(2001)}},
+    ],
     ['with an empty reply', {kind: 'replies', record: {text: ''}}],
     [
       'that deletes a markup but keeps its comment',

@@ -6,6 +6,10 @@ import {updateDocument} from 'store/documents/thunks';
 import {attachItems} from 'store/media/attachments';
 import {freeUnusedMedia} from 'store/media/freeUnusedMedia';
 import {selectMedia} from 'store/media/selectors';
+import {
+  fillKeptDirectories,
+  setKeptOffline,
+} from 'store/projects/keptDirectories';
 import {selectProject, selectProjectFiles} from 'store/projects/selectors';
 import {selectFieldValue} from 'store/records/selectors';
 import {setFieldValues} from 'store/records/thunks';
@@ -196,4 +200,17 @@ test('repeating a session’s start adds a storage-synced document once', async 
   await startReview(settings);
 
   expect(selectDocuments(admin.getState())).toHaveLength(documentCount);
+});
+
+test('a directory kept offline fetches a file again after the file server failed', async () => {
+  jest
+    .spyOn(member.services.mediaStore, 'get')
+    .mockRejectedValueOnce(new AppError('fileServerFailed', 'Status 502'));
+  member.startWatchers();
+  await member.dispatch(setKeptOffline(project, [], true));
+  await waitUntil(() => member.getState().notices.latest);
+
+  await member.dispatch(fillKeptDirectories(project.id));
+
+  expect(member.getDocument(file.fileId)).toBeDefined();
 });

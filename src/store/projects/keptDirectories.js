@@ -14,6 +14,15 @@ import {isInDirectory, selectProjectFiles} from './selectors';
 // A directory is kept offline while its `remote.keptFileIds` is a list: the files that it has
 // fetched once. So a download that the user removes does not come back.
 
+// These would fail for the other files too. The download resumes at the next change or reconnect.
+const TEMPORARY_ERROR_CODES = [
+  'storageFull',
+  'serverError',
+  'fileServerFailed',
+  'mediaNotConfigured',
+  'workerUnavailable',
+];
+
 export const selectIsKeptOffline = (state, projectId, directoryNames) =>
   Boolean(
     selectDirectory(state, getProjectDirectoryId(projectId, directoryNames))
@@ -75,7 +84,7 @@ const downloadMissingFiles = projectId => async (dispatch, getState) => {
           ),
         }),
       );
-      if (error.code === 'storageFull') {
+      if (TEMPORARY_ERROR_CODES.includes(error.code)) {
         return;
       }
     }
