@@ -2,12 +2,14 @@ const {createSampleDrawings} = require('../dev/sampleDrawings');
 const {signIn} = require('./support/account');
 const {importPdf} = require('./support/documents');
 const {expect, test} = require('./support/fixtures');
+const {setOnline} = require('./support/network');
 const {
   confirmJoin,
   enterSessionId,
   fillSessionSetup,
   openSessionTab,
   openStartedSession,
+  sendChatMessage,
   submitSessionSetup,
 } = require('./support/sessions');
 const {
@@ -68,6 +70,62 @@ test('acceptance 10: the attendee’s tools disappear when the host turns markup
   await expect(
     guestPage.getByText('The host has turned off markups for you.'),
   ).toBeVisible();
+});
+
+test('an attendee sees only the save, print and add actions that the host permits', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const guestPage = await startSessionWithGuest(
+    {page, account, openDevice},
+    {Plans: ['A101']},
+  );
+  const addButton = guestPage.getByRole('button', {name: 'Add document'});
+  const shareButton = guestPage.getByRole('button', {
+    name: 'Share',
+    exact: true,
+  });
+  const printButton = guestPage.getByRole('button', {name: 'Print'});
+  await openSessionTab(guestPage, 'Files');
+  await expect(shareButton).toBeVisible();
+  await expect(addButton).toBeHidden();
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+
+  await page.getByRole('switch', {name: 'Add documents'}).click();
+  await expect(addButton).toBeVisible();
+
+  await page.getByRole('switch', {name: 'Save and share'}).click();
+  await expect(shareButton).toBeHidden();
+  await expect(printButton).toBeVisible();
+
+  await page.getByRole('switch', {name: 'Print'}).click();
+  await expect(printButton).toBeHidden();
+});
+
+test('chat delivers a message, and asks to reconnect when offline', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const guestPage = await startSessionWithGuest(
+    {page, account, openDevice},
+    {Plans: ['A101']},
+  );
+  await openSessionTab(page, 'Chat');
+  await openSessionTab(guestPage, 'Chat');
+
+  await sendChatMessage(page, 'Look at grid line B.');
+  await expect(guestPage.getByText('Look at grid line B.')).toBeVisible();
+
+  await setOnline(guestPage, false);
+  await expect(
+    guestPage.getByText('Offline — reconnect to continue'),
+  ).toBeVisible();
+  await expect(
+    guestPage.getByRole('textbox', {name: 'Write a message'}),
+  ).toBeHidden();
 });
 
 test('acceptance 11: a follower’s page changes with the host’s, and a pan stops following', async ({

@@ -53,6 +53,15 @@ test('a fresh install starts the crash reporter and shows Sign in', async () => 
   expect(Bugsnag.start).toHaveBeenCalledTimes(1);
 });
 
+test('crash reports carry the signed-in user’s id', async () => {
+  await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
+
+  render(<ReleaseApp />);
+
+  await screen.findByRole('button', {name: 'Import PDF'}, WAIT_OPTIONS);
+  expect(Bugsnag.setUser).toHaveBeenCalledWith(TEST_USER.id);
+});
+
 test('an offline start imports and opens a PDF through the device adapters', async () => {
   await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
   const content = await createSampleDrawings({sheetNumbers: ['A601']});

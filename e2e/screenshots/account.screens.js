@@ -29,6 +29,11 @@ test('account', async ({page, account, capture}) => {
   await expect(page.getByRole('button', {name: 'Save profile'})).toBeVisible();
   await capture('account');
 
+  await page.getByRole('button', {name: 'Delete account'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('account-delete');
+  await page.getByRole('button', {name: 'Cancel'}).click();
+
   await setOnline(page, false);
   await page.getByRole('button', {name: 'Sign out'}).click();
   await expect(page.getByRole('dialog')).toBeVisible();

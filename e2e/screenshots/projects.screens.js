@@ -68,6 +68,15 @@ test('projects', async ({page, account, openDevice, capture}) => {
   await capture('project-release-lock');
   await page.getByRole('button', {name: 'Cancel'}).click();
 
+  await openDocument(page, 'Floor plan');
+  await waitForSheet(page);
+  await capture('project-viewer-checked-out');
+  await page.getByRole('button', {name: 'Check in'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('project-check-in');
+  await page.getByRole('button', {name: 'Cancel'}).click();
+  await page.getByRole('button', {name: 'Back'}).click();
+
   await openDocument(page, 'Ceiling plan');
   await waitForSheet(page);
   await capture('project-viewer-read-only');

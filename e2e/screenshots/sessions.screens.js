@@ -34,6 +34,11 @@ test('sessions', async ({page, account, openDevice, capture}) => {
   await expect(page.getByText('Review drawings together')).toBeVisible();
   await capture('sessions-empty');
 
+  await enterSessionId(page, '000 000 002');
+  await expect(page.getByText('There’s no active session')).toBeVisible();
+  await capture('session-join-error');
+  await page.getByRole('button', {name: 'Cancel'}).click();
+
   await fillSessionSetup(page, SESSION_NAME, ['Floor plans', 'Site plan']);
   await capture('session-setup');
   const sessionId = await submitSessionSetup(page);
@@ -65,6 +70,11 @@ test('sessions', async ({page, account, openDevice, capture}) => {
   }
   await page.getByRole('button', {name: 'Permissions for Architect'}).click();
   await capture('session-permissions');
+  await page.getByRole('switch', {name: 'Mark up'}).click();
+  await expect(
+    guest.page.getByText('The host has turned off markups for you.'),
+  ).toBeVisible();
+  await capture('session-view-only', guest.page);
   await page.getByRole('button', {name: 'Done'}).click();
   await page.getByRole('button', {name: 'Follow Architect'}).click();
   await waitForSheet(page);
@@ -73,6 +83,11 @@ test('sessions', async ({page, account, openDevice, capture}) => {
 
   await setOnline(guest.page, false);
   await capture('session-offline', guest.page);
+  await guest.page.getByRole('button', {name: 'Back'}).click();
+  await expect(
+    guest.page.getByRole('heading', {name: 'Sessions'}),
+  ).toBeVisible();
+  await capture('sessions-offline', guest.page);
   await page.getByRole('button', {name: 'Back'}).click();
   await expect(page.getByRole('heading', {name: 'Sessions'})).toBeVisible();
   await capture('sessions');

@@ -5,6 +5,7 @@ import {AppError} from 'services/errors';
 import ConfirmDialog from './ConfirmDialog';
 import Dialog from './Dialog';
 import MenuPopover from './Menu/MenuPopover';
+import PromptDialog from './PromptDialog';
 import {showToast, ToastHost} from './Toast';
 
 const INSETS = {top: 24, right: 0, bottom: 20, left: 0};
@@ -68,4 +69,37 @@ test('a confirmation that fails stays open and shows the cause', async () => {
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+describe('a name prompt', () => {
+  async function submitName(name) {
+    const onSubmit = jest.fn();
+    render(
+      <PromptDialog
+        title="New folder"
+        onSubmit={onSubmit}
+        onClose={jest.fn()}
+      />,
+      {wrapper: Root},
+    );
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', {name: 'Save'})),
+    );
+    return onSubmit;
+  }
+
+  test('accepts 120 characters', async () => {
+    const name = 'A'.repeat(120);
+
+    expect(await submitName(name)).toHaveBeenCalledWith(name);
+  });
+
+  test.each([
+    ['only spaces', '  ', 'Fill in this field.'],
+    ['121 characters', 'A'.repeat(121), 'Use at most 120 characters.'],
+  ])('refuses %s', async (description, name, message) => {
+    expect(await submitName(name)).not.toHaveBeenCalled();
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
 });

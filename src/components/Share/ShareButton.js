@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
@@ -19,8 +20,8 @@ export default function ShareButton({documentId}) {
   }
 
   const buttonProps = {
-    icon: Share,
-    label: exportText.share,
+    icon: canSave ? Share : Printer,
+    label: canSave ? exportText.share : exportText.print,
     onPress: () => setIsOpen(true),
   };
   return (

@@ -97,7 +97,7 @@ export default function ShareDialog({documentId, onClose}) {
 
   return (
     <ExportDialog
-      title={exportText.share}
+      title={access.canSave ? exportText.share : exportText.print}
       subtitle={name}
       format={format}
       submitButton={
