@@ -45,9 +45,13 @@ export default function EmptyState({
       </View>
       {(action || secondaryAction) && (
         <View style={styles.actions}>
-          {action && <Button {...action} />}
+          {action && <Button style={styles.action} {...action} />}
           {secondaryAction && (
-            <Button variant="secondary" {...secondaryAction} />
+            <Button
+              variant="secondary"
+              style={styles.action}
+              {...secondaryAction}
+            />
           )}
         </View>
       )}
@@ -65,6 +69,8 @@ const styles = StyleSheet.create({
   },
   compact: {gap: spacing.md, padding: spacing.lg},
   texts: {maxWidth: 360, gap: spacing.xs},
+  // Two actions that wrap share a width.
+  action: {minWidth: 184},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

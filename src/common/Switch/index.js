@@ -1,4 +1,9 @@
-import {StyleSheet, Switch as NativeSwitch, View} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Switch as NativeSwitch,
+  View,
+} from 'react-native';
 import Text from 'common/Text';
 import {colors, sizes, spacing} from 'theme';
 
@@ -7,14 +12,19 @@ const TRACK_COLORS = {false: colors.borderStrong, true: colors.accent};
 export default function Switch({label, description, value, onChange}) {
   return (
     <View style={styles.row}>
-      <View style={styles.labels}>
+      {/* The switch alone is under 44 pt high, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.labels}>
         <Text variant="label">{label}</Text>
         {description ? (
           <Text variant="caption" isSecondary>
             {description}
           </Text>
         ) : null}
-      </View>
+      </Pressable>
       <View>
         <NativeSwitch
           // The native Switch ignores aria-label.
@@ -38,5 +48,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  labels: {flex: 1},
+  labels: {flex: 1, alignSelf: 'stretch', justifyContent: 'center'},
 });

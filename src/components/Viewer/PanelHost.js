@@ -11,6 +11,7 @@ import {useReservedToastClearance} from 'common/Toast';
 import MarkupsList from 'components/MarkupsList';
 import {useBackHandler} from 'hooks/useBackHandler';
 import {useLayout} from 'hooks/useLayout';
+import {SESSION_PANEL} from 'store/sessions/watchLiveSession';
 import {selectSelection} from 'store/viewer/selectors';
 import {DETAILS_PANEL, listToggled, panelClosed} from 'store/viewer/slice';
 import {colors, sizes} from 'theme';
@@ -18,6 +19,10 @@ import BottomDock from './BottomDock';
 import {PANELS} from './registries/panels';
 
 const MIN_SHEET_HEIGHT = 96;
+// A phone stacks the sheet's corner bar above the page control.
+const PHONE_CORNER_BAR_HEIGHT = 44;
+// At the usual height, a phone's chat shows one message.
+const PHONE_SESSION_DOCK_FRACTION = 0.64;
 
 function selectShownPanel(state, documentId) {
   const {panel} = state.viewer;
@@ -50,9 +55,10 @@ export default function PanelHost({
 
   const {height: windowHeight} = useWindowDimensions();
   const [visibleHeight, setVisibleHeight] = useState(0);
-  const isMeasured = visibleHeight > 0;
+  const coveredHeight =
+    visibleHeight > 0 ? windowHeight - areaTop - visibleHeight : 0;
   useReservedToastClearance(
-    isMeasured ? windowHeight - areaTop - visibleHeight : 0,
+    coveredHeight + (isPhone ? PHONE_CORNER_BAR_HEIGHT : 0),
   );
 
   function handleVisibleAreaLayout(event) {
@@ -65,6 +71,10 @@ export default function PanelHost({
   const DockedPanel = isLandscape ? null : Panel;
   const showsList = isListOpen && !DockedPanel;
   const bottomInset = hasToolStrip ? 0 : insets.bottom;
+  const dockFraction =
+    isPhone && panelName === SESSION_PANEL
+      ? PHONE_SESSION_DOCK_FRACTION
+      : undefined;
   const dockProps = {areaHeight, isRounded: isPhone, bottomInset};
 
   return (
@@ -84,7 +94,10 @@ export default function PanelHost({
         </View>
         {showsList && <MarkupsList documentId={documentId} {...dockProps} />}
         {DockedPanel && (
-          <BottomDock {...dockProps}>
+          <BottomDock
+            key={dockFraction}
+            initialFraction={dockFraction}
+            {...dockProps}>
             <DockedPanel documentId={documentId} />
           </BottomDock>
         )}
