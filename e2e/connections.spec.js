@@ -92,6 +92,20 @@ test('WebDAV: a wrong password is refused in the form', async ({
   );
 });
 
+test('WebDAV: a changed password is named on the connection', async ({
+  page,
+  account,
+}) => {
+  const remote = await syncPlan(page, account, 'webdav');
+  await remote.setFaults({password: 'changed'});
+
+  await page.getByRole('button', {name: 'Sync now'}).click();
+
+  await expect(page.getByRole('alert')).toContainText(
+    'no longer accepts the saved password',
+  );
+});
+
 test('an expired grant is renewed with Reconnect', async ({page, account}) => {
   const remote = await syncPlan(page, account, 'box');
   await remote.setFaults({revokesGrant: true});

@@ -189,3 +189,9 @@ export const connectionErrors = {
   urlNotAllowed:
     'The address must start with https:// and be reachable from the internet.',
 };
+
+export const webdavErrors = {
+  ...connectionErrors,
+  authExpired:
+    'The server no longer accepts the saved password. Reconnect and enter the current one.',
+};

@@ -12,6 +12,7 @@ import {
   connectionErrors,
   connectionsText,
   providerNames,
+  webdavErrors,
 } from 'localization/connections';
 import {selectConnectionState} from 'store/storageSync/status';
 import {spacing} from 'theme';
@@ -68,7 +69,7 @@ export default function ConnectionCard({
       <SyncSummary connection={connection} />
       <ErrorBanner
         error={errorCode && syncState !== 'syncing' ? {code: errorCode} : null}
-        messages={connectionErrors}
+        messages={provider === 'webdav' ? webdavErrors : connectionErrors}
       />
       <ProblemList connection={connection} onOpenDialog={onOpenDialog} />
       {!isLandscape && actions}

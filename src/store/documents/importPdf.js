@@ -7,11 +7,17 @@ import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
 const createDocument =
-  ({id, file, directoryId, getExtraFields, ...options}) =>
+  ({
+    id,
+    file,
+    directoryId,
+    extraFields,
+    saveImport = saveDocument,
+    ...options
+  }) =>
   async (dispatch, getState, {pdfPasswords}) => {
-    async function saveRevision(revision) {
+    function saveRevision(revision) {
       const {fields, records} = revision;
-      const extraFields = await getExtraFields?.(revision);
       const now = Date.now();
       const document = {
         id,
@@ -26,7 +32,9 @@ const createDocument =
         ...fields,
         ...extraFields,
       };
-      return dispatch(saveDocument(document, listStorageEntries(id, records)));
+      return dispatch(
+        saveImport(document, listStorageEntries(id, records), revision),
+      );
     }
 
     const {password} = await dispatch(
@@ -44,8 +52,8 @@ const createDocument =
   };
 
 /**
- * Adds a picked file to the account's documents and resolves the document. The optional `getExtraFields`
- * receives the result of `analyzePdfFile`, and resolves more fields for the document or rejects the import.
+ * Adds a picked file to the account's documents and resolves the document, which includes `extraFields`.
+ * The optional `saveImport(document, relatedEntries, revision)` replaces `saveDocument`, and may reject the import.
  * After a failure `file` is still at its path, so the caller can try again, with a password for example.
  */
 export const importPdf =

@@ -11,7 +11,7 @@ export const importPageSource = (targetId, options) => (dispatch, getState) =>
     importPdf({
       ...options,
       directoryId: selectDocument(getState(), targetId).directoryId,
-      getExtraFields: () => ({isLocalOnly: true}),
+      extraFields: {isLocalOnly: true},
     }),
   );
 

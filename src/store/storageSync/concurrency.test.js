@@ -3,6 +3,7 @@ import {AppError} from 'services/errors';
 import {addBookmark} from 'store/bookmarks/thunks';
 import {renameDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
+import {loadDocuments} from 'store/documents/thunks';
 import {selectPages} from 'store/records/selectors';
 import {loadDocument} from 'store/records/thunks';
 import {selectQuery} from 'store/search/selectors';
@@ -75,4 +76,22 @@ test('a document that is opening does not follow its remote file into deletion',
   await device.sync();
 
   expect(selectDocument(device.getState(), id)).toBeDefined();
+});
+
+test('a replacement interrupted before the old document is deleted leaves no duplicate', async () => {
+  const {device, remote} = await createSyncTestDevice();
+  await device.addMarkup('Plan', 'mine');
+  await device.sync();
+  await remote.addMarkup(PLAN, 'theirs');
+  jest
+    .spyOn(device.services.recordStorage, 'remove')
+    .mockRejectedValueOnce(new AppError('cancelled', 'The app was stopped'));
+  await device.sync();
+  await device.dispatch(loadDocuments());
+  expect(device.listNames()).toEqual(['Plan', 'Plan']);
+
+  await device.sync();
+
+  expect(device.listNames()).toEqual(['Plan']);
+  expect(await device.readComments('Plan')).toEqual(['mine', 'theirs']);
 });

@@ -23,9 +23,9 @@ export const withStagedFile =
     }
   };
 
-/** Imports the remote `file` as a new, linked document, and resolves it. `getExtraFields` is as for `importPdf`. */
+/** Imports the remote `file` as a new, linked document, and resolves it. `saveImport` is as for `importPdf`. */
 export const downloadDocument =
-  (run, file, getExtraFields) =>
+  (run, file, saveImport) =>
   (dispatch, getState, {fileSystem, mediaStore, storagePasswords}) => {
     const {connection, signal} = run;
     const path = `cache/storage/${createId()}`;
@@ -50,11 +50,8 @@ export const downloadDocument =
           password: storagePasswords.get(
             getPasswordKey(connection.id, file.name),
           ),
-          getExtraFields: async revision => ({
-            ...(await getExtraFields?.(revision)),
-            updatedAt,
-            remote,
-          }),
+          extraFields: {updatedAt, remote},
+          saveImport,
           signal,
         }),
       );

@@ -1,17 +1,13 @@
+import {isConnectionError} from 'store/cloud/callServer';
 import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
 
-// After one of these, no other file of the connection can succeed.
-const CONNECTION_ERROR_CODES = [
+const ACCOUNT_ERROR_CODES = [
   'authExpired',
-  'cancelled',
   'connectionRemoved',
   'mediaNotConfigured',
   'notConfigured',
-  'offline',
   'rateLimited',
-  'sessionExpired',
   'storageFull',
-  'unreachable',
   'urlNotAllowed',
 ];
 
@@ -24,7 +20,8 @@ const CONTENT_ERROR_CODES = [
   'truncatedPdf',
 ];
 
-export const isConnectionError = ({code}) =>
-  CONNECTION_ERROR_CODES.includes(code);
+/** After such an error, no other file of the connection can succeed. */
+export const affectsAllFiles = error =>
+  isConnectionError(error) || ACCOUNT_ERROR_CODES.includes(error.code);
 
 export const isContentError = ({code}) => CONTENT_ERROR_CODES.includes(code);

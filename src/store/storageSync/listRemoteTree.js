@@ -1,7 +1,7 @@
 import {AppError} from 'services/errors';
 import {splitIntoBatches} from 'services/splitIntoBatches';
 import {listRemoteEntries} from 'store/connections/runStorageCommand';
-import {isConnectionError} from './failures';
+import {affectsAllFiles} from './failures';
 
 const PARALLEL_LISTING_COUNT = 4;
 // A symbolic link can make a WebDAV tree endless.
@@ -19,7 +19,7 @@ function createLister(dispatch, connectionId, signal) {
       requestsById.set(
         id,
         request.catch(error => {
-          if (isConnectionError(error) || error.code === 'hostUnreachable') {
+          if (affectsAllFiles(error) || error.code === 'hostUnreachable') {
             throw error;
           }
           if (!(mayBeDeleted && error.code === 'notFound')) {

@@ -1,12 +1,18 @@
 import {AppError} from 'services/errors';
 import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
+import {documentRemoved} from 'store/documents/slice';
+import {saveDocument} from 'store/documents/thunks';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {selectContent} from 'store/records/selectors';
 import {downloadDocument} from './downloadDocument';
 import {updateLink} from './links';
 import {selectWouldLoseWork} from './lostWork';
-import {DISCARDED_REVISION} from './status';
+import {
+  DISCARDED_REVISION,
+  hasLocalChanges,
+  selectLinkedDocuments,
+} from './status';
 
 /** False once `document` has been edited or deleted, and while it is open or holds an unsaved edit. */
 const selectIsUntouched = (state, {id, updatedAt}) =>
@@ -40,30 +46,55 @@ const assertKeepsWork = (documentId, revision) => (dispatch, getState) =>
     }),
   );
 
-/** Resolves the fields that `revision` takes over from `document`, or rejects if it must not replace it. */
-const approveRevision = (document, revision) => async (dispatch, getState) => {
-  assertIsUntouched(getState(), document);
-  if (document.remote.revision !== DISCARDED_REVISION) {
-    await dispatch(assertKeepsWork(document.id, revision));
-  }
-  const {name, directoryId, createdAt, openedAt, listPreferences} =
-    selectDocument(getState(), document.id);
-  return {name, directoryId, createdAt, openedAt, listPreferences};
-};
+/** Stores `replacement` and takes `document` out of the store in one step, so that the user never sees both. */
+const swapDocuments =
+  (document, replacement, relatedEntries) =>
+  (dispatch, getState, {documentWriteQueue}) =>
+    documentWriteQueue.runTask(async () => {
+      assertIsUntouched(getState(), document);
+      const {id, name, directoryId, createdAt, openedAt, listPreferences} =
+        selectDocument(getState(), document.id);
+      const keptFields = {
+        name,
+        directoryId,
+        createdAt,
+        openedAt,
+        listPreferences,
+      };
+      const remote = {...replacement.remote, replacedId: id};
+      await dispatch(
+        saveDocument({...replacement, ...keptFields, remote}, relatedEntries),
+      );
+      dispatch(documentRemoved(id));
+    });
 
-/** The old document goes last, so that an interruption loses nothing. */
-const swapDocument = (run, document, file) => async (dispatch, getState) => {
-  assertIsUntouched(getState(), document);
-  const replacement = await dispatch(
-    downloadDocument(run, file, revision =>
-      dispatch(approveRevision(document, revision)),
-    ),
-  );
-  if (!(await dispatch(deleteUntouchedDocument(document)))) {
-    await dispatch(deleteUntouchedDocument(replacement));
-    await dispatch(updateLink(document.id, {isOutdated: true}));
-  }
-};
+/** The old document leaves storage last, so that an interruption loses nothing. */
+const downloadReplacement =
+  (run, document, file) => async (dispatch, getState) => {
+    const saveImport = (replacement, relatedEntries, revision) => async () => {
+      if (document.remote.revision !== DISCARDED_REVISION) {
+        await dispatch(assertKeepsWork(document.id, revision));
+      }
+      await dispatch(swapDocuments(document, replacement, relatedEntries));
+    };
+    assertIsUntouched(getState(), document);
+    await dispatch(downloadDocument(run, file, saveImport));
+    await dispatch(deleteDocument(document.id));
+  };
+
+/** Deletes the old documents that an interrupted replacement has left beside the new ones. */
+export const deleteReplacedDocuments =
+  connectionId => async (dispatch, getState) => {
+    for (const {remote} of selectLinkedDocuments(getState(), connectionId)) {
+      const document = selectDocument(getState(), remote.replacedId);
+      if (
+        document?.remote?.entryId === remote.entryId &&
+        !hasLocalChanges(document)
+      ) {
+        await dispatch(deleteUntouchedDocument(document));
+      }
+    }
+  };
 
 /**
  * Replaces an unedited document with the remote `file`, or marks it as outdated while it is in use.
@@ -71,7 +102,7 @@ const swapDocument = (run, document, file) => async (dispatch, getState) => {
  */
 export const replaceDocument = (run, document, file) => async dispatch => {
   try {
-    await dispatch(swapDocument(run, document, file));
+    await dispatch(downloadReplacement(run, document, file));
   } catch (error) {
     if (error.code === 'workMissing') {
       return false;

@@ -4,11 +4,12 @@ import {selectConnection} from 'store/connections/selectors';
 import {syncFailed, syncProgressed} from 'store/connections/slice';
 import {updateConnection} from 'store/connections/storage';
 import {selectDocument} from 'store/documents/selectors';
-import {isConnectionError, isContentError} from './failures';
+import {affectsAllFiles, isContentError} from './failures';
 import {linkNewDocuments, updateLink} from './links';
 import {listRemoteTree, refreshSelections} from './listRemoteTree';
 import {matchFiles} from './matchFiles';
 import {mirrorDirectories, pruneDirectories} from './mirrorDirectories';
+import {deleteReplacedDocuments} from './replaceDocument';
 import {hasLocalChanges, selectLinkedDocuments} from './status';
 import {isSyncNeeded, syncFile} from './syncFile';
 
@@ -48,7 +49,7 @@ const trySyncFile =
       if (error.code === 'unreachable') {
         // Rejects if the server is down, and not if only this transfer was cut off.
         await dispatch(runStorageCommand('listConnections', {}, run.signal));
-      } else if (isConnectionError(error)) {
+      } else if (affectsAllFiles(error)) {
         throw error;
       }
       if (!(error instanceof AppError)) {
@@ -74,6 +75,7 @@ const runPass = (connectionId, signal) => async (dispatch, getState) => {
     dispatch(syncProgressed({connectionId, progress}));
 
   reportProgress({});
+  await dispatch(deleteReplacedDocuments(connectionId));
   await dispatch(linkNewDocuments(connectionId));
   const connection = selectConnection(getState(), connectionId);
   const getDocuments = () => selectLinkedDocuments(getState(), connectionId);
