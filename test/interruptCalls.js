@@ -15,7 +15,7 @@ export function listAllocatingMethods({fileSystem, keyValueStorage}) {
 }
 
 /** Every storage method that changes what is stored, as `[target, methodName]`. */
-export function listWriteMethods({fileSystem, keyValueStorage}) {
+function listWriteMethods({fileSystem, keyValueStorage}) {
   return [
     ...listAllocatingMethods({fileSystem, keyValueStorage}),
     ...listMethods(fileSystem, ['moveFile', 'remove']),

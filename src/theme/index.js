@@ -14,7 +14,6 @@ export const colors = {
   borderStrong: '#C5CCD4',
   text: '#16202B',
   textSecondary: '#5C6673',
-  textDisabled: '#A3ACB7',
   textInverse: '#FFFFFF',
   canvas: '#D9DDE3',
   selection: '#1668DC',

@@ -2,12 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii} from 'theme';
 
 /** `progress` is a fraction from 0 to 1. */
-export default function ProgressBar({
-  progress,
-  label,
-
-  style,
-}) {
+export default function ProgressBar({progress, label, style}) {
   const percent = Math.round(progress * 100);
   return (
     <View

@@ -14,7 +14,6 @@ export default function Slider({
   value,
   min,
   max,
-
   formatValue = String,
   onChange,
   onCommit,
@@ -76,7 +75,6 @@ export default function Slider({
         accessible
         role="slider"
         aria-label={label}
-
         aria-valuetext={formatValue(displayedValue)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}

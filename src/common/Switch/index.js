@@ -31,7 +31,6 @@ export default function Switch({label, description, value, onChange}) {
           accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
-
           trackColor={TRACK_COLORS}
           thumbColor={colors.surface}
           activeThumbColor={colors.surface}
