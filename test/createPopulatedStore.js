@@ -81,7 +81,7 @@ async function addProjectAndSession({store}, {id: fileId, name}) {
     fileId,
     session: createBinding(binding),
   });
-  await store.dispatch(updateDocument(fileId, {remote}));
+  await store.dispatch(updateDocument(fileId, {remote, pendingCount: 0}));
 }
 
 /**
