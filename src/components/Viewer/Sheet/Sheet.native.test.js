@@ -95,7 +95,7 @@ describe('an unfinished polygon', () => {
     [300, 200],
   ];
 
-  async function placePoints(points) {
+  async function addVertices(points) {
     const onInterruptedShape = jest.fn();
     render(
       <TestSheet
@@ -111,7 +111,7 @@ describe('an unfinished polygon', () => {
   }
 
   test('is reported as a polygon when another tool is chosen', async () => {
-    const onInterruptedShape = await placePoints(TRIANGLE);
+    const onInterruptedShape = await addVertices(TRIANGLE);
 
     screen.rerender(
       <TestSheet
@@ -126,7 +126,7 @@ describe('an unfinished polygon', () => {
   });
 
   test('is reported when its page closes', async () => {
-    const onInterruptedShape = await placePoints(TRIANGLE);
+    const onInterruptedShape = await addVertices(TRIANGLE);
 
     screen.unmount();
 
@@ -134,7 +134,7 @@ describe('an unfinished polygon', () => {
   });
 
   test('is not reported with two points', async () => {
-    const onInterruptedShape = await placePoints(TRIANGLE.slice(0, 2));
+    const onInterruptedShape = await addVertices(TRIANGLE.slice(0, 2));
 
     screen.unmount();
 
@@ -142,7 +142,7 @@ describe('an unfinished polygon', () => {
   });
 
   test('is not reported after Cancel', async () => {
-    const onInterruptedShape = await placePoints(TRIANGLE);
+    const onInterruptedShape = await addVertices(TRIANGLE);
 
     fireEvent.press(screen.getByLabelText('Cancel'));
     screen.unmount();
