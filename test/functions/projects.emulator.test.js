@@ -67,7 +67,7 @@ async function attachTextFile(documentId) {
   const markup = await admin.addMarkup(documentId);
   const pickedFile = {
     ...(await admin.pickBytes(Buffer.from('note'), 'note.txt')),
-    id: 'note',
+    id: randomUUID(),
     mimeType: 'text/plain',
   };
   await admin.dispatch(

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {selectDocumentAccess} from 'store/documents/access';
 import {selectDocuments} from 'store/documents/selectors';
 import {attachItems} from 'store/media/attachments';
@@ -158,7 +159,7 @@ test('an attachment reaches a colleague’s device without being opened', async 
   const [original] = await admin.readMarkups(file.fileId);
   const pickedFile = {
     ...(await admin.pickBytes(Buffer.from('door,width'), 'schedule.csv')),
-    id: 'schedule',
+    id: randomUUID(),
     mimeType: 'text/csv',
   };
   await admin.dispatch(
