@@ -28,6 +28,6 @@ export const searchText = {
   pageHeading: label => `Page ${label}`,
   comment: authorName => (authorName ? `Comment by ${authorName}` : 'Comment'),
   scans: labels =>
-    `${formatPageList(labels)} ${labels.length === 1 ? 'is a scan' : 'are scans'} with no text to search.`,
+    `${formatPageList(labels)} ${labels.length === 1 ? 'is a scan or a drawing' : 'are scans or drawings'} with no text to search.`,
   unreadablePages: labels => `${formatPageList(labels)} could not be read.`,
 };
