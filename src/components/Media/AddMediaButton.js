@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import IconButton from 'common/IconButton';
 import Menu from 'common/Menu';
 import {mediaText} from 'localization/media';
+import {importWithCaptureBackup} from 'store/media/captures';
 import {
   DOCUMENT_MEDIA_KINDS,
   addMediaDocuments,
@@ -19,9 +20,11 @@ export default function AddMediaButton({directoryId}) {
     kinds: DOCUMENT_MEDIA_KINDS,
     onItems(items) {
       setRunningCount(count => count + 1);
-      return dispatch(addMediaDocuments(items, directoryId)).finally(() =>
-        setRunningCount(count => count - 1),
-      );
+      return dispatch(
+        importWithCaptureBackup(items, storedItems =>
+          addMediaDocuments(storedItems, directoryId),
+        ),
+      ).finally(() => setRunningCount(count => count - 1));
     },
   });
 

@@ -1,8 +1,15 @@
 import {createId} from 'services/createId';
+import {getRecordMediaId} from 'services/projects/cloudRecords';
+import {selectMedia} from 'store/media/selectors';
 import {createDocumentPath} from 'store/pdf/revisions';
 import {listStorageEntries} from 'store/records/collections';
 import {withLoadedDocument} from 'store/records/loadDocument';
-import {clearPending, mapRecords} from 'store/records/pendingRecords';
+import {
+  clearPending,
+  groupEntriesByKind,
+  listEntries,
+  mapRecords,
+} from 'store/records/pendingRecords';
 import {summarizeContent} from 'store/records/saveRecords';
 import {selectContent} from 'store/records/selectors';
 import {selectDocument} from './selectors';
@@ -10,7 +17,13 @@ import {saveDocument} from './thunks';
 
 const PATH_FIELDS = ['filePath', 'structurePath', 'thumbnailPath'];
 
-/** Copies a PDF with all its records into a local document, and resolves the copy. */
+/** A local document cannot download a project's media, and a record without its media would block every export. */
+function hasLocalMedia(state, record) {
+  const mediaId = getRecordMediaId(record);
+  return !mediaId || Boolean(selectMedia(state, mediaId));
+}
+
+/** Copies a PDF with its records into a local document, and resolves the copy. */
 export const duplicateDocument =
   (
     documentId,
@@ -41,8 +54,12 @@ export const duplicateDocument =
           pendingCount: 0,
           remote: null,
         };
+        const entries = listEntries(
+          selectContent(getState(), documentId),
+          record => includesRecords && hasLocalMedia(getState(), record),
+        );
         const recordsByKind = mapRecords(
-          includesRecords ? selectContent(getState(), documentId) : {},
+          groupEntriesByKind(entries),
           clearPending,
         );
         return dispatch(

@@ -100,6 +100,28 @@ export const addAttachments =
     return dispatch(finishCapture(capture));
   };
 
+/**
+ * Resolves the refusals of `importItems(items)`. If that stops or fails for a camera item, other
+ * than for its content, the next launch adds the item to Documents.
+ */
+export const importWithCaptureBackup =
+  (items, importItems) =>
+  async (dispatch, getState, {fileSystem}) => {
+    const [item] = items;
+    if (!item.capturedAt || item.error) {
+      return dispatch(importItems(items));
+    }
+    const path = `${selectCapturesDirectory(getState())}/${item.id}`;
+    await fileSystem.moveFile(item.path, path);
+    const [refusal] = await dispatch(
+      importItems([{...item, path, isPermanent: true}]),
+    );
+    if (!refusal || REFUSED_CONTENT_CODES.includes(refusal.error.code)) {
+      await fileSystem.remove(path);
+    }
+    return refusal ? [refusal] : [];
+  };
+
 /** Lists the captures whose file is left. One without a journal entry has no target. */
 const loadCaptures =
   () =>

@@ -10,7 +10,8 @@ import {
   createMediaTestStore,
   stopAtNextCall,
 } from '../../../test/media/createMediaTestStore';
-import {recoverCaptures} from './captures';
+import {importWithCaptureBackup, recoverCaptures} from './captures';
+import {addMediaDocuments} from './mediaDocuments';
 
 const CAPTURES_DIRECTORY = 'accounts/site-lead/captures';
 
@@ -115,4 +116,31 @@ test('deletes a recording that is refused', async () => {
   expect(
     await app.services.fileSystem.listDirectory(CAPTURES_DIRECTORY),
   ).toEqual([]);
+});
+
+describe('a photo taken straight into Documents', () => {
+  async function captureIntoDocuments() {
+    const item = await app.pickItem('Taken', buildJpeg(), {capturedAt: 1000});
+    return dispatch(
+      importWithCaptureBackup([item], items => addMediaDocuments(items, null)),
+    );
+  }
+
+  test('is there after a stop while it was being resized', async () => {
+    const stop = stopAtNextCall(app.services.imageResizer, 'resizeImage');
+    captureIntoDocuments();
+    await stop;
+
+    await restartAndRecover();
+
+    expect(listPhotoDocuments()).toHaveLength(1);
+  });
+
+  test('is not recovered again once it is stored', async () => {
+    await captureIntoDocuments();
+
+    await restartAndRecover();
+
+    expect(listPhotoDocuments()).toMatchObject([{name: 'Taken'}]);
+  });
 });

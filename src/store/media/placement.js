@@ -6,7 +6,7 @@ import {
 import {applyStyle} from 'store/tools/applyStyle';
 import {selectToolStyles} from 'store/tools/selectors';
 import {finishPlacement, insertMarkup} from 'store/viewer/thunks';
-import {addAttachments} from './captures';
+import {addAttachments, importWithCaptureBackup} from './captures';
 import {mediaUnpinned} from './slice';
 import {importItems} from './sources';
 
@@ -37,6 +37,8 @@ export const insertImages =
     }
 
     return dispatch(
-      importItems(items, {kinds: ['photo'], onMedia: insertImage}),
+      importWithCaptureBackup(items, storedItems =>
+        importItems(storedItems, {kinds: ['photo'], onMedia: insertImage}),
+      ),
     );
   };
