@@ -121,7 +121,7 @@ test('chat delivers a message, and asks to reconnect when offline', async ({
 
   await setOnline(guestPage, false);
   await expect(
-    guestPage.getByText('Offline — reconnect to continue'),
+    guestPage.getByRole('heading', {name: 'Offline — reconnect to continue'}),
   ).toBeVisible();
   await expect(
     guestPage.getByRole('textbox', {name: 'Write a message'}),
