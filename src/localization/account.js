@@ -8,7 +8,7 @@ export const accountText = {
     'Removes your login and private data. What you added to shared projects stays with your team.',
   deleteTitle: 'Delete your account?',
   deleteMessage: documentCount =>
-    `This permanently deletes the ${formatCount(documentCount, 'document')} on this device with any unsent work, your tools, your storage connections, and projects that have no other member. Your checkouts are released.`,
+    `This permanently deletes ${documentCount > 0 ? `the ${formatCount(documentCount, 'document')} on this device with any unsent work, ` : ''}your tools, your storage connections, and projects that have no other member. Your checkouts are released.`,
   deleteWord: 'DELETE',
   deleteInstruction: 'Type DELETE to confirm',
   deleteForever: 'Delete forever',

@@ -21,6 +21,7 @@ export default function PromptDialog({
   schema = nameSchema,
   submitLabel = commonText.save,
   cancelLabel = commonText.cancel,
+  isDestructive = false,
   errorMessages,
   fieldProps,
   onSubmit,
@@ -50,6 +51,7 @@ export default function PromptDialog({
         {label: cancelLabel, variant: 'secondary', onPress: onClose},
         {
           label: submitLabel,
+          variant: isDestructive ? 'destructive' : 'primary',
           isBusy: formState.isSubmitting,
           onPress: submitForm,
         },

@@ -38,6 +38,7 @@ export default function DeleteAccountCard() {
           label={accountText.deleteInstruction}
           schema={confirmationSchema}
           submitLabel={accountText.deleteForever}
+          isDestructive
           fieldProps={{autoCapitalize: 'characters', autoCorrect: false}}
           onSubmit={() => dispatch(deleteAccount())}
           onClose={() => setIsConfirming(false)}

@@ -12,7 +12,7 @@ export default function HeaderActions({onNewDirectory, onImport}) {
         isCollapsed={isPhone}
         variant="secondary"
         icon={FolderPlus}
-        label={documentsText.newFolder}
+        label={documentsText.newDirectory}
         onPress={onNewDirectory}
       />
       <CollapsibleButton
