@@ -11,7 +11,6 @@ import {getPlainText} from './pdfValues';
 export const COLUMNS_KEY = 'BSIAnnotColumns';
 export const COLUMN_VALUES_KEY = 'BSIColumnData';
 export const COLUMN_ID_KEY = 'KeelmarkId';
-export const CUSTOM_FIELD_PREFIX = 'custom.';
 
 const KINDS_BY_SUBTYPE = {Number: 'number', Choice: 'choice'};
 

@@ -1,9 +1,9 @@
+import {CUSTOM_FIELD_PREFIX} from 'markup/review';
 import {PDFName} from 'pdf-lib';
 import {
   COLUMN_ID_KEY,
   COLUMN_VALUES_KEY,
   COLUMNS_KEY,
-  CUSTOM_FIELD_PREFIX,
   isColumnDeleted,
   readColumnEntries,
   readColumnValues,

@@ -1,3 +1,4 @@
+import {CUSTOM_FIELD_PREFIX} from 'markup/review';
 import {isMeasurementType} from 'markup/measurement/measure';
 import {createId} from 'services/createId';
 import {
@@ -5,7 +6,6 @@ import {
   readPageThreads,
 } from '../annotations/annotationThreads';
 import {
-  CUSTOM_FIELD_PREFIX,
   readColumnDefinition,
   readColumnEntries,
   readColumnValues,

@@ -1,8 +1,7 @@
 import {z} from 'zod';
 import {calibrationSchema} from 'markup/measurement/calibration';
-import {CUSTOM_COLUMN_KINDS} from 'markup/review';
+import {CUSTOM_FIELD_PREFIX, CUSTOM_COLUMN_KINDS} from 'markup/review';
 import {markupFieldsSchema, markupSchema} from 'markup/schemas';
-import {CUSTOM_FIELD_PREFIX} from '../annotations/columnValues';
 import {PRIVATE_DATA_VERSION} from '../annotations/privateData';
 import {STATES_BY_STATUS} from '../annotations/reviewStates';
 

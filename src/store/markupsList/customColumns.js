@@ -1,9 +1,8 @@
+import {CUSTOM_FIELD_PREFIX} from 'markup/review';
 import {createSelector} from '@reduxjs/toolkit';
 import {getNaturalSortKey, sortByKey} from 'localization/collation';
 import {createMapById} from 'services/collections';
 import {selectLatestChanges, selectStructure} from 'store/records/selectors';
-
-export const CUSTOM_FIELD_PREFIX = 'custom.';
 
 export const getCustomField = columnId => CUSTOM_FIELD_PREFIX + columnId;
 

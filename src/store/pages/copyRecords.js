@@ -1,9 +1,9 @@
 // Copies the records of pages that are inserted from other documents. Copies get new ids and keep their authors' names.
+import {CUSTOM_FIELD_PREFIX} from 'markup/review';
 import {createId} from 'services/createId';
 import {selectUser} from 'store/account/selectors';
 import {selectDocument} from 'store/documents/selectors';
 import {
-  CUSTOM_FIELD_PREFIX,
   getCustomField,
   selectCustomColumns,
 } from 'store/markupsList/customColumns';

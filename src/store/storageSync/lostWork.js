@@ -1,7 +1,12 @@
+import {CUSTOM_FIELD_PREFIX} from 'markup/review';
 import {selectUser} from 'store/account/selectors';
+import {getFieldKey} from 'store/records/collections';
 import {
   selectAttachmentsByMarkup,
+  selectFieldValue,
+  selectLatestChanges,
   selectMarkups,
+  selectPagesById,
   selectRepliesByMarkup,
 } from 'store/records/selectors';
 
@@ -19,12 +24,56 @@ function createRecordMatcher(records, editedRecords) {
       : seconds.has(getCreationSecond(record));
 }
 
+/** Lists the page scales, and the status and custom values of `markups`, that an export writes. */
+function listExportedChanges(state, documentId, markups) {
+  const markupIds = new Set(markups.map(markup => markup.id));
+  const hasColumn = field => {
+    const column = selectFieldValue(
+      state,
+      documentId,
+      field.slice(CUSTOM_FIELD_PREFIX.length),
+      'column',
+    );
+    return column !== null && !column.isDeleted;
+  };
+  return Array.from(selectLatestChanges(state, documentId).values()).filter(
+    ({targetId, field, value}) => {
+      if (!value || value === 'none') {
+        return false;
+      }
+      return field === 'calibration'
+        ? selectPagesById(state, documentId).has(targetId)
+        : markupIds.has(targetId) && (field === 'status' || hasColumn(field));
+    },
+  );
+}
+
+/** Returns a function that tells whether a change, or a later one of its field, is among `changes`. */
+function createChangeMatcher(changes) {
+  // A downloaded version has new page ids.
+  const getKey = ({targetId, field}) =>
+    field === 'calibration' ? field : getFieldKey(targetId, field);
+  const lastTimes = new Map();
+  for (const change of changes) {
+    lastTimes.set(
+      getKey(change),
+      Math.max(change.modifiedAt, lastTimes.get(getKey(change)) ?? 0),
+    );
+  }
+  return change => lastTimes.get(getKey(change)) >= change.modifiedAt;
+}
+
 /**
  * True when `revision`, from `analyzePdfFile`, lacks something that the user has added to the loaded
  * document, or lacks all of its markups: an older copy or a new sheet was saved over the file.
  */
 export function selectWouldLoseWork(state, documentId, {records, structure}) {
-  const {markups: newMarkups, attachments = [], replies = []} = records;
+  const {
+    markups: newMarkups,
+    attachments = [],
+    replies = [],
+    changes = [],
+  } = records;
   const hasMarkup = createRecordMatcher(newMarkups, structure.annotations);
   const hasAttachment = createRecordMatcher(attachments, []);
   const hasReply = createRecordMatcher(replies, replies);
@@ -40,6 +89,10 @@ export function selectWouldLoseWork(state, documentId, {records, structure}) {
   return (
     (markups.length > 0 && !markups.some(hasMarkup)) ||
     lacksOwnRecord(markups, hasMarkup) ||
+    lacksOwnRecord(
+      listExportedChanges(state, documentId, newMarkups),
+      createChangeMatcher(changes),
+    ) ||
     lacksOwnRecord(
       listThreadRecords(selectAttachmentsByMarkup(state, documentId)),
       hasAttachment,

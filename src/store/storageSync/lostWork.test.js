@@ -32,6 +32,31 @@ async function attachFile() {
   );
 }
 
+const setField = (getTargetId, field, value) =>
+  editPlan(id =>
+    setFieldValues(id, [{targetId: getTargetId(id), field, value}]),
+  );
+
+const completeMarkup = () => setField(getMarkupId, 'status', 'completed');
+
+async function setTrade() {
+  await setField(() => 'trade', 'column', {
+    name: 'Trade',
+    kind: 'text',
+    choices: [],
+  });
+  await setField(getMarkupId, 'custom.trade', 'Paint');
+}
+
+async function calibratePage() {
+  const page = await device.withDocument('Plan', getPage);
+  await setField(
+    () => page.id,
+    'calibration',
+    createLineCalibration({lengthPoints: 100, realLength: 1, unit: 'm'}, page),
+  );
+}
+
 async function receiveColleagueMarkup() {
   await device.sync();
   await remote.addMarkup(PLAN, 'theirs');
@@ -54,6 +79,9 @@ describe('an older copy saved over the file is a conflict', () => {
       ),
     reply: () => editPlan(id => addReply(id, getMarkupId(id), 'Checked')),
     attachment: attachFile,
+    status: completeMarkup,
+    'custom value': setTrade,
+    calibration: calibratePage,
   };
 
   test.each(Object.keys(EDITS))('when it lacks a synced %s', async kind => {
@@ -99,6 +127,21 @@ describe('a colleague’s version keeps', () => {
         selectFieldValue(device.getState(), id, getPage(id).id, 'calibration'),
       ),
     ).toMatchObject(value);
+  });
+
+  test.each([
+    ['a status', completeMarkup, 'status', 'completed'],
+    ['a custom value', setTrade, 'custom.trade', 'Paint'],
+  ])('%s', async (description, edit, field, expectedValue) => {
+    await edit();
+
+    await receiveColleagueMarkup();
+
+    expect(
+      await device.withDocument('Plan', id =>
+        selectFieldValue(device.getState(), id, getMarkupId(id), field),
+      ),
+    ).toBe(expectedValue);
   });
 
   test('a page edit', async () => {
