@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_PROJECT_MEMBERS = 500;
+export const MAX_FILE_PAGES = 5000;
 export const MAX_SESSION_FILES = 50;
 export const MAX_SESSION_ATTENDEES = 500;
 export const MAX_SESSION_DAYS = 366;
@@ -15,7 +16,7 @@ const fileReference = {projectId: idSchema, fileId: idSchema};
 const checkoutReference = {...fileReference, checkoutId: idSchema};
 const fileContent = {
   mediaId: idSchema,
-  pageIds: z.array(idSchema).min(1).max(5000),
+  pageIds: z.array(idSchema).min(1).max(MAX_FILE_PAGES),
 };
 const lastPunchNumber = z.int().min(0).max(1_000_000);
 

@@ -1,4 +1,4 @@
-import {MAX_PROJECT_MEMBERS} from 'shared/commandSchemas';
+import {MAX_FILE_PAGES, MAX_PROJECT_MEMBERS} from 'shared/commandSchemas';
 import {formatCount} from './format';
 import {pdfErrors} from './pdf';
 
@@ -148,6 +148,7 @@ export const projectErrors = {
   noVerifiedAccount:
     'No Keelmark account has verified that address. Ask them to sign up and open their verification email.',
   tooManyMembers: `A project can have up to ${MAX_PROJECT_MEMBERS} members.`,
+  tooManyPages: `A project file can have up to ${formatCount(MAX_FILE_PAGES, 'page')}.`,
   quotaExceeded: 'Your cloud storage is full.',
   mediaNotConfigured:
     'The server has no file storage set up. Tell your administrator.',

@@ -22,6 +22,10 @@ function getProjectReadOnlyReason(document) {
       ? null
       : accessText.checkoutStates[checkout.state];
   }
+  // Without the PDF, refused markups could not be kept in a conflict copy.
+  if (session?.isActive && document.filePath === null) {
+    return accessText.downloading;
+  }
   if (session?.isActive) {
     return session.permissions.markup ? null : accessText.markupNotPermitted;
   }

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {selectDocumentAccess} from 'store/documents/access';
 import {selectDocuments} from 'store/documents/selectors';
+import {updateDocument} from 'store/documents/thunks';
 import {attachItems} from 'store/media/attachments';
 import {selectAllMedia} from 'store/media/selectors';
 import {setKeptOffline} from 'store/projects/keptDirectories';
@@ -251,4 +252,13 @@ test('a punch number is not reused by the next holder after its markup was delet
   const markup = await member.addMarkup(file.fileId, punchItem);
 
   expect(markup.properties.punchNumber).toBe(2);
+});
+
+test('a PDF of 5,001 pages stays a local document, with the reason', async () => {
+  const {fileId} = await addProjectFile(admin, project, {
+    prepare: id => admin.dispatch(updateDocument(id, {pageCount: 5001})),
+  });
+
+  expect(admin.getDocument(fileId).remote).toBeNull();
+  expect(admin.getState().notices.latest.text).toContain('up to 5,000 pages');
 });

@@ -2,6 +2,7 @@ import {projectErrors, projectsText} from 'localization/projects';
 import {describeError} from 'localization/errors';
 import {AppError} from 'services/errors';
 import {getRecordMediaId} from 'services/projects/cloudRecords';
+import {MAX_FILE_PAGES} from 'shared/commandSchemas';
 import {callServer} from 'store/cloud/callServer';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
@@ -32,7 +33,11 @@ import {
 import {runCheckoutCommand} from './runCheckoutCommand';
 import {sendPendingRecords} from './sendRecords';
 
-const PERMANENT_UPLOAD_ERRORS = ['quotaExceeded', 'fileTooLarge'];
+const PERMANENT_UPLOAD_ERRORS = [
+  'quotaExceeded',
+  'fileTooLarge',
+  'tooManyPages',
+];
 const CHECKOUT_REFUSALS = ['fileCheckedOut', 'fileInSession'];
 const ADD_REFUSALS = [...PERMANENT_UPLOAD_ERRORS, 'notMember', 'fileExists'];
 
@@ -40,6 +45,12 @@ const ADD_REFUSALS = [...PERMANENT_UPLOAD_ERRORS, 'notMember', 'fileExists'];
 export const uploadContent =
   (documentId, mediaId) => async (dispatch, getState) => {
     const document = selectDocument(getState(), documentId);
+    if (document.pageCount > MAX_FILE_PAGES) {
+      throw new AppError(
+        'tooManyPages',
+        `pageCount ${document.pageCount} exceeds ${MAX_FILE_PAGES}`,
+      );
+    }
     const isUploadNeeded = !document.remote || hasEditedPdf(document);
     if (isUploadNeeded) {
       await dispatch(

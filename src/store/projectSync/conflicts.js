@@ -5,7 +5,6 @@ import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {noticePosted} from 'store/notices/slice';
-import {selectIsAwaitingPdf} from 'store/pdf/source';
 import {saveUnsavedRecords} from 'store/records/saveRecords';
 import {discardPendingRecords} from './receiveRecords';
 import {refreshDocument} from './refreshDocument';
@@ -45,9 +44,6 @@ export const beginRollback = (documentId, reason) =>
 
 /** Makes the conflict copy, unless there is no unsent work or the session forbids saving. */
 const keepUnsentWork = documentId => async (dispatch, getState) => {
-  if (selectIsAwaitingPdf(getState(), documentId)) {
-    await dispatch(refreshDocument(documentId));
-  }
   await dispatch(saveUnsavedRecords());
   const document = selectDocument(getState(), documentId);
   const {conflictCopyId: id} = document.remote.checkout;

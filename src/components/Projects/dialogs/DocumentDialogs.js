@@ -1,10 +1,13 @@
 import {useDispatch, useSelector} from 'react-redux';
 import ConfirmDialog from 'common/ConfirmDialog';
+import PasswordDialog from 'common/PasswordDialog';
 import {commonText} from 'localization/common';
 import {describeError} from 'localization/errors';
 import {projectErrors, projectsText} from 'localization/projects';
 import {deleteDocument} from 'store/documents/organize';
 import {selectIsOnline} from 'store/network/slice';
+import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
+import {downloadFile} from 'store/projectSync/downloadFile';
 import {hasEditedPdf} from 'store/projectSync/remote';
 import {syncDocument} from 'store/projectSync/syncDocument';
 import {
@@ -85,13 +88,25 @@ export function RemoveDownloadDialog({entry, onClose}) {
 }
 
 export function SyncErrorDialog({entry, onClose}) {
+  const dispatch = useDispatch();
+  const {projectId, fileId, errorCode} = entry.remote;
+
+  if (PASSWORD_ERROR_CODES.includes(errorCode)) {
+    return (
+      <PasswordDialog
+        name={entry.name}
+        errorMessages={projectErrors}
+        onSubmit={password =>
+          dispatch(downloadFile({projectId, fileId, password}))
+        }
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <ProjectConfirmDialog
       title={projectsText.syncErrorTitle(entry.name)}
-      message={describeError(
-        {code: entry.remote.errorCode, details: {}},
-        projectErrors,
-      )}
+      message={describeError({code: errorCode, details: {}}, projectErrors)}
       confirmLabel={commonText.retry}
       createThunk={() => syncDocument(entry.id)}
       onClose={onClose}
