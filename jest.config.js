@@ -52,6 +52,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'emulator',
       testMatch: ['**/*.emulator.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupEmulator.js'],
     },
   ],
 };

@@ -36,10 +36,9 @@ async function startSessionWithGuest(
   );
   const sessionId = await submitSessionSetup(page);
   await enterSessionId(guest.page, sessionId.replaceAll(' ', '-'));
-  await Promise.all([
-    openStartedSession(page),
-    confirmJoin(guest.page, 'Level 1 review'),
-  ]);
+  // In sequence: the emulator can lose a write that commits while a listener starts.
+  await confirmJoin(guest.page, 'Level 1 review');
+  await openStartedSession(page);
   return guest.page;
 }
 

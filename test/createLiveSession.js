@@ -40,8 +40,8 @@ export async function createLiveSession(host, settings) {
 
 /** Does what the screens do from Join Session to the Viewer. */
 export async function enterLiveSession(device, {sessionId, fileId}) {
-  device.startWatchers();
   await device.dispatch(joinSession(sessionId));
+  device.startWatchers();
   await device.dispatch(prepareSessionDocument(sessionId, {fileId}));
   await device.dispatch(loadDocument(fileId));
   await device.dispatch(openViewer(fileId));

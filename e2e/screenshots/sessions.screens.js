@@ -46,10 +46,9 @@ test('sessions', async ({page, account, openDevice, capture}) => {
   await enterSessionId(guest.page, sessionId);
   await expect(guest.page.getByText(SESSION_NAME)).toBeVisible();
   await capture('session-join', guest.page);
-  await Promise.all([
-    openStartedSession(page),
-    confirmJoin(guest.page, SESSION_NAME),
-  ]);
+  // In sequence: the emulator can lose a write that commits while a listener starts.
+  await confirmJoin(guest.page, SESSION_NAME);
+  await openStartedSession(page);
 
   await chooseTool(guest.page, 'Arrow');
   await dragOnSheet(guest.page, [

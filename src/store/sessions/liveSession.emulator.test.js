@@ -38,9 +38,8 @@ beforeEach(async () => {
     createCloudDevice({displayName: 'Architect'}),
   ]);
   session = await createLiveSession(host);
-  await Promise.all(
-    [host, guest].map(device => enterLiveSession(device, session)),
-  );
+  await enterLiveSession(guest, session);
+  await enterLiveSession(host, session);
 });
 
 afterEach(closeCloudDevices);
