@@ -4,7 +4,5 @@ export const STORAGE_PROVIDERS = [...OAUTH_PROVIDERS, 'webdav'];
 /** Info.plist and AndroidManifest.xml register this URL's scheme. */
 export const APP_REDIRECT_URL = 'keelmark://oauth';
 
-/** The largest PDF that the app imports. */
-export const MAX_SYNC_BYTES = 300 * 1000 * 1000;
 export const MAX_DIRECTORY_ENTRIES = 20_000;
 export const MAX_CONNECTIONS = 20;

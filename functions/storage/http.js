@@ -1,8 +1,6 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {
-  MAX_DIRECTORY_ENTRIES,
-  MAX_SYNC_BYTES,
-} from '../shared/storageProviders.js';
+import {MAX_PDF_BYTES} from '../shared/pdfLimits.js';
+import {MAX_DIRECTORY_ENTRIES} from '../shared/storageProviders.js';
 import {StorageError} from './StorageError.js';
 
 export const CHUNK_BYTES = 8 * 1024 * 1024;
@@ -48,7 +46,7 @@ export function sendRequest(url, {timeoutMs = REQUEST_TIMEOUT_MS, ...options}) {
   );
 }
 
-export function assertTransferSize(sizeBytes, maxBytes = MAX_SYNC_BYTES) {
+export function assertTransferSize(sizeBytes, maxBytes = MAX_PDF_BYTES) {
   if (sizeBytes > maxBytes) {
     throw new StorageError(
       'fileTooLarge',

@@ -1,7 +1,7 @@
+import {MAX_PDF_BYTES} from 'shared/pdfLimits';
 import {selectStructure} from 'store/records/selectors';
 import {createPdfTestStore} from '../../../test/pdfWorker/createPdfTestStore';
 import {createTextPdf, protectPdf} from '../../../test/pdfWorker/createTextPdf';
-import {MAX_PDF_BYTES} from '../pdf/analyzePdfFile';
 import {removeOrphanFiles} from '../pdf/watchPdfFiles';
 import {importPdf} from './importPdf';
 import {selectDocuments} from './selectors';

@@ -1,4 +1,5 @@
 import {AppError, throwIfAborted} from 'services/errors';
+import {MAX_PDF_BYTES} from 'shared/pdfLimits';
 import {restoreRecords} from 'store/export/restoreRecords';
 import {
   createDocumentPath,
@@ -6,8 +7,6 @@ import {
   removeFiles,
   writeRevision,
 } from './revisions';
-
-export const MAX_PDF_BYTES = 300 * 1000 * 1000;
 
 /** Reads the structure, after moving Keelmark's own annotations out of the file and into records. */
 const readContent =

@@ -1,11 +1,11 @@
 import {AppError} from 'services/errors';
-import {MAX_SYNC_BYTES} from 'shared/storageProviders';
+import {MAX_PDF_BYTES} from 'shared/pdfLimits';
 
 export function assertSyncableSize(sizeBytes) {
-  if (sizeBytes > MAX_SYNC_BYTES) {
+  if (sizeBytes > MAX_PDF_BYTES) {
     throw new AppError(
       'fileTooLarge',
-      `sizeBytes ${sizeBytes} exceeds ${MAX_SYNC_BYTES}`,
+      `sizeBytes ${sizeBytes} exceeds ${MAX_PDF_BYTES}`,
     );
   }
 }
