@@ -212,6 +212,31 @@ test('a guest adds a local PDF with its markups, and keeps the original', async 
   expect(guest.getDocument(document.id).remote).toBeNull();
 });
 
+test('adding a local PDF again after a lost response adds it once', async () => {
+  const {id} = await guest.importBytes(await createTextPdf(['Detail']));
+  const getSession = () => selectSession(guest.getState(), session.sessionId);
+  const sendRequest = global.fetch;
+  const fetchSpy = jest
+    .spyOn(global, 'fetch')
+    .mockImplementation(async (url, options) => {
+      const response = await sendRequest(url, options);
+      return String(options.body).includes('addSessionFile')
+        ? Promise.reject(new TypeError('The response was lost'))
+        : response;
+    });
+  await Promise.allSettled([
+    guest.dispatch(addDocumentToSession(getSession(), id)),
+  ]);
+  fetchSpy.mockRestore();
+
+  await guest.dispatch(addDocumentToSession(getSession(), id));
+
+  const {fileCount} = await guest.runCommand('previewSession', {
+    sessionId: session.sessionId,
+  });
+  expect(fileCount).toBe(2);
+});
+
 test('a chat message counts as unread for the others only', async () => {
   guest.dispatch(changeChatDraft(session.sessionId, 'Look at grid C'));
 

@@ -1,4 +1,3 @@
-import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {runCommand} from 'store/cloud/callServer';
 import {duplicateDocument} from 'store/documents/duplicateDocument';
@@ -122,18 +121,23 @@ export const prepareSessionDocument =
 /** Shares a copy, because an attendee can lose access to a session's files. Its markups come along if the user may mark up. */
 const addLocalDocumentToSession =
   (session, documentId) => async (dispatch, getState) => {
-    const {name} = selectDocument(getState(), documentId);
+    const {name, updatedAt} = selectDocument(getState(), documentId);
+    // The same id on a retry, so that a lost response does not add the PDF twice.
+    const fileId = `${session.id}-${documentId}-${updatedAt}`;
+    if (isProjectDocument(selectDocument(getState(), fileId))) {
+      return;
+    }
     const copy = await dispatch(
       duplicateDocument(documentId, {
+        id: fileId,
         name,
         includesRecords: session.permissions.markup,
       }),
     );
-    const fileId = copy.id;
     try {
       const content = await dispatch(
         withLoadedDocument(fileId, () =>
-          dispatch(uploadContent(fileId, createId())),
+          dispatch(uploadContent(fileId, fileId)),
         ),
       );
       await dispatch(
