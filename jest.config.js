@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // These packages publish only ES modules or untranspiled React Native source.
 const TRANSPILED_PACKAGES = [
   '@react-native',
@@ -39,6 +41,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // With one worker, Jest would run all files in the main process, whose memory only grows.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 60_000,
   projects: [
     {

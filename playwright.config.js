@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const {defineConfig} = require('@playwright/test');
 const {getBackendPorts, HOST} = require('./dev/backend/ports');
 const {launchOptions, WINDOW_SIZES} = require('./e2e/support/browser');
@@ -20,7 +21,7 @@ module.exports = defineConfig({
   outputDir: 'build/e2e',
   reporter: 'list',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 120_000,
   expect: {timeout: 20_000},
   use: {

@@ -1,9 +1,10 @@
+import {onLog} from 'firebase/app';
 import {createId} from 'services/createId';
 import {waitForDelay} from 'services/waitForDelay';
 import {startAccountWatchers} from 'store/account/lifecycle';
 import {runCommand} from 'store/cloud/callServer';
 import {selectDocument} from 'store/documents/selectors';
-import {connectivityChanged} from 'store/network/slice';
+import {connectivityChanged, selectIsOnline} from 'store/network/slice';
 import {addDocumentToProject, waitUntilSynced} from 'store/projectSync/thunks';
 import {selectMarkups, selectPages} from 'store/records/selectors';
 import {addMarkups, withLoadedDocument} from 'store/records/thunks';
@@ -18,6 +19,20 @@ import {createTextPdf} from './pdfWorker/createTextPdf';
 const WAIT_TIMEOUT_MS = 40_000;
 
 const openDevices = [];
+
+/** After the emulator corrupts a stream (see setupEmulator.js), the SDK would wait a minute to reconnect. */
+function reconnectAfterCorruption({message}) {
+  if (message.includes('Received message larger than max')) {
+    for (const device of openDevices.filter(({getState}) =>
+      selectIsOnline(getState()),
+    )) {
+      device.setOnline(false);
+      device.setOnline(true);
+    }
+  }
+}
+
+onLog(reconnectAfterCorruption, {level: 'error'});
 
 /** Resolves when `isMet()` is truthy. */
 export async function waitUntil(isMet) {
