@@ -185,3 +185,16 @@ test('each account sees only its own work, which outlasts signing out', async ({
   await submitSignIn(page, account);
   await expect(getEntry(page, 'Punch walks')).toBeVisible();
 });
+
+test('a search of the licences leads to a font’s full text', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await openSection(page, 'Account');
+  await page.getByRole('button', {name: 'Open-source licences'}).click();
+  await page.getByRole('searchbox').fill('Thai OFL');
+  await page.getByRole('button', {name: 'noto-sans-thai'}).click();
+
+  await expect(page.getByRole('dialog')).toContainText('SIL OPEN FONT LICENSE');
+});

@@ -27,6 +27,10 @@ jest.mock('store/cloud/callServer', () => ({
 jest.mock('firebase/functions', () => ({
   httpsCallable: () => () => new Promise(() => {}),
 }));
+// Jest cannot run `import()`.
+jest.mock('services/loadLicenses', () => ({
+  loadLicenses: async () => require('../src/generated/licenses.json'),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -142,6 +146,8 @@ describe('shows without a warning', () => {
       ['Connect WebDAV', 'Server address'],
       ['Cancel', 'Account'],
       ['Account', 'Sign out'],
+      ['Open-source licences', 'PDFium'],
+      ['PDFium', /^Copyright 2014 PDFium/],
     ]);
   });
 

@@ -40,6 +40,23 @@ test('account', async ({page, account, capture}) => {
   await capture('account-offline-sign-out');
 });
 
+test('licences', async ({page, account, capture}) => {
+  await signIn(page, account);
+  await openSection(page, 'Account');
+  await page.getByRole('button', {name: 'Open-source licences'}).click();
+  await expect(page.getByRole('button', {name: 'Poppins'})).toBeVisible();
+  await capture('licenses');
+
+  await page.getByRole('button', {name: /^PDFium/}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('licenses-text');
+  await page.getByRole('button', {name: 'Close'}).click();
+
+  await page.getByRole('searchbox').fill('no such package');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await capture('licenses-no-match');
+});
+
 test('data from a newer version', async ({page, capture}) => {
   await page.goto('/');
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();

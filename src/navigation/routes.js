@@ -10,6 +10,7 @@ export const ROUTES = {
   tools: 'Tools',
   connections: 'Connections',
   account: 'Account',
+  licenses: 'Licenses',
   viewer: 'Viewer',
   mediaViewer: 'MediaViewer',
 };

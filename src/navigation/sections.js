@@ -5,6 +5,7 @@ import Plug from 'lucide-react-native/icons/plug';
 import Users from 'lucide-react-native/icons/users-round';
 import Connections from 'components/Connections';
 import Documents from 'components/Documents';
+import Licenses from 'components/Licenses';
 import MediaDocumentScreen from 'components/Media/MediaDocumentScreen';
 import Projects from 'components/Projects';
 import ProjectBrowser from 'components/Projects/ProjectBrowser';
@@ -57,6 +58,7 @@ export const DETAIL_SCREENS = [
     section: ROUTES.sessions,
   },
   {name: ROUTES.project, component: ProjectBrowser, section: ROUTES.projects},
+  {name: ROUTES.licenses, component: Licenses, section: ROUTES.account},
   // A swipe from the edge draws or pans.
   {name: ROUTES.viewer, component: Viewer, options: {gestureEnabled: false}},
   {

@@ -5,6 +5,7 @@ import {useLayout} from 'hooks/useLayout';
 import {accountText} from 'localization/account';
 import {selectUser} from 'store/account/selectors';
 import {spacing} from 'theme';
+import AboutCard from './AboutCard';
 import DeleteAccountCard from './DeleteAccountCard';
 import DeviceCard from './DeviceCard';
 import ProfileCard from './ProfileCard';
@@ -25,6 +26,7 @@ export default function Account() {
         <View style={[styles.stack, isLandscape && styles.sideColumn]}>
           {!user.isEmailVerified && <VerificationCard email={user.email} />}
           <DeviceCard />
+          <AboutCard />
           <DeleteAccountCard />
         </View>
       </View>
