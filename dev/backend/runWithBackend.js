@@ -7,6 +7,7 @@ const {getBackendPorts} = require('./ports');
 const {startEmulators} = require('./startEmulators');
 
 const SECRETS_PATH = path.join(__dirname, '../../functions/.secret.local');
+const PARAMETERS_PATH = path.join(__dirname, '../../functions/.env.local');
 
 /** The emulator asks Google's Secret Manager for every secret that this file lacks. */
 function writeLocalSecrets(servers) {
@@ -14,6 +15,11 @@ function writeLocalSecrets(servers) {
     .flatMap(server => Object.entries(server.secrets ?? {}))
     .map(([name, value]) => `${name}="${value}"\n`);
   fs.writeFileSync(SECRETS_PATH, lines.join(''));
+}
+
+/** The emulator prompts for every parameter that this file lacks, even one with a default. */
+function writeLocalParameters() {
+  fs.writeFileSync(PARAMETERS_PATH, 'COMMAND_MIN_INSTANCES=0\n');
 }
 
 function waitForStopSignal() {
@@ -41,6 +47,7 @@ async function runWithBackend({dataDirectory, keepsData}, task) {
     ...servers.map(server => server.environment),
   );
   writeLocalSecrets(servers);
+  writeLocalParameters();
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators({
     ports,

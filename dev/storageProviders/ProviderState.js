@@ -29,6 +29,12 @@ class ProviderState {
     return grant?.kind === kind ? grant : undefined;
   }
 
+  hasGrant(drive, kind) {
+    return [...this.grants.values()].some(
+      grant => grant.drive === drive && grant.kind === kind,
+    );
+  }
+
   removeGrants(drive, kind) {
     for (const [key, grant] of this.grants) {
       if (grant.drive === drive && grant.kind === kind) {

@@ -1,6 +1,7 @@
 // Lets a test or a person act as the colleague at the desktop, below /control/PROVIDER/LOGIN:
 //   GET, PUT, DELETE /files/PATH   reads, writes or deletes a file
-//   POST /faults                   {isFull, rateLimitedCount, password, expiresTokens, revokesGrant}
+//   POST /faults                   {isFull, rateLimitedCount, password, expiresTokens, revokesGrant, revocationFault}
+//   GET /grant                     returns whether the app holds a refresh token
 //   DELETE /requests               returns the API requests since the last call
 const {splitPath} = require('./webdav');
 
@@ -42,6 +43,8 @@ function handleControlRequest(request, {state}) {
       return handleFileRequest(request, drive, segments);
     case 'faults':
       return applyFaults(request, drive, state);
+    case 'grant':
+      return {json: state.hasGrant(drive, 'refresh')};
     case 'requests':
       return {json: drive.requests.splice(0)};
     default:

@@ -27,6 +27,7 @@ function createRemoteAccount(provider, origin = getBackendOrigin()) {
     writeFile: (path, bytes) => sendControl('PUT', `files/${path}`, bytes),
     removeFile: path => sendControl('DELETE', `files/${path}`),
     setFaults: faults => sendControl('POST', 'faults', JSON.stringify(faults)),
+    hasGrant: async () => (await sendControl('GET', 'grant')).json(),
     takeRequests: async () => (await sendControl('DELETE', 'requests')).json(),
     listNames: async path => (await sendControl('GET', `files/${path}`)).json(),
 

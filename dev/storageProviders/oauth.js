@@ -3,6 +3,7 @@ const {accounts} = require('../backend/testAccounts.json');
 const CLIENT = {id: 'development-client', secret: 'development-secret'};
 const DEFAULT_LOGIN = accounts[0].email;
 const ACCESS_TOKEN_SECONDS = 3600;
+const INVALID_CLIENT = {status: 400, json: {error: 'invalid_client'}};
 const PROVIDER_NAMES = {dropbox: 'Dropbox', box: 'Box', sharefile: 'ShareFile'};
 const SHAREFILE_ACCOUNT = {
   subdomain: 'builder',
@@ -64,11 +65,17 @@ function handleAuthorization(request, {provider, state, redirectUri}) {
     : {status: 302, headers: {Location: callbackUrl}};
 }
 
+const parseForm = request =>
+  Object.fromEntries(new URLSearchParams(request.body.toString()));
+
+const isKnownClient = form =>
+  form.client_id === CLIENT.id && form.client_secret === CLIENT.secret;
+
 /** Dropbox's refresh token is reusable. The others' is replaced at each use. */
 function handleTokenRequest(request, {provider, state}) {
-  const form = Object.fromEntries(new URLSearchParams(request.body.toString()));
-  if (form.client_id !== CLIENT.id || form.client_secret !== CLIENT.secret) {
-    return {status: 400, json: {error: 'invalid_client'}};
+  const form = parseForm(request);
+  if (!isKnownClient(form)) {
+    return INVALID_CLIENT;
   }
   const isRefresh = form.grant_type === 'refresh_token';
   const key = isRefresh ? form.refresh_token : form.code;
@@ -104,10 +111,43 @@ function findAuthorizedDrive(request, {provider, state}) {
   return isValid ? grant.drive : undefined;
 }
 
+/** A drive's `revocationFault` is 'unavailable' for status 503, or 'unresponsive' for no response. */
+function revokeTokens(drive, state) {
+  if (drive.revocationFault === 'unresponsive') {
+    return new Promise(() => {});
+  }
+  if (drive.revocationFault === 'unavailable') {
+    return {status: 503, headers: {'Retry-After': '0'}, json: {}};
+  }
+  state.removeGrants(drive, 'access');
+  state.removeGrants(drive, 'refresh');
+  return {json: null};
+}
+
+function handleDropboxRevocation(request, context) {
+  const drive = findAuthorizedDrive(request, context);
+  return drive
+    ? revokeTokens(drive, context.state)
+    : {status: 401, json: {error_summary: 'invalid_access_token/'}};
+}
+
+function handleBoxRevocation(request, {state}) {
+  const form = parseForm(request);
+  if (!isKnownClient(form)) {
+    return INVALID_CLIENT;
+  }
+  const grant =
+    state.findGrant('refresh', form.token) ??
+    state.findGrant('access', form.token);
+  return grant ? revokeTokens(grant.drive, state) : {json: null};
+}
+
 module.exports = {
   CLIENT,
   DEFAULT_LOGIN,
   findAuthorizedDrive,
   handleAuthorization,
+  handleBoxRevocation,
+  handleDropboxRevocation,
   handleTokenRequest,
 };

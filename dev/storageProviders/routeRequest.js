@@ -63,6 +63,12 @@ function chooseHandler(section, path) {
   if (/\/oauth2?\/token$/.test(path)) {
     return oauth.handleTokenRequest;
   }
+  if (section === 'dropbox' && path === '/2/auth/token/revoke') {
+    return oauth.handleDropboxRevocation;
+  }
+  if (section === 'box' && path === '/oauth2/revoke') {
+    return oauth.handleBoxRevocation;
+  }
   return path === '/upload-streaming.aspx'
     ? handleSharefileChunk
     : handleApiRequest;

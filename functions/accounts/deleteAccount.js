@@ -4,8 +4,7 @@ import {listOwnedMediaIds} from '../media/manifests.js';
 import {deleteMedia} from '../media/mediaObjects.js';
 import {revokeProjectAccess} from '../projects/revokeProjectAccess.js';
 import {deleteAttendee} from '../sessions/sessionDocuments.js';
-
-const PRIVATE_COLLECTIONS = ['connections', 'credentials', 'oauthStates'];
+import {removeAllConnections} from '../storage/connections.js';
 
 async function deleteProject(projectReference) {
   const firestore = getFirestore();
@@ -58,15 +57,8 @@ async function leaveSessions(userId) {
 
 async function deletePrivateData(userId) {
   const firestore = getFirestore();
-  for (const collectionName of PRIVATE_COLLECTIONS) {
-    const {docs} = await firestore
-      .collection(collectionName)
-      .where('userId', '==', userId)
-      .get();
-    await Promise.all(
-      docs.map(document => firestore.recursiveDelete(document.ref)),
-    );
-  }
+  await removeAllConnections(userId);
+  await firestore.doc(`oauthStates/${userId}`).delete();
   // deleteMedia keeps every object that a project still uses.
   for (const mediaId of await listOwnedMediaIds(userId)) {
     await deleteMedia(mediaId, userId);

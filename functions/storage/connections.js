@@ -1,5 +1,7 @@
 import {getFirestore} from 'firebase-admin/firestore';
+import {warn} from 'firebase-functions/logger';
 import {createHash} from 'node:crypto';
+import {setTimeout as delay} from 'node:timers/promises';
 import {createRefusal} from '../commands/refusal.js';
 import {MAX_CONNECTIONS} from '../shared/storageProviders.js';
 import {
@@ -9,6 +11,8 @@ import {
   readCredential,
 } from './credentials.js';
 import {describeProviders} from './providers.js';
+
+const REVOCATION_TIMEOUT_MS = 5000;
 
 const getConnectionReference = connectionId =>
   getFirestore().doc(`connections/${connectionId}`);
@@ -63,15 +67,43 @@ export async function listConnections(args, {userId}) {
   };
 }
 
+async function revokeGrant(snapshot) {
+  const {client, revokeGrant: revokeAtProvider} =
+    describeProviders()[snapshot.get('provider')];
+  await revokeAtProvider?.({
+    client,
+    credential: await readCredential(snapshot.id),
+  });
+}
+
+async function rejectAfterTimeout() {
+  await delay(REVOCATION_TIMEOUT_MS, undefined, {ref: false});
+  throw new Error(`No response within ${REVOCATION_TIMEOUT_MS} ms`);
+}
+
+/** A failed revocation is only logged, so that a provider's outage cannot prevent the deletion. */
+async function deleteConnection(snapshot) {
+  await Promise.race([revokeGrant(snapshot), rejectAfterTimeout()]).catch(
+    error =>
+      warn(`Connection ${snapshot.id} was not revoked: ${error.message}`),
+  );
+  await getFirestore()
+    .batch()
+    .delete(snapshot.ref)
+    .delete(getCredentialReference(snapshot.id))
+    .commit();
+}
+
 export async function removeConnection({connectionId}, {userId}) {
-  const reference = getConnectionReference(connectionId);
-  if ((await reference.get()).get('userId') === userId) {
-    await getFirestore()
-      .batch()
-      .delete(reference)
-      .delete(getCredentialReference(connectionId))
-      .commit();
+  const snapshot = await getConnectionReference(connectionId).get();
+  if (snapshot.get('userId') === userId) {
+    await deleteConnection(snapshot);
   }
+}
+
+export async function removeAllConnections(userId) {
+  const {docs} = await queryConnections(userId).get();
+  await Promise.all(docs.map(deleteConnection));
 }
 
 /** Runs `task` with the adapter of the caller's connection, and records an expired grant. */

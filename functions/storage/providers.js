@@ -5,6 +5,7 @@ import {
   parseSharefileAccount,
 } from './adapters/sharefile.js';
 import {createWebdavAdapter} from './adapters/webdav.js';
+import {revokeBoxGrant, revokeDropboxGrant} from './revocation.js';
 
 export const OAUTH_SECRETS = [
   'BOX_CLIENT_SECRET',
@@ -17,6 +18,7 @@ const splitList = (text = '') => text.split(/[\s,]+/).filter(Boolean);
 /**
  * Describes each provider from the function's environment; no address comes from a request.
  * `parseAccount(query)` returns the account's own URLs from the query of the OAuth redirect.
+ * `revokeGrant({client, credential})` is absent where the provider has no endpoint for that.
  * docs/storage-sync.md describes the adapter that `createAdapter` returns.
  */
 export function describeProviders(environment = process.env) {
@@ -61,6 +63,8 @@ export function describeProviders(environment = process.env) {
       }),
       createAdapter: access =>
         createDropboxAdapter({...access, settings: dropboxSettings}),
+      revokeGrant: grant =>
+        revokeDropboxGrant({...grant, apiUrl: dropboxSettings.apiUrl}),
     },
     box: {
       ...describeClient('BOX'),
@@ -70,6 +74,8 @@ export function describeProviders(environment = process.env) {
       parseAccount: () => ({tokenUrl: `${boxSettings.apiUrl}/oauth2/token`}),
       createAdapter: access =>
         createBoxAdapter({...access, settings: boxSettings}),
+      revokeGrant: grant =>
+        revokeBoxGrant({...grant, apiUrl: boxSettings.apiUrl}),
     },
     sharefile: {
       ...describeClient('SHAREFILE'),

@@ -1,5 +1,4 @@
 import {getFirestore} from 'firebase-admin/firestore';
-import {callFunction} from 'services/firebase/callFunction';
 import {
   storeServerConnection,
   updateConnection,
@@ -12,6 +11,11 @@ import {getAdminApp} from '../../dev/backend/createAccount';
 import {createRemoteAccount} from '../../dev/storageProviders/createRemoteAccount';
 import {createFirebaseClient} from '../../test/createFirebaseClient';
 import {createTestStore} from '../../test/createTestStore';
+import {
+  authorizeRemote,
+  connectRemote,
+  runStorageCommand,
+} from '../../test/storageSync/storageCommands';
 
 let owner;
 let outsider;
@@ -26,7 +30,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all([owner.close(), outsider.close()]));
 
 const runCommand = (command, args, client = owner) =>
-  callFunction(client.firebase, 'syncStorage', {command, args});
+  runStorageCommand(client, command, args);
 
 const listRoot = ({id}, client) =>
   runCommand(
@@ -38,23 +42,9 @@ const listRoot = ({id}, client) =>
 const readCredential = async ({id}) =>
   (await getFirestore(getAdminApp()).doc(`credentials/${id}`).get()).data();
 
-/** Follows the browser's redirects, and resolves the parameters with which the app is opened. */
-async function authorize(remote, decision) {
-  const {authorizationUrl} = await runCommand('startConnection', {
-    provider: remote.provider,
-  });
-  const callbackUrl = await remote.submitConsent(authorizationUrl, decision);
-  const response = await fetch(callbackUrl, {redirect: 'manual'});
-  const appUrl = new URL(response.headers.get('Location'));
-  return Object.fromEntries(appUrl.searchParams);
-}
-
-async function connect(remote) {
-  const {connection} = await (remote.provider === 'webdav'
-    ? runCommand('connectWebdav', remote.webdavLogin)
-    : runCommand('completeConnection', await authorize(remote)));
-  return connection;
-}
+const authorize = (remote, decision) =>
+  authorizeRemote(owner, remote, decision);
+const connect = remote => connectRemote(owner, remote);
 
 test.each(['dropbox', 'box', 'sharefile'])(
   '%s keeps working after its access token has expired twice',
