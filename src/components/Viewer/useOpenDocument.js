@@ -6,6 +6,7 @@ import {closePdf, openPdf} from 'store/pdf/thunks';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {viewerClosed} from 'store/viewer/slice';
 import {openViewer} from 'store/viewer/thunks';
+import {getScreenPixels} from './getScreenPixels';
 
 const OPENING = {status: 'opening'};
 
@@ -17,7 +18,7 @@ export function useOpenDocument(documentId) {
 
   useEffect(() => {
     let isActive = true;
-    dispatch(prefetchOpeningPage(documentId)).catch(error =>
+    dispatch(prefetchOpeningPage(documentId, getScreenPixels())).catch(error =>
       dispatch(reportBackgroundError(error)),
     );
     const loading = dispatch(loadDocument(documentId));

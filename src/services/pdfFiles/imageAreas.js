@@ -1,7 +1,10 @@
 // An area is a rectangle of whole pixels in a page that is scaled to pageWidth x pageHeight pixels.
+import {clampValue} from 'markup/geometry/clampValue';
 import {getDisplaySize} from 'markup/pageSpace';
 
-export const PAGE_IMAGE_PIXELS = 2048;
+// Fewer pixels make a sheet's small text illegible; the widest tablet screens have 2,960.
+const MIN_PAGE_IMAGE_PIXELS = 2048;
+const MAX_PAGE_IMAGE_PIXELS = 3000;
 export const THUMBNAIL_PIXELS = 480;
 
 /** Returns the area of `region` (display space) at `scale` pixels per point, or null if it is off the page. */
@@ -22,6 +25,24 @@ export function calculatePageArea(page, longSidePixels) {
   const {width, height} = getDisplaySize(page);
   const scale = longSidePixels / Math.max(width, height);
   return calculateRegionArea(page, [0, 0, width, height], scale);
+}
+
+/** Returns the area of a whole page that needs no second rendering when fitted to the screen, in either orientation. */
+export function calculateScreenArea(page, screenPixels) {
+  const sortSides = ({width, height}) => [
+    Math.min(width, height),
+    Math.max(width, height),
+  ];
+  const [pageShortSide, pageLongSide] = sortSides(getDisplaySize(page));
+  const [screenShortSide, screenLongSide] = sortSides(screenPixels);
+  const fittedPixels = Math.min(
+    screenLongSide,
+    (screenShortSide * pageLongSide) / pageShortSide,
+  );
+  return calculatePageArea(
+    page,
+    clampValue(fittedPixels, MIN_PAGE_IMAGE_PIXELS, MAX_PAGE_IMAGE_PIXELS),
+  );
 }
 
 /** Returns the bounds in display space that `area` covers exactly. */

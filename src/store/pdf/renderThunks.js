@@ -1,7 +1,7 @@
 import {
   calculatePageArea,
   calculateRegionArea,
-  PAGE_IMAGE_PIXELS,
+  calculateScreenArea,
   THUMBNAIL_PIXELS,
 } from 'services/pdfFiles/imageAreas';
 import {PRIORITIES} from 'services/pdfWorker/priorities';
@@ -10,17 +10,16 @@ import {selectPages} from 'store/records/selectors';
 import {getPdfSource, reportBackgroundError, runPageTask} from './source';
 
 const renderWholePage =
-  (documentId, pageId, longSidePixels, options) =>
+  (documentId, pageId, calculateArea, options) =>
   (dispatch, getState, {pageFiles}) =>
     dispatch(
-      runPageTask(documentId, pageId, target => {
-        const area = calculatePageArea(target.page, longSidePixels);
-        return pageFiles.getImage(target, area, options);
-      }),
+      runPageTask(documentId, pageId, target =>
+        pageFiles.getImage(target, calculateArea(target.page), options),
+      ),
     );
 
 const prefetchNeighbours =
-  (documentId, pageId) =>
+  (documentId, pageId, calculateArea) =>
   (dispatch, getState, {pdfTasks}) => {
     const pages = selectPages(getState(), documentId);
     const pageIndex = pages.findIndex(page => page.id === pageId);
@@ -30,15 +29,15 @@ const prefetchNeighbours =
       signal: pdfTasks.startTask(`prefetch/${documentId}`),
     };
     for (const {id} of neighbours.filter(Boolean)) {
-      dispatch(
-        renderWholePage(documentId, id, PAGE_IMAGE_PIXELS, options),
-      ).catch(error => dispatch(reportBackgroundError(error)));
+      dispatch(renderWholePage(documentId, id, calculateArea, options)).catch(
+        error => dispatch(reportBackgroundError(error)),
+      );
     }
   };
 
 /** Starts the image of the page that a document opens at, so that it renders while the records load. */
 export const prefetchOpeningPage =
-  documentId =>
+  (documentId, screenPixels) =>
   async (dispatch, getState, {fileSystem, pageFiles, pdfTasks}) => {
     const signal = pdfTasks.startTask(`opening/${documentId}`);
     const {structurePath, lastViewport} = selectDocument(
@@ -57,28 +56,34 @@ export const prefetchOpeningPage =
     const page = pages[pageIndex];
     await pageFiles.getImage(
       {source, page, pageIndex},
-      calculatePageArea(page, PAGE_IMAGE_PIXELS),
+      calculateScreenArea(page, screenPixels),
       {priority: PRIORITIES.visible, signal},
     );
   };
 
-/** Resolves `{uri, pixelWidth, pixelHeight, region}` for a whole page; `region` is in display space. */
+/** Resolves `{uri, pixelWidth, pixelHeight, region}` for a whole page that fits `screenPixels`; `region` is in display space. */
 export const renderPage =
-  (documentId, pageId, {signal} = {}) =>
+  (documentId, pageId, {screenPixels, signal}) =>
   async dispatch => {
+    const calculateArea = page => calculateScreenArea(page, screenPixels);
     const options = {priority: PRIORITIES.visible, signal};
     const image = await dispatch(
-      renderWholePage(documentId, pageId, PAGE_IMAGE_PIXELS, options),
+      renderWholePage(documentId, pageId, calculateArea, options),
     );
-    dispatch(prefetchNeighbours(documentId, pageId));
+    dispatch(prefetchNeighbours(documentId, pageId, calculateArea));
     return image;
   };
 
 export const renderThumbnail = (documentId, pageId, {signal} = {}) =>
-  renderWholePage(documentId, pageId, THUMBNAIL_PIXELS, {
-    priority: PRIORITIES.thumbnail,
-    signal,
-  });
+  renderWholePage(
+    documentId,
+    pageId,
+    page => calculatePageArea(page, THUMBNAIL_PIXELS),
+    {
+      priority: PRIORITIES.thumbnail,
+      signal,
+    },
+  );
 
 /** Resolves the image of `region` at `scale` pixels per point, or null if it is off the page. Cancels the previous call. */
 export const renderRegion =

@@ -14,6 +14,8 @@ import {
 } from './renderThunks';
 import {closePdf, openPdf} from './thunks';
 
+const PAGE_OPTIONS = {screenPixels: {width: 1194, height: 834}};
+
 let app;
 let documentId;
 let pages;
@@ -109,11 +111,11 @@ test('the next page is ready without further work after a page is shown', async 
   const countRenders = pageIndex =>
     request.mock.calls.filter(([, params]) => params.pageIndex === pageIndex)
       .length;
-  await app.store.dispatch(renderPage(documentId, pages[0].id));
+  await app.store.dispatch(renderPage(documentId, pages[0].id, PAGE_OPTIONS));
   await app.services.pdfWorker.request('initialize', {});
   const prefetchCount = countRenders(1);
 
-  await app.store.dispatch(renderPage(documentId, pages[1].id));
+  await app.store.dispatch(renderPage(documentId, pages[1].id, PAGE_OPTIONS));
 
   expect([prefetchCount, countRenders(1)]).toEqual([1, 1]);
 });
@@ -171,7 +173,7 @@ describe('a password-protected PDF', () => {
   test('leaves no image or text on disk after closing', async () => {
     const {fileSystem} = app.services;
     await app.store.dispatch(loadDocumentText(documentId));
-    await app.store.dispatch(renderPage(documentId, pages[1].id));
+    await app.store.dispatch(renderPage(documentId, pages[1].id, PAGE_OPTIONS));
 
     await app.store.dispatch(closePdf(documentId));
 

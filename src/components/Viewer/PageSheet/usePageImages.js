@@ -2,6 +2,7 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {renderPage, renderRegion} from 'store/pdf/renderThunks';
+import {getScreenPixels} from '../getScreenPixels';
 import {alignToPixels, planDetailRequest} from './detailRegion';
 
 const NO_DETAIL = {shown: null, incoming: null};
@@ -34,7 +35,11 @@ export function usePageImages(documentId, camera) {
     () =>
       startRequest(
         dispatch,
-        signal => renderPage(documentId, page.id, {signal}),
+        signal =>
+          renderPage(documentId, page.id, {
+            screenPixels: getScreenPixels(),
+            signal,
+          }),
         setPageImage,
         setError,
       ),
