@@ -5,6 +5,7 @@ import {connectivityChanged} from 'store/network/slice';
 import {createCopyingImageResizer} from '../dev/standIns/createCopyingImageResizer';
 import {createMemoryFileSystem} from '../dev/standIns/createMemoryFileSystem';
 import {createMemoryKeyValueStorage} from '../dev/standIns/createMemoryKeyValueStorage';
+import {createNodeFileTransfer} from '../dev/standIns/createNodeFileTransfer';
 
 export const TEST_USER = {
   id: 'site-lead',
@@ -26,6 +27,7 @@ export async function createTestStore({
 } = {}) {
   const services = createAppServices({
     fileSystem,
+    fileTransfer: createNodeFileTransfer(fileSystem),
     imageResizer: createCopyingImageResizer(fileSystem),
     keyValueStorage: createMemoryKeyValueStorage(),
     crashReporter: {setUser() {}, notify: error => console.error(error)},

@@ -46,7 +46,8 @@ export function createFileSystemStandIn({
     if (await exists(toPath)) {
       throw new AppError('alreadyExists', `toPath ${toPath} already exists`);
     }
-    await byteStore.write(toPath, await readBytes(fromPath));
+    await getSize(fromPath);
+    await byteStore.copy(fromPath, toPath);
   }
 
   async function listDirectory(path) {

@@ -17,6 +17,8 @@ function createMemoryByteStore() {
     write: (path, bytes) => chunksByPath.set(path, [bytes]),
     append: (path, bytes) =>
       chunksByPath.set(path, [...(chunksByPath.get(path) ?? []), bytes]),
+    copy: (fromPath, toPath) =>
+      chunksByPath.set(toPath, chunksByPath.get(fromPath)),
     remove: path => chunksByPath.delete(path),
     listPaths: prefix =>
       [...chunksByPath.keys()].filter(path => path.startsWith(prefix)),

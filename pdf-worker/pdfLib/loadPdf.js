@@ -35,6 +35,7 @@ async function parsePdf(bytes, expectedPageCount) {
 }
 
 async function parseDocument(document, password, host) {
+  await host.extendTimeout(document.bytes.length);
   const {bytes, encryption} = document.isEncrypted
     ? await decryptPdf(document.bytes, password, host)
     : {bytes: document.bytes, encryption: null};

@@ -30,6 +30,7 @@ export async function decryptPdf(encryptedBytes, password, host) {
 /** Resolves `bytes` encrypted with AES-256 and the passwords and permissions in `encryption`. */
 export async function encryptPdf(bytes, encryption, host) {
   const pdfium = await loadPdfium(host);
+  await host.extendTimeout(bytes.length);
   const {userPassword, ownerPassword, permissions} = encryption;
   return withPdfiumDocument(pdfium, bytes, '', document => {
     const isEncrypted = pdfium.EPDF_SetEncryption(

@@ -9,12 +9,22 @@ import {collectRecords} from './collectRecords';
 import {amendmentDataSchema} from './privateDataSchemas';
 import {listOwnDictionaries, removeOwnObjects} from './removeOwnObjects';
 
-async function writeMediaFiles(mediaById, directory, host) {
+/** Returns `writeBytes(path, bytes)`. Bytes that are a range of the source file are copied natively, not sent as base64. */
+function createByteWriter(source, pdf, host) {
+  return (path, bytes) =>
+    !pdf.encryption && bytes.buffer === pdf.bytes.buffer
+      ? host.copyRange(source.path, path, {
+          position: bytes.byteOffset - pdf.bytes.byteOffset,
+          length: bytes.length,
+        })
+      : host.writeFile(path, bytes);
+}
+
+async function writeMediaFiles(mediaById, directory, writeBytes) {
   const files = [];
   for (const {bytes, ...media} of mediaById.values()) {
     const path = `${directory}/media-${files.length}`;
-    await host.checkCancellation();
-    await host.writeFile(path, bytes);
+    await writeBytes(path, bytes);
     files.push({mimeType: null, ...media, path, sizeBytes: bytes.length});
   }
   return files;
@@ -45,11 +55,16 @@ export async function restoreRecords(params, host) {
   const pdf = await loadPdf(source, host);
   const {records, lastPunchNumber, mediaById, removedDictionaries} =
     collectRecords(pdf.pdfDocument, pages);
-  const mediaFiles = await writeMediaFiles(mediaById, mediaDirectory, host);
+  const writeBytes = createByteWriter(source, pdf, host);
+  const mediaFiles = await writeMediaFiles(
+    mediaById,
+    mediaDirectory,
+    writeBytes,
+  );
 
   const originalBytes = getOriginalBytes(pdf, removedDictionaries);
   if (originalBytes) {
-    await host.writeFile(outputPath, originalBytes);
+    await writeBytes(outputPath, originalBytes);
   } else {
     const update =
       isSigned && !pdf.encryption

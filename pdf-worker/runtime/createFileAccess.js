@@ -58,6 +58,8 @@ export function createFileAccess({callApp, readUrl}) {
   }
 
   const copyFile = (from, to) => callApp('copyFile', {from, to});
+  const copyRange = (from, to, range) =>
+    callApp('copyRange', {from, to, range});
 
   return {
     getFileSize,
@@ -67,5 +69,6 @@ export function createFileAccess({callApp, readUrl}) {
     writeFile,
     writeBase64,
     copyFile,
+    copyRange,
   };
 }

@@ -7,6 +7,8 @@ import {
 } from 'services/pdfWorker/protocol';
 import {createFileAccess} from './createFileAccess';
 
+const HEARTBEAT_INTERVAL_MS = 5000;
+
 /** After a wasm trap PDFium's memory cannot be trusted, so the app must replace the page. */
 function isFatalError(error) {
   return error instanceof WebAssembly.RuntimeError;
@@ -20,8 +22,10 @@ export function startRuntime(handlers, platform) {
   const pendingCalls = new Map();
   let callCount = 0;
   let isCancelled = false;
+  let lastSendTime = 0;
 
   function send(message) {
+    lastSendTime = performance.now();
     encodeFrames(message).forEach(frame => platform.sendFrame(frame));
   }
 
@@ -39,7 +43,15 @@ export function startRuntime(handlers, platform) {
     state: {},
     encodeImage: platform.encodeImage,
     reportProgress: fraction => send({type: 'progress', fraction}),
+    /** Await it before a synchronous step whose duration grows with `byteCount`. */
+    async extendTimeout(byteCount) {
+      send({type: 'extendTimeout', byteCount});
+      await platform.yieldToMessages();
+    },
     async checkCancellation() {
+      if (performance.now() - lastSendTime > HEARTBEAT_INTERVAL_MS) {
+        send({type: 'heartbeat'});
+      }
       await platform.yieldToMessages();
       if (isCancelled) {
         throw new AppError('cancelled', 'The app cancelled the request');

@@ -36,9 +36,13 @@ export function createNodeHost(initialFiles = {}) {
     readAsset,
     encodeImage,
     reportProgress: () => {},
+    extendTimeout: async () => {},
     checkCancellation: async () => {},
     async copyFile(from, to) {
       files.set(to, files.get(from));
+    },
+    async copyRange(from, to, {position, length}) {
+      files.set(to, getFile(from).slice(position, position + length));
     },
     getFileSize: async path => getFile(path).length,
     readFile: async path => new Uint8Array(getFile(path)),

@@ -35,6 +35,11 @@ export const indexedDbByteStore = {
     ]);
   },
 
+  // The copy shares the Blobs' data. In a private window Chromium holds only about 500 MB of it.
+  async copy(fromPath, toPath) {
+    await this.write(toPath, await readBlob(fromPath));
+  },
+
   async append(path, bytes) {
     const {store, done} = database.transaction('chunks', 'readwrite');
     const offset = (await getStoredSize(store, path)) ?? 0;

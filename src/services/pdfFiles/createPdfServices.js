@@ -3,8 +3,8 @@ import {PdfWorkerClient} from '../pdfWorker/PdfWorkerClient';
 import {createPageFiles} from './createPageFiles';
 import {createTaskSlots} from './createTaskSlots';
 
-export function createPdfServices({fileSystem}) {
-  const pdfWorker = new PdfWorkerClient({fileSystem});
+export function createPdfServices({fileSystem, fileTransfer}) {
+  const pdfWorker = new PdfWorkerClient({fileSystem, fileTransfer});
   return {
     pdfWorker,
     pageFiles: createPageFiles({fileSystem, pdfWorker}),

@@ -10,8 +10,9 @@ const BACKGROUND_DELAY_MS = 1500;
 
 /** Queues requests for the PDF worker and restarts it when it fails. PdfWorkerMount renders its instance. */
 export class PdfWorkerClient {
-  constructor({fileSystem}) {
+  constructor({fileSystem, fileTransfer}) {
     this.fileSystem = fileSystem;
+    this.fileTransfer = fileTransfer;
     this.listeners = new Set();
     this.queue = [];
     this.runningRequest = null;
@@ -130,6 +131,7 @@ export class PdfWorkerClient {
       id: this.instanceCount,
       isPageInline,
       fileSystem: this.fileSystem,
+      fileTransfer: this.fileTransfer,
       onReady: () => this.handleReady(instance),
       onTerminate: error => this.handleTermination(instance, error),
     });

@@ -210,11 +210,12 @@ describe('recovery', () => {
     expect(await client.request('echo', {number: 1})).toEqual({number: 1});
   });
 
-  async function startHangingRequest() {
+  async function startHangingRequest(byteCount = 0) {
     const started = createSignal();
     const work = jest
       .fn()
-      .mockImplementationOnce(() => {
+      .mockImplementationOnce(async (params, host) => {
+        await host.extendTimeout(byteCount);
         started.resolve();
         return waitForever();
       })
@@ -231,6 +232,39 @@ describe('recovery', () => {
     jest.advanceTimersByTime(1000);
 
     expect(await result).toBe('done');
+  });
+
+  test('allows a second more of silence for each MB that a request announces', async () => {
+    const {client} = await startHangingRequest(300e6);
+    const {instance} = client.getState();
+
+    jest.advanceTimersByTime(300_999);
+
+    expect(client.getState().instance).toBe(instance);
+  });
+
+  test('retries in a new worker after an extended timeout', async () => {
+    const {result} = await startHangingRequest(300e6);
+
+    jest.advanceTimersByTime(301_000);
+
+    expect(await result).toBe('done');
+  });
+
+  test('does not time out during a ten-minute loop that checks for cancellation', async () => {
+    const {client} = await startClient({
+      async work(params, host) {
+        for (let minute = 0; minute < 10; minute++) {
+          jest.advanceTimersByTime(60_000);
+          await host.checkCancellation();
+        }
+      },
+    });
+    const {instance} = client.getState();
+
+    await client.request('work', {});
+
+    expect(client.getState().instance).toBe(instance);
   });
 
   test('does not time out while the app is in the background', async () => {

@@ -11,6 +11,13 @@ export class Watchdog {
     this.reset();
   }
 
+  /** Lengthens the timeout until the next `start`. */
+  extend(extraMs) {
+    if (this.timeoutMs !== null) {
+      this.start(this.timeoutMs + extraMs);
+    }
+  }
+
   stop() {
     this.start(null);
   }

@@ -9,16 +9,26 @@ import {
 import {Watchdog} from './Watchdog';
 
 const START_TIMEOUT_MS = 20_000;
+// Parsing or encrypting a file sends no message, and takes up to 50 ms per MB on a desktop processor.
+const TIMEOUT_MS_PER_MEGABYTE = 1000;
 
 /**
  * One life of the worker page, which runs one request at a time.
  * A host component calls `connect`, `receiveFrame` and `terminate`.
  */
 export class WorkerInstance {
-  constructor({id, isPageInline, fileSystem, onReady, onTerminate}) {
+  constructor({
+    id,
+    isPageInline,
+    fileSystem,
+    fileTransfer,
+    onReady,
+    onTerminate,
+  }) {
     this.id = id;
     this.isPageInline = isPageInline;
     this.fileSystem = fileSystem;
+    this.fileTransfer = fileTransfer;
     this.onReady = onReady;
     this.onTerminate = onTerminate;
     this.isReady = false;
@@ -32,7 +42,7 @@ export class WorkerInstance {
   /** `bridge` is `{sendFrame(frame), getFileUrl(path), readAsset(name)}`. A null URL selects chunked reads. */
   connect(bridge) {
     this.bridge = bridge;
-    this.appCalls = createAppCalls(this.fileSystem, bridge);
+    this.appCalls = createAppCalls(this.fileSystem, this.fileTransfer, bridge);
     this.watchdog.start(START_TIMEOUT_MS);
   }
 
@@ -92,6 +102,12 @@ export class WorkerInstance {
         return this.handleReady(message);
       case 'call':
         return this.handleCall(message);
+      case 'heartbeat':
+        return undefined;
+      case 'extendTimeout':
+        return this.watchdog.extend(
+          (message.byteCount / 1e6) * TIMEOUT_MS_PER_MEGABYTE,
+        );
       case 'progress':
         return this.running?.onProgress?.(message.fraction);
       case 'result':

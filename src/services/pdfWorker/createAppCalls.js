@@ -1,7 +1,7 @@
 import {CHUNK_BASE64_LENGTH} from './protocol';
 
 /** What the worker may ask of the app. Base64 passes through undecoded, because Hermes is slow to decode it. */
-export function createAppCalls(fileSystem, bridge) {
+export function createAppCalls(fileSystem, fileTransfer, bridge) {
   return {
     getFileSize: ({path}) => fileSystem.getSize(path),
     getFileUrl: ({path}) => bridge.getFileUrl(path),
@@ -13,6 +13,7 @@ export function createAppCalls(fileSystem, bridge) {
       await fileSystem.remove(to);
       await fileSystem.copyFile(from, to);
     },
+    copyRange: ({from, to, range}) => fileTransfer.copyRange(from, to, range),
     async readAssetChunk({name, chunkIndex}) {
       const base64 = await bridge.readAsset(name);
       const endIndex = (chunkIndex + 1) * CHUNK_BASE64_LENGTH;

@@ -1,9 +1,13 @@
 import {createId} from 'services/createId';
 import {throwIfAborted} from 'services/errors';
 import {REFUSED_CONTENT_CODES} from 'services/media/createMediaFiles';
+import {splitIntoBatches} from 'services/splitIntoBatches';
 import {selectMedia} from 'store/media/selectors';
 import {mediaPinned} from 'store/media/slice';
 import {addMediaFromFile} from 'store/media/thunks';
+
+// Each photo is decoded for its thumbnail: 20 MB at PHOTO_SIZE.
+const PARALLEL_FILE_COUNT = 4;
 
 /** Resolves the media record of an embedded file, or null if it is refused. This account may have the file already. */
 const restoreMedia =
@@ -72,9 +76,16 @@ export const restoreRecords =
         return null;
       }
       const mediaByFileId = new Map();
-      for (const file of result.mediaFiles) {
+      for (const files of splitIntoBatches(
+        result.mediaFiles,
+        PARALLEL_FILE_COUNT,
+      )) {
         throwIfAborted(signal);
-        mediaByFileId.set(file.id, await dispatch(restoreMedia(file)));
+        await Promise.all(
+          files.map(async file =>
+            mediaByFileId.set(file.id, await dispatch(restoreMedia(file))),
+          ),
+        );
         onProgress(mediaByFileId.size / result.mediaFiles.length);
       }
       return {

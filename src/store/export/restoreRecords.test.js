@@ -35,6 +35,22 @@ async function receiveEditedSheet(editPage) {
   return listRows(await testStore.importBytes(bytes));
 }
 
+test('restores an export without sending the drawing or its attachments through the bridge', async () => {
+  const {document, markup} = await testStore.importMarkedSheet(
+    await createSheet(),
+  );
+  await testStore.attachBytes(document, markup.id, Buffer.from('Schedule'), {
+    name: 'Doors.txt',
+  });
+  const bytes = await testStore.exportBytes(document);
+  const receiver = await createExportTestStore();
+  const appendBase64 = jest.spyOn(receiver.services.fileSystem, 'appendBase64');
+
+  await receiver.importBytes(bytes);
+
+  expect(appendBase64).not.toHaveBeenCalled();
+});
+
 describe('after another program', () => {
   test('edits the comment, the markup is listed once, as that program left it', async () => {
     const rows = await receiveEditedSheet((page, annotation) =>
