@@ -1,10 +1,11 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {viewerText} from 'localization/viewer';
 import {convertBoundsToDisplay} from 'markup/pageSpace';
 import {useSheetGesture} from '../camera/useSheetGesture';
+import {snapToPixels} from '../camera/viewTransform';
 import {getDraftMarkups, isDragging} from '../editing/editReducer';
 import {getGrabBounds} from '../editing/selection';
 import {buildDraftScene} from '../layers/buildDraftScene';
@@ -124,8 +125,12 @@ export default function Sheet({
     grabBounds,
     onEditEvent: editing.handleGestureEvent,
   });
+  const pixelRatio = PixelRatio.get();
   const pageStyle = useAnimatedStyle(() => {
-    const {scale, offsetX, offsetY} = liveTransform.get();
+    const {scale, offsetX, offsetY} = snapToPixels(
+      liveTransform.get(),
+      pixelRatio,
+    );
     return {transform: [{translateX: offsetX}, {translateY: offsetY}, {scale}]};
   });
 
