@@ -5,6 +5,7 @@ import {
 import {Platform} from 'react-native';
 import {createId} from 'services/createId';
 
+const IOS_BUNDLE_ID = 'app.keelmark';
 // Android rejects a cancelled sign-in with this text as the message, and no code of its own.
 const ANDROID_CANCELLATION = 'E_SIGNIN_CANCELLED_ERROR';
 
@@ -12,14 +13,16 @@ const ANDROID_CANCELLATION = 'E_SIGNIN_CANCELLED_ERROR';
 const joinNames = (...names) => names.filter(Boolean).join(' ') || null;
 
 async function requestIosCredential() {
-  const {identityToken, nonce, fullName} = await appleAuth.performRequest({
-    requestedOperation: appleAuth.Operation.LOGIN,
-    requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
-  });
+  const {identityToken, nonce, fullName, authorizationCode} =
+    await appleAuth.performRequest({
+      requestedOperation: appleAuth.Operation.LOGIN,
+      requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
+    });
   return {
     idToken: identityToken,
     rawNonce: nonce,
     displayName: joinNames(fullName?.givenName, fullName?.familyName),
+    authorization: {code: authorizationCode, bundleId: IOS_BUNDLE_ID},
   };
 }
 
@@ -32,11 +35,17 @@ async function requestAndroidCredential({servicesId, redirectUri}) {
     nonce: createId(),
     state: createId(),
   });
-  const {id_token: idToken, nonce, user} = await appleAuthAndroid.signIn();
+  const {
+    id_token: idToken,
+    nonce,
+    user,
+    code,
+  } = await appleAuthAndroid.signIn();
   return {
     idToken,
     rawNonce: nonce,
     displayName: joinNames(user?.name?.firstName, user?.name?.lastName),
+    authorization: {code, redirectUri},
   };
 }
 

@@ -25,16 +25,18 @@ describe('appleSignIn', () => {
     ? appleAuth.performRequest
     : appleAuthAndroid.signIn;
 
-  test('resolves the token, the raw nonce and the name', async () => {
+  test('resolves the token, the raw nonce, the name and the authorization code', async () => {
     nativeSignIn.mockResolvedValueOnce(
       isIos
         ? {
             identityToken: 'token',
+            authorizationCode: 'code',
             nonce: 'raw',
             fullName: {givenName: 'Avery', familyName: 'Quinn'},
           }
         : {
             id_token: 'token',
+            code: 'code',
             nonce: 'raw',
             user: {name: {firstName: 'Avery', lastName: 'Quinn'}},
           },
@@ -44,6 +46,9 @@ describe('appleSignIn', () => {
       idToken: 'token',
       rawNonce: 'raw',
       displayName: 'Avery Quinn',
+      authorization: isIos
+        ? {code: 'code', bundleId: 'app.keelmark'}
+        : {code: 'code', redirectUri: 'uri'},
     });
   });
 

@@ -12,6 +12,8 @@ export const accountText = {
   deleteWord: 'DELETE',
   deleteInstruction: 'Type DELETE to confirm',
   deleteForever: 'Delete forever',
+  appleNotRevoked:
+    'Account deleted. Also remove Keelmark under Sign in with Apple in your Apple Account settings.',
   signIn: 'Sign in',
   signInWithApple: 'Sign in with Apple',
   or: 'or',
@@ -93,6 +95,9 @@ export const accountErrors = {
     'That email already has an account. Sign in instead.',
   'auth/account-exists-with-different-credential':
     'That email already has an account. Sign in with its password.',
+  'auth/user-mismatch':
+    'Use the Apple Account with which you sign in to Keelmark.',
+  appleNotConfirmed: 'To delete your account, confirm with Apple when asked.',
   'auth/weak-password': 'Choose a longer password.',
   'auth/user-disabled': 'This account has been disabled.',
   'auth/user-token-expired': accountText.sessionExpired,

@@ -8,5 +8,6 @@ export const appleSignIn = {
     }),
     rawNonce: 'preview-nonce',
     displayName: 'Avery Quinn',
+    authorization: {code: 'preview-code'},
   }),
 };

@@ -6,7 +6,7 @@ import Button from 'common/Button';
 import Card from 'common/Card';
 import PromptDialog from 'common/PromptDialog';
 import Text from 'common/Text';
-import {accountText} from 'localization/account';
+import {accountErrors, accountText} from 'localization/account';
 import {deleteAccount} from 'store/account/deleteAccount';
 import {selectDocuments} from 'store/documents/selectors';
 
@@ -39,6 +39,7 @@ export default function DeleteAccountCard() {
           schema={confirmationSchema}
           submitLabel={accountText.deleteForever}
           isDestructive
+          errorMessages={accountErrors}
           fieldProps={{autoCapitalize: 'characters', autoCorrect: false}}
           onSubmit={() => dispatch(deleteAccount())}
           onClose={() => setIsConfirming(false)}

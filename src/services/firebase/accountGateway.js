@@ -1,6 +1,5 @@
 import {
   createUserWithEmailAndPassword,
-  OAuthProvider,
   onAuthStateChanged,
   sendEmailVerification,
   sendPasswordResetEmail,
@@ -12,6 +11,7 @@ import {
 import {doc, runTransaction, serverTimestamp} from 'firebase/firestore';
 import {accountText} from 'localization/account';
 import {AppError} from '../errors';
+import {createAppleCredential} from './appleAuthorization';
 import {createProfile, profileSchema} from './profile';
 
 // A transaction rejects when the server is unreachable, where setDoc would stay pending.
@@ -60,10 +60,7 @@ export async function authenticateWithApple(
   firebase,
   {idToken, rawNonce, displayName},
 ) {
-  const credential = new OAuthProvider('apple.com').credential({
-    idToken,
-    rawNonce,
-  });
+  const credential = createAppleCredential({idToken, rawNonce});
   const {user} = await signInWithCredential(firebase.auth, credential);
   // Apple sends the name on the first authorization only.
   if (displayName) {

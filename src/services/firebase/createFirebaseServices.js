@@ -4,6 +4,7 @@ import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
 import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 
 const FUNCTIONS_REGION = 'us-central1';
+const IDENTITY_TOOLKIT_HOST = 'identitytoolkit.googleapis.com';
 
 /**
  * `options` are Firebase's app options. `emulators` is `{host, authPort, firestorePort,
@@ -22,7 +23,8 @@ export function createFirebaseServices({
 
   if (!emulators) {
     const functionsUrl = `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`;
-    return {app, auth, firestore, functions, functionsUrl};
+    const identityToolkitUrl = `https://${IDENTITY_TOOLKIT_HOST}`;
+    return {app, auth, firestore, functions, functionsUrl, identityToolkitUrl};
   }
 
   const {host, authPort, firestorePort, functionsPort} = emulators;
@@ -32,5 +34,6 @@ export function createFirebaseServices({
   connectFirestoreEmulator(firestore, host, firestorePort);
   connectFunctionsEmulator(functions, host, functionsPort);
   const functionsUrl = `http://${host}:${functionsPort}/${options.projectId}/${FUNCTIONS_REGION}`;
-  return {app, auth, firestore, functions, functionsUrl};
+  const identityToolkitUrl = `http://${host}:${authPort}/${IDENTITY_TOOLKIT_HOST}`;
+  return {app, auth, firestore, functions, functionsUrl, identityToolkitUrl};
 }
