@@ -1,23 +1,9 @@
-// Xcode and Gradle run this before a release build: every variable of .env.example must be set.
-const fs = require('node:fs');
-const path = require('node:path');
-const {parseEnv} = require('node:util');
+// Xcode and Gradle run this before a release build. Xcode shows a line that starts with "error:".
+const {readReleaseVariables} = require('./readReleaseVariables');
 
-function readVariables(fileName) {
-  const filePath = path.resolve(__dirname, '..', fileName);
-  return fs.existsSync(filePath)
-    ? parseEnv(fs.readFileSync(filePath, 'utf8'))
-    : {};
-}
-
-// react-native-config reads the file that ENVFILE names.
-const fileName = process.env.ENVFILE || '.env';
-const variables = readVariables(fileName);
-const missingNames = Object.keys(readVariables('.env.example')).filter(
-  name => !variables[name],
-);
-
-if (missingNames.length > 0) {
-  console.error(`error: ${fileName} does not set ${missingNames.join(', ')}`);
+try {
+  readReleaseVariables();
+} catch (error) {
+  console.error(`error: ${error.message}`);
   process.exitCode = 1;
 }
