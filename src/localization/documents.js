@@ -31,6 +31,9 @@ export const documentsText = {
     sizeBytes: 'Size',
   },
   onThisTablet: 'On this tablet',
+  salvagedName: 'Recovered document',
+  salvaged:
+    'This device damaged a document’s details. Its PDF and markups are now in “Recovered document”.',
   onThisPhone: 'On this phone',
   documentCount: count => formatCount(count, 'document'),
   pdfSummary: ({pageCount, markupCount}) =>

@@ -12,6 +12,8 @@ export const commonErrorText = {
   cancelled: 'Cancelled.',
   permissionDenied: 'You don’t have permission to do that.',
   recordTooLarge: 'That is too large to save. Split it into smaller parts.',
+  pageIdsLost:
+    'This device damaged the document’s page list, so Keelmark can’t tell which sheet each markup belongs on. You can still use the PDF without its markups.',
   newerFormat:
     'Your work was saved by a newer version of Keelmark. Update the app to open it.',
   unknown: 'Something went wrong. Please try again.',

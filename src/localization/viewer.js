@@ -57,6 +57,7 @@ export const viewerText = {
   passwordLabel: 'Password',
   unlockDocument: 'Open',
   openFailedTitle: 'This document can’t be opened',
+  shareStoredPdf: 'Share the PDF',
   sheetFailedTitle: 'This sheet can’t be shown',
   backToDocuments: 'Go back',
   fallbackTitle: 'View only, without your markups',

@@ -27,6 +27,14 @@ function parseRecord(key, json) {
   }
 }
 
+/** For a nested key, the id is the name of the nested collection. */
+function extractIds(keys, prefix) {
+  const ids = keys
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length).split('/')[0]);
+  return [...new Set(ids)];
+}
+
 /** Stores one JSON record per key, as `USER_ID/COLLECTION/RECORD_ID`. */
 export function createRecordStorage({keyValueStorage, crashReporter}) {
   const corruptKeys = new Set();
@@ -77,6 +85,15 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
     /** Counts the records that `load` has skipped in this account. They stay stored. */
     getCorruptRecordCount: () => corruptKeys.size,
 
+    listCorruptIds: collection =>
+      extractIds([...corruptKeys], getKey(collection, '')),
+
+    /** Resolves the ids in `collection`, corrupt records included, without reading a value. */
+    async listIds(collection) {
+      const prefix = getKey(collection, '');
+      return extractIds(await readAllKeys(), prefix);
+    },
+
     /** Returns the records of `collection`, including those of collections nested in it. Skips corrupt ones. */
     async load(collection) {
       const batches = await Promise.all(
@@ -111,6 +128,7 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
         jsonByKey[key] = serializeRecord(key, record);
       }
       await keyValueStorage.setMany(jsonByKey);
+      recordsByKey.forEach((record, key) => corruptKeys.delete(key));
     },
 
     /** Removes `entries` and then all of `collections`, in one transaction up to MAX_KEYS_PER_CALL records. */

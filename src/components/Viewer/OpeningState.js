@@ -1,19 +1,38 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FileWarning from 'lucide-react-native/icons/file-x';
+import Share from 'lucide-react-native/icons/share';
 import EmptyState from 'common/EmptyState';
 import PasswordDialog from 'common/PasswordDialog';
+import {showErrorToast} from 'common/Toast';
+import {useAsyncAction} from 'hooks/useAsyncAction';
 import {commonText} from 'localization/common';
 import {describeError} from 'localization/errors';
 import {viewerErrorText, viewerText} from 'localization/viewer';
+import {selectCanShareStoredPdf} from 'store/documents/access';
 import {selectDocument} from 'store/documents/selectors';
+import {shareStoredPdf} from 'store/export/thunks';
+import {selectContent} from 'store/records/selectors';
+import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {colors, spacing} from 'theme';
 
-function LockedState({documentId, onUnlock, onBack}) {
+function LockedState({documentId, onUnlock, onRetry, onBack}) {
+  const dispatch = useDispatch();
+  const isLoaded = useSelector(state =>
+    Boolean(selectContent(state, documentId)),
+  );
   const name = useSelector(state => selectDocument(state, documentId).name);
   const [isPromptOpen, setIsPromptOpen] = useState(true);
+
+  // The load itself asks for the password when it has to rebuild the structure file.
+  async function loadWithPassword(password) {
+    await dispatch(loadDocument(documentId, {password}));
+    dispatch(releaseDocument(documentId));
+    onRetry();
+  }
+
   return (
     <>
       <EmptyState
@@ -30,11 +49,41 @@ function LockedState({documentId, onUnlock, onBack}) {
         <PasswordDialog
           name={name}
           errorMessages={viewerErrorText}
-          onSubmit={onUnlock}
+          onSubmit={isLoaded ? onUnlock : loadWithPassword}
           onClose={() => setIsPromptOpen(false)}
         />
       )}
     </>
+  );
+}
+
+function FailedState({documentId, error, onRetry, onBack}) {
+  const dispatch = useDispatch();
+  const canShare = useSelector(state =>
+    selectCanShareStoredPdf(state, documentId),
+  );
+  const sharing = useAsyncAction(() => dispatch(shareStoredPdf(documentId)), {
+    onError: shareError => showErrorToast(shareError, viewerErrorText),
+  });
+  const action =
+    error.code === 'pageIdsLost' && canShare
+      ? {
+          icon: Share,
+          label: viewerText.shareStoredPdf,
+          isBusy: sharing.isBusy,
+          onPress: () => sharing.run(),
+        }
+      : {label: commonText.retry, onPress: onRetry};
+  return (
+    <EmptyState
+      icon={FileWarning}
+      tone="error"
+      title={viewerText.openFailedTitle}
+      message={describeError(error, viewerErrorText)}
+      action={action}
+      secondaryAction={{label: viewerText.backToDocuments, onPress: onBack}}
+      style={styles.message}
+    />
   );
 }
 
@@ -46,19 +95,17 @@ export default function OpeningState({documentId, opening, onBack}) {
         <LockedState
           documentId={documentId}
           onUnlock={opening.unlockDocument}
+          onRetry={opening.retryOpening}
           onBack={onBack}
         />
       );
     case 'failed':
       return (
-        <EmptyState
-          icon={FileWarning}
-          tone="error"
-          title={viewerText.openFailedTitle}
-          message={describeError(opening.error, viewerErrorText)}
-          action={{label: commonText.retry, onPress: opening.retryOpening}}
-          secondaryAction={{label: viewerText.backToDocuments, onPress: onBack}}
-          style={styles.message}
+        <FailedState
+          documentId={documentId}
+          error={opening.error}
+          onRetry={opening.retryOpening}
+          onBack={onBack}
         />
       );
     default:

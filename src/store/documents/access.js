@@ -41,6 +41,10 @@ function getProjectReadOnlyReason(document) {
 const isOutputAllowed = (document, permissionName) =>
   Boolean(document?.filePath) && hasSessionPermission(document, permissionName);
 
+/** Unlike `selectDocumentAccess`, this does not need the document to be loaded. */
+export const selectCanShareStoredPdf = (state, documentId) =>
+  isOutputAllowed(selectDocument(state, documentId), 'save');
+
 /** An attached PDF can be shared from its markup, so attaching it counts as saving it. */
 export const selectAttachableDocuments = createSelector(
   selectDocuments,
@@ -64,8 +68,7 @@ export const selectDocumentAccess = createSelector(
       const document = selectDocument(state, documentId);
       return !isProjectDocument(document) || isCheckedOut(document);
     },
-    (state, documentId) =>
-      isOutputAllowed(selectDocument(state, documentId), 'save'),
+    selectCanShareStoredPdf,
     (state, documentId) =>
       isOutputAllowed(selectDocument(state, documentId), 'print'),
   ],

@@ -11,7 +11,8 @@ import {
   mapRecords,
 } from 'store/records/pendingRecords';
 import {summarizeContent} from 'store/records/saveRecords';
-import {selectContent} from 'store/records/selectors';
+import {selectContent, selectStructure} from 'store/records/selectors';
+import {listPageIdEntries} from './collections';
 import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
@@ -33,6 +34,7 @@ export const duplicateDocument =
     dispatch(
       withLoadedDocument(documentId, async () => {
         const document = selectDocument(getState(), documentId);
+        const structure = selectStructure(getState(), documentId);
         const paths = {};
         for (const field of PATH_FIELDS.filter(key => document[key])) {
           paths[field] = dispatch(
@@ -63,7 +65,10 @@ export const duplicateDocument =
           clearPending,
         );
         return dispatch(
-          saveDocument(copy, listStorageEntries(id, recordsByKind)),
+          saveDocument(copy, [
+            ...listStorageEntries(id, recordsByKind),
+            ...listPageIdEntries(copy, structure),
+          ]),
         );
       }),
     );

@@ -3,6 +3,7 @@ import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
 import {analyzePdfFile} from 'store/pdf/analyzePdfFile';
 import {listStorageEntries} from 'store/records/collections';
+import {listPageIdEntries} from './collections';
 import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
@@ -17,7 +18,7 @@ const createDocument =
   }) =>
   async (dispatch, getState, {pdfPasswords}) => {
     function saveRevision(revision) {
-      const {fields, records} = revision;
+      const {fields, structure, records} = revision;
       const now = Date.now();
       const document = {
         id,
@@ -32,9 +33,11 @@ const createDocument =
         ...fields,
         ...extraFields,
       };
-      return dispatch(
-        saveImport(document, listStorageEntries(id, records), revision),
-      );
+      const relatedEntries = [
+        ...listStorageEntries(id, records),
+        ...listPageIdEntries(document, structure),
+      ];
+      return dispatch(saveImport(document, relatedEntries, revision));
     }
 
     const {password} = await dispatch(

@@ -7,6 +7,11 @@ import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {documentUnloaded} from 'store/records/reducer';
 import {
+  BACKUPS_COLLECTION,
+  DOCUMENTS_COLLECTION,
+  PAGE_IDS_COLLECTION,
+} from './collections';
+import {
   getDirectoryPath,
   selectChildDirectories,
   selectDirectoryContents,
@@ -96,7 +101,9 @@ export const deleteDocument =
         return false;
       }
       await recordStorage.remove(
-        [{collection: 'documents', id: documentId}],
+        [DOCUMENTS_COLLECTION, BACKUPS_COLLECTION, PAGE_IDS_COLLECTION].map(
+          collection => ({collection, id: documentId}),
+        ),
         RECORD_KINDS.map(kind => getCollectionName(kind, documentId)),
       );
       dispatch(documentRemoved(documentId));

@@ -1,14 +1,38 @@
 import {AppError} from 'services/errors';
+import {BACKUPS_COLLECTION, DOCUMENTS_COLLECTION} from './collections';
 import {selectDocument} from './selectors';
 import {directorySaved, documentSaved, documentsLoaded} from './slice';
+
+/** Resolves the backups of `ids`, and stores them as the documents' records. */
+async function restoreBackups(recordStorage, ids) {
+  const backups = await recordStorage.load(BACKUPS_COLLECTION);
+  const documents = backups.filter(({id}) => ids.includes(id));
+  try {
+    await recordStorage.save(
+      documents.map(record => ({collection: DOCUMENTS_COLLECTION, record})),
+    );
+  } catch (error) {
+    // The backup serves until a later write has room.
+    if (error.code !== 'storageFull') {
+      throw error;
+    }
+  }
+  return documents;
+}
 
 export const loadDocuments =
   () =>
   async (dispatch, getState, {recordStorage}) => {
-    const [documents, directories] = await Promise.all([
-      recordStorage.load('documents'),
+    const [documents, directories, backupIds] = await Promise.all([
+      recordStorage.load(DOCUMENTS_COLLECTION),
       recordStorage.load('directories'),
+      recordStorage.listIds(BACKUPS_COLLECTION),
     ]);
+    const loadedIds = new Set(documents.map(({id}) => id));
+    const lostIds = backupIds.filter(id => !loadedIds.has(id));
+    if (lostIds.length > 0) {
+      documents.push(...(await restoreBackups(recordStorage, lostIds)));
+    }
     dispatch(documentsLoaded({documents, directories}));
   };
 
@@ -25,7 +49,8 @@ export const saveDocument =
   (document, relatedEntries = []) =>
   async (dispatch, getState, {recordStorage}) => {
     await recordStorage.save([
-      {collection: 'documents', record: document},
+      {collection: DOCUMENTS_COLLECTION, record: document},
+      {collection: BACKUPS_COLLECTION, record: document},
       ...relatedEntries,
     ]);
     dispatch(documentSaved(document));

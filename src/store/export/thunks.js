@@ -133,3 +133,15 @@ export const deliverExport =
       await fileSystem.remove(path);
     }
   };
+
+/** Shares the PDF as it is stored, without its records, for a document that cannot be loaded. */
+export const shareStoredPdf =
+  documentId =>
+  (dispatch, getState, {shareSheet}) => {
+    const {name, filePath} = selectDocument(getState(), documentId);
+    return shareSheet.shareFile({
+      path: filePath,
+      fileName: exportText.pdfFileName(name),
+      mimeType: PDF_MIME_TYPE,
+    });
+  };

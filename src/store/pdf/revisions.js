@@ -10,6 +10,7 @@ import {
 } from 'services/pdfFiles/revisionPaths';
 import {structureSchema} from 'services/pdfWorker/structureSchema';
 import {selectUser} from 'store/account/selectors';
+import {listPageIdEntries} from 'store/documents/collections';
 import {updateDocument} from 'store/documents/thunks';
 import {structureReplaced} from 'store/records/reducer';
 
@@ -87,8 +88,12 @@ export const writeRevision =
 
 /** Makes `fields` current in one transaction with `relatedEntries`, then removes the files that they replace. */
 export const commitRevision =
-  ({documentId, fields, getExtraFields, structure, relatedEntries}) =>
+  ({documentId, fields, getExtraFields, structure, relatedEntries = []}) =>
   async (dispatch, getState, {crashReporter}) => {
+    const pageIdEntries = listPageIdEntries(
+      {id: documentId, filePath: fields.filePath},
+      structure,
+    );
     let previousPaths;
     const document = await dispatch(
       updateDocument(
@@ -101,7 +106,7 @@ export const commitRevision =
             updatedAt: Date.now(),
           };
         },
-        relatedEntries,
+        [...relatedEntries, ...pageIdEntries],
       ),
     );
     dispatch(structureReplaced({documentId, structure}));

@@ -4,7 +4,9 @@ import {
   listRevisionPaths,
 } from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
+import {salvageDocuments} from 'store/documents/salvageDocuments';
 import {selectDocumentsById} from 'store/documents/selectors';
+import {removeOrphanRecords} from 'store/records/removeOrphanRecords';
 import {removeFiles} from './revisions';
 import {reportBackgroundError} from './source';
 
@@ -43,6 +45,8 @@ export const watchPdfFiles =
     const reportError = error => dispatch(reportBackgroundError(error));
     pageFiles.clearTransientFiles().catch(reportError);
     dispatch(removeOrphanFiles(Date.now())).catch(reportError);
+    dispatch(removeOrphanRecords()).catch(reportError);
+    dispatch(salvageDocuments()).catch(reportError);
     return () => {
       pdfPasswords.clear();
       pageFiles.clearTransientFiles().catch(reportError);

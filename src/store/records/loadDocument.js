@@ -1,6 +1,7 @@
 import {AppError} from 'services/errors';
 import {selectDocument} from 'store/documents/selectors';
 import {withCorruptionNotice} from 'store/notices/withCorruptionNotice';
+import {readStructureFile, rebuildStructure} from 'store/pdf/loadStructure';
 import {getCollectionName, RECORD_KINDS} from './collections';
 import {
   documentLoaded,
@@ -10,7 +11,7 @@ import {
 } from './reducer';
 import {selectContent} from './selectors';
 
-async function readRecordsByKind(recordStorage, documentId) {
+export async function readRecordsByKind(recordStorage, documentId) {
   const entries = await Promise.all(
     RECORD_KINDS.map(async kind => [
       kind,
@@ -20,10 +21,13 @@ async function readRecordsByKind(recordStorage, documentId) {
   return Object.fromEntries(entries);
 }
 
-/** Puts a document's structure and records in the store. Pair each successful call with `releaseDocument`. */
+/**
+ * Puts a document's structure and records in the store. Pair each successful call with `releaseDocument`.
+ * A protected PDF needs its `password` only when its structure file has to be rebuilt.
+ */
 export const loadDocument =
-  documentId =>
-  (dispatch, getState, {recordStorage, fileSystem, documentWriteQueue}) =>
+  (documentId, {password} = {}) =>
+  (dispatch, getState, {recordStorage, documentWriteQueue}) =>
     // The queue keeps a concurrent write from landing between the read and the dispatch.
     documentWriteQueue.runTask(async () => {
       if (selectContent(getState(), documentId)) {
@@ -34,18 +38,21 @@ export const loadDocument =
       if (!document) {
         throw new AppError('notFound', `Document ${documentId} does not exist`);
       }
-      const [structureJson, recordsByKind] = await Promise.all([
-        fileSystem.readText(document.structurePath),
+      const [storedStructure, recordsByKind] = await Promise.all([
+        dispatch(readStructureFile(document)),
         dispatch(
           withCorruptionNotice(() =>
             readRecordsByKind(recordStorage, documentId),
           ),
         ),
       ]);
+      const structure =
+        storedStructure ??
+        (await dispatch(rebuildStructure(document, {recordsByKind, password})));
       dispatch(
         documentLoaded({
           documentId,
-          structure: JSON.parse(structureJson),
+          structure,
           recordsByKind,
           lastPunchNumber: document.lastPunchNumber,
         }),

@@ -1,3 +1,4 @@
+import {listPageIdEntries} from 'store/documents/collections';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {
@@ -20,10 +21,10 @@ import {
 
 /** Stores a convenience such as the last view. Losing one is not worth interrupting the user for. */
 const saveViewingState =
-  (documentId, patch) =>
+  (documentId, patch, relatedEntries) =>
   async (dispatch, getState, {crashReporter}) => {
     try {
-      await dispatch(updateDocument(documentId, patch));
+      await dispatch(updateDocument(documentId, patch, relatedEntries));
     } catch (error) {
       if (error.code !== 'storageFull' && error.code !== 'notFound') {
         crashReporter.notify(error);
@@ -36,7 +37,8 @@ export const saveLastViewport = (documentId, lastViewport) =>
 
 /** Shows a loaded document where the user last left it. */
 export const openViewer = documentId => (dispatch, getState) => {
-  const {lastViewport} = selectDocument(getState(), documentId);
+  const document = selectDocument(getState(), documentId);
+  const {lastViewport} = document;
   const pages = selectPages(getState(), documentId);
   const lastPage = pages.find(page => page.id === lastViewport?.pageId);
   dispatch(
@@ -46,7 +48,11 @@ export const openViewer = documentId => (dispatch, getState) => {
       viewport: lastPage && lastViewport,
     }),
   );
-  return dispatch(saveViewingState(documentId, {openedAt: Date.now()}));
+  // A downloaded project file has no backup of its page ids until now.
+  const pageIdEntries = listPageIdEntries(document, {pages});
+  return dispatch(
+    saveViewingState(documentId, {openedAt: Date.now()}, pageIdEntries),
+  );
 };
 
 export const goToPage = pageId => dispatch => {
