@@ -16,11 +16,9 @@ export async function openDocument({path, password}, host) {
     return cached.document;
   }
   // A queued request for a file that has since been replaced fails here, and leaves the current one open.
-  await host.getFileSize(path);
-  closeDocument({}, host);
   const [pdfium, bytes] = await Promise.all([
     loadPdfium(host),
-    host.readFile(path),
+    host.readFile(path, () => closeDocument({}, host)),
   ]);
   const document = new PdfiumDocument(pdfium, bytes, password);
   host.state.openDocument = {path, password: password ?? '', document};

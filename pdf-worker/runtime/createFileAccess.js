@@ -13,11 +13,10 @@ export function createFileAccess({callApp, readUrl}) {
     return bytes;
   }
 
-  const getFileSize = path => callApp('getFileSize', {path});
-
-  async function readFile(path) {
-    const sizeBytes = await getFileSize(path);
-    const url = await callApp('getFileUrl', {path});
+  /** Calls `onFound` when the file is known to exist, before memory is allocated for it. */
+  async function readFile(path, onFound) {
+    const {sizeBytes, url} = await callApp('locateFile', {path});
+    onFound?.();
     const bytes = url ? await readUrl(url) : null;
     // A WebView that denies access may report success with an empty body.
     return bytes?.length === sizeBytes ? bytes : readChunks(path, sizeBytes);
@@ -62,7 +61,6 @@ export function createFileAccess({callApp, readUrl}) {
     callApp('copyRange', {from, to, range});
 
   return {
-    getFileSize,
     readFile,
     readAsset,
     appendFile,

@@ -44,8 +44,11 @@ export function createNodeHost(initialFiles = {}) {
     async copyRange(from, to, {position, length}) {
       files.set(to, getFile(from).slice(position, position + length));
     },
-    getFileSize: async path => getFile(path).length,
-    readFile: async path => new Uint8Array(getFile(path)),
+    async readFile(path, onFound) {
+      const bytes = getFile(path);
+      onFound?.();
+      return new Uint8Array(bytes);
+    },
     async writeFile(path, bytes) {
       files.set(path, bytes);
     },

@@ -3,8 +3,14 @@ import {CHUNK_BASE64_LENGTH} from './protocol';
 /** What the worker may ask of the app. Base64 passes through undecoded, because Hermes is slow to decode it. */
 export function createAppCalls(fileSystem, fileTransfer, bridge) {
   return {
-    getFileSize: ({path}) => fileSystem.getSize(path),
-    getFileUrl: ({path}) => bridge.getFileUrl(path),
+    // One call, because each reply waits for whatever the app is rendering.
+    async locateFile({path}) {
+      const [sizeBytes, url] = await Promise.all([
+        fileSystem.getSize(path),
+        bridge.getFileUrl(path),
+      ]);
+      return {sizeBytes, url};
+    },
     readChunk: ({path, position, length}) =>
       fileSystem.readBase64(path, {position, length}),
     writeChunk: ({path, base64}) => fileSystem.writeBase64(path, base64),
