@@ -5,7 +5,7 @@ import {validateFile} from './inspect/validateFile';
 import {editOutline} from './outline/editOutline';
 import {editPages} from './pages/editPages';
 import {extractPage} from './pages/extractPage';
-import {closeDocument} from './pdfium/documentCache';
+import {closeDocument, preloadDocument} from './pdfium/documentCache';
 import {initialize} from './pdfium/loadPdfium';
 import {flattenPhoto} from './render/flattenPhoto';
 import {renderImage, writeImage} from './render/renderImage';
@@ -26,6 +26,7 @@ export const handlers = {
   initialize,
   inspect,
   locateText,
+  preloadDocument,
   readPageText,
   renderImage,
   restoreRecords,

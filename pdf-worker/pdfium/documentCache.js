@@ -24,3 +24,7 @@ export async function openDocument({path, password}, host) {
   host.state.openDocument = {path, password: password ?? '', document};
   return document;
 }
+
+export async function preloadDocument({source}, host) {
+  await openDocument(source, host);
+}

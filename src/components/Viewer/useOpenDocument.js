@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {prefetchOpeningPage} from 'store/pdf/renderThunks';
-import {isPasswordError, reportBackgroundError} from 'store/pdf/source';
+import {prefetchOpeningPage} from 'store/pdf/prefetchOpeningPage';
+import {isPasswordError} from 'store/pdf/source';
 import {closePdf, openPdf} from 'store/pdf/thunks';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {viewerClosed} from 'store/viewer/slice';
@@ -18,9 +18,7 @@ export function useOpenDocument(documentId) {
 
   useEffect(() => {
     let isActive = true;
-    dispatch(prefetchOpeningPage(documentId, getScreenPixels())).catch(error =>
-      dispatch(reportBackgroundError(error)),
-    );
+    dispatch(prefetchOpeningPage(documentId, getScreenPixels()));
     const loading = dispatch(loadDocument(documentId));
     loading
       .then(() => isActive && dispatch(openPdf(documentId)))

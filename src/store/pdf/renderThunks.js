@@ -5,9 +5,8 @@ import {
   THUMBNAIL_PIXELS,
 } from 'services/pdfFiles/imageAreas';
 import {PRIORITIES} from 'services/pdfWorker/priorities';
-import {selectDocument} from 'store/documents/selectors';
 import {selectPages} from 'store/records/selectors';
-import {getPdfSource, reportBackgroundError, runPageTask} from './source';
+import {reportBackgroundError, runPageTask} from './source';
 
 const renderWholePage =
   (documentId, pageId, calculateArea, options) =>
@@ -33,32 +32,6 @@ const prefetchNeighbours =
         error => dispatch(reportBackgroundError(error)),
       );
     }
-  };
-
-/** Starts the image of the page that a document opens at, so that it renders while the records load. */
-export const prefetchOpeningPage =
-  (documentId, screenPixels) =>
-  async (dispatch, getState, {fileSystem, pageFiles, pdfTasks}) => {
-    const signal = pdfTasks.startTask(`opening/${documentId}`);
-    const {structurePath, lastViewport} = selectDocument(
-      getState(),
-      documentId,
-    );
-    const source = dispatch(getPdfSource(documentId));
-    const {pages, requiresPassword} = JSON.parse(
-      await fileSystem.readText(structurePath),
-    );
-    if (requiresPassword || source.path === null) {
-      return;
-    }
-    const lastIndex = pages.findIndex(({id}) => id === lastViewport?.pageId);
-    const pageIndex = Math.max(lastIndex, 0);
-    const page = pages[pageIndex];
-    await pageFiles.getImage(
-      {source, page, pageIndex},
-      calculateScreenArea(page, screenPixels),
-      {priority: PRIORITIES.visible, signal},
-    );
   };
 
 /** Resolves `{uri, pixelWidth, pixelHeight, region}` for a whole page that fits `screenPixels`; `region` is in display space. */
