@@ -1,3 +1,4 @@
+import {CachesDirectoryPath, readDir} from '@dr.pogodin/react-native-fs';
 import {Linking, Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
@@ -15,6 +16,9 @@ const SHARED_OPTIONS = {
   // A `fullScreen` presentation takes the PDF worker's view out of the window.
   presentationStyle: 'overFullScreen',
 };
+
+// On Android the picker creates such a file, empty, in the cache directory, and the camera app writes into it.
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** The picker never checks on iOS, where a denial shows a black preview. Android's camera app needs none. */
 async function requestCameraAccess(kind) {
@@ -77,6 +81,26 @@ export const mediaPicker = {
       durationLimit: MAX_VIDEO_SECONDS,
     });
     return readResponse(response, 'cameraDenied');
+  },
+
+  /**
+   * Resolves `{path, sizeBytes, capturedAt}` of what the camera opened at `openedAt` wrote after
+   * Android had ended the app, or null. The picker itself ignores that result.
+   */
+  async takeInterruptedCapture(openedAt) {
+    const entries = await readDir(CachesDirectoryPath);
+    // Earlier files are copies from the library, and a later one is an unfinished resized copy.
+    const [entry] = entries
+      .filter(
+        ({name, size, mtime}) =>
+          name.startsWith(PICKER_FILE_PREFIX) && size > 0 && mtime >= openedAt,
+      )
+      .sort((first, second) => first.mtime - second.mtime);
+    if (!entry) {
+      return null;
+    }
+    const file = await adoptExternalFile(`file://${entry.path}`);
+    return {...file, capturedAt: entry.mtime.getTime()};
   },
 
   async pickFromLibrary({kinds, allowMultiple = false}) {

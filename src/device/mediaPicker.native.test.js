@@ -2,6 +2,7 @@ import {expectErrorCode} from '../../test/expectErrorCode';
 import '../../test/nativeLibraries/mockNativeLibraries';
 import fs from 'node:fs';
 import {fileURLToPath, pathToFileURL} from 'node:url';
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {Linking, Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
@@ -141,6 +142,46 @@ test('records a video when only the microphone is denied', async () => {
   launchCamera.mockResolvedValue({assets: [createAsset('a.mov', 'frames')]});
 
   expect(await mediaPicker.captureMedia({kind: 'video'})).toHaveLength(1);
+});
+
+describe('a capture that the picker did not deliver', () => {
+  const OPENED_AT = 1_000_000;
+
+  function writeCacheFile(name, content, modifiedAt) {
+    const path = `${CachesDirectoryPath}/${name}`;
+    fs.mkdirSync(CachesDirectoryPath, {recursive: true});
+    fs.writeFileSync(path, content);
+    fs.utimesSync(path, new Date(modifiedAt), new Date(modifiedAt));
+  }
+
+  test('is the first file that the picker got after the camera opened', async () => {
+    writeCacheFile('rn_image_picker_lib_temp_a.jpg', 'resized', 1_009_000);
+    writeCacheFile('rn_image_picker_lib_temp_b.jpg', 'pixels', 1_008_000);
+
+    const file = await mediaPicker.takeInterruptedCapture(OPENED_AT);
+
+    expect(await fileSystem.readText(file.path)).toBe('pixels');
+  });
+
+  test.each([
+    [
+      'the empty file of a cancelled capture',
+      'rn_image_picker_lib_temp_a.jpg',
+      '',
+      1_008_000,
+    ],
+    [
+      'an earlier copy from the library',
+      'rn_image_picker_lib_temp_a.mp4',
+      'frames',
+      900_000,
+    ],
+    ['another library’s file', 'a.jpg', 'pixels', 1_008_000],
+  ])('is not %s', async (_, name, content, modifiedAt) => {
+    writeCacheFile(name, content, modifiedAt);
+
+    expect(await mediaPicker.takeInterruptedCapture(OPENED_AT)).toBeNull();
+  });
 });
 
 test('opens the settings of the app', async () => {

@@ -66,7 +66,7 @@ export const mediaText = {
   quotaExceeded: 'Your cloud storage is full.',
   retryAll: 'Retry all',
   capturesRecovered: count =>
-    `Attached ${formatCount(count, 'photo or video', 'photos or videos')} from before Keelmark closed.`,
+    `Added ${formatCount(count, 'photo or video', 'photos or videos')} from before Keelmark closed.`,
 
   permissions: {
     cameraDenied: {

@@ -12,6 +12,7 @@ export function createAppServices(platformServices) {
     ...platformServices,
     recordStorage: createRecordStorage(platformServices),
     documentWriteQueue: createSerialQueue(),
+    draftWriteQueue: createSerialQueue(),
     mediaDownloadQueue: createSerialQueue(),
     mediaWriteQueue: createSerialQueue(),
     projectSyncQueues: createSerialQueues(),

@@ -54,7 +54,13 @@ export async function readDir(path) {
   assertExists(path, 'NSCocoaErrorDomain:260', 'RNFS');
   return fs.readdirSync(path).map(name => {
     const stats = fs.statSync(`${path}/${name}`);
-    return {name, size: stats.size, isDirectory: () => stats.isDirectory()};
+    return {
+      name,
+      path: `${path}/${name}`,
+      size: stats.size,
+      mtime: stats.mtime,
+      isDirectory: () => stats.isDirectory(),
+    };
   });
 }
 

@@ -9,6 +9,9 @@ export const mediaPicker = {
     return file ? [await copyBrowserFileToCache(file)] : [];
   },
 
+  // As on iOS, the camera ends with the app.
+  takeInterruptedCapture: async () => null,
+
   async pickFromLibrary({kinds, allowMultiple}) {
     const accept = kinds.map(kind => MIME_TYPES[kind]).join(',');
     const files = await chooseBrowserFiles({accept, allowMultiple});

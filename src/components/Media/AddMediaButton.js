@@ -18,6 +18,7 @@ export default function AddMediaButton({directoryId}) {
   const [runningCount, setRunningCount] = useState(0);
   const sources = useMediaSources({
     kinds: DOCUMENT_MEDIA_KINDS,
+    getDestination: () => ({directoryId}),
     onItems(items) {
       setRunningCount(count => count + 1);
       return dispatch(

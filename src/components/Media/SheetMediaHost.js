@@ -19,12 +19,14 @@ export default function SheetMediaHost({documentId}) {
   const request = useSelector(selectSourceRequest);
 
   const attachmentSources = useMediaSources({
+    getDestination: target => ({target}),
     onItems: (items, target) =>
       dispatch(attachOnSheet(target, items, layoutOptions)),
   });
   const imageSources = useMediaSources({
     kinds: IMAGE_KINDS,
     allowMultiple: false,
+    getDestination: position => ({position}),
     onItems: (items, position) =>
       dispatch(insertImages(position, items, layoutOptions)),
   });

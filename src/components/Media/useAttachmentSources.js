@@ -4,7 +4,9 @@ import {useMediaSources} from './useMediaSources';
 
 export function useAttachmentSources(documentId, markupId) {
   const dispatch = useDispatch();
+  const target = {documentId, markupId};
   return useMediaSources({
-    onItems: items => dispatch(addAttachments({documentId, markupId}, items)),
+    getDestination: () => ({target}),
+    onItems: items => dispatch(addAttachments(target, items)),
   });
 }

@@ -10,11 +10,13 @@ import {SOURCE_ICONS} from './sourceIcons';
 
 /**
  * Picks media from any source and reports every failure. `onItems(items, context)` resolves the
- * refusals, where `context` is the second argument of `openSource`. Render `dialog` in the caller.
+ * refusals, where `context` is the second argument of `openSource`. `getDestination(context)` returns
+ * the `destination` of `pickItems`. Render `dialog` in the caller.
  */
 export function useMediaSources({
   kinds = ALL_KINDS,
   allowMultiple = true,
+  getDestination,
   onItems,
 }) {
   const dispatch = useDispatch();
@@ -41,7 +43,11 @@ export function useMediaSources({
     if (source === 'documents') {
       setChooserRequest({context});
     } else {
-      const options = {kinds, allowMultiple};
+      const options = {
+        kinds,
+        allowMultiple,
+        destination: getDestination(context),
+      };
       await addItems(() => dispatch(pickItems(source, options)), context);
     }
   }

@@ -2,6 +2,7 @@ import {watchFirestoreNetwork} from 'store/cloud/watchConnection';
 import {loadConnections} from 'store/connections/storage';
 import {loadDocumentPreferences} from 'store/documents/preferences';
 import {loadDocuments} from 'store/documents/thunks';
+import {loadDrafts, watchDrafts} from 'store/drafts/storage';
 import {watchExportFiles} from 'store/export/exportFiles';
 import {loadMedia} from 'store/media/thunks';
 import {watchMediaFiles} from 'store/media/watchMediaFiles';
@@ -27,6 +28,7 @@ export const ACCOUNT_LOADERS = [
   loadConnections,
   loadDocumentPreferences,
   loadDocuments,
+  loadDrafts,
   loadMedia,
   loadToolPreferences,
   loadToolSets,
@@ -35,6 +37,7 @@ export const ACCOUNT_LOADERS = [
 /** Thunks that start background work for the open account. Each returns a function that stops it. */
 export const ACCOUNT_WATCHERS = [
   watchAuthSession,
+  watchDrafts,
   watchExportFiles,
   watchMediaFiles,
   watchPdfFiles,

@@ -3,6 +3,7 @@ import {
   createImageTool,
   createMarkupFields,
 } from 'markup/tools';
+import {withLoadedDocument} from 'store/records/loadDocument';
 import {applyStyle} from 'store/tools/applyStyle';
 import {selectToolStyles} from 'store/tools/selectors';
 import {finishPlacement, insertMarkup} from 'store/viewer/thunks';
@@ -32,7 +33,11 @@ export const insertImages =
     async function insertImage(media) {
       const tool = createImageTool(media, baseTool);
       const fields = createMarkupFields(tool, point, {page});
-      await dispatch(insertMarkup(documentId, fields, layoutOptions));
+      await dispatch(
+        withLoadedDocument(documentId, () =>
+          dispatch(insertMarkup(documentId, fields, layoutOptions)),
+        ),
+      );
       dispatch(mediaUnpinned([media.id]));
     }
 

@@ -10,36 +10,69 @@ import {copyFileToMedia} from './thunks';
 
 const DOCUMENT_PICKER_KINDS = {photo: 'image', video: 'video', file: 'any'};
 
-async function captureFiles(mediaPicker, kind) {
-  const files = await mediaPicker.captureMedia({kind});
-  const capturedAt = Date.now();
-  const name = mediaText.captureName(kind, capturedAt);
-  return files.map(file => ({...file, name, capturedAt}));
+export const CAMERA_REQUESTS_COLLECTION = 'cameraRequests';
+const CAMERA_REQUEST_ID = 'latest';
+
+export const createCaptureItem = (file, kind, capturedAt) => ({
+  ...file,
+  id: createId(),
+  name: mediaText.captureName(kind, capturedAt),
+  capturedAt,
+});
+
+/** The request is stored while the camera is open, for `recoverInterruptedCapture`. */
+async function captureItems(services, kind, destination) {
+  const {mediaPicker, recordStorage, crashReporter} = services;
+  const collection = CAMERA_REQUESTS_COLLECTION;
+  const record = {
+    id: CAMERA_REQUEST_ID,
+    kind,
+    destination,
+    openedAt: Date.now(),
+  };
+
+  // A failed write of the request must not cost the photo.
+  function reportError(error) {
+    if (error.code !== 'storageFull') {
+      crashReporter.notify(error);
+    }
+  }
+
+  await recordStorage.save([{collection, record}]).catch(reportError);
+  try {
+    const files = await mediaPicker.captureMedia({kind});
+    return files.map(file => createCaptureItem(file, kind, Date.now()));
+  } finally {
+    await recordStorage
+      .remove([{collection, id: record.id}])
+      .catch(reportError);
+  }
 }
 
 function pickFiles({mediaPicker, documentPicker}, source, options) {
   const {kinds, allowMultiple} = options;
-  switch (source) {
-    case 'library':
-      return mediaPicker.pickFromLibrary({
+  return source === 'library'
+    ? mediaPicker.pickFromLibrary({
         kinds: kinds.filter(kind => kind !== 'file'),
         allowMultiple,
-      });
-    case 'files':
-      return documentPicker.pickFiles({
+      })
+    : documentPicker.pickFiles({
         kinds: kinds.map(kind => DOCUMENT_PICKER_KINDS[kind]),
         allowMultiple,
       });
-    default:
-      return captureFiles(mediaPicker, source);
-  }
 }
 
-/** `source` is 'photo', 'video' (the camera), 'library' or 'files'. Resolves items, [] on cancel. */
+/**
+ * `source` is 'photo', 'video' (the camera), 'library' or 'files'. Resolves items, [] on cancel.
+ * `options.destination` is `{target}` for an attachment, `{position}` for an image, or `{directoryId}`.
+ */
 export const pickItems =
   (source, options) => async (dispatch, getState, services) => {
     // Android may terminate the app while the camera is open.
     await dispatch(autosaveRecords());
+    if (source === 'photo' || source === 'video') {
+      return captureItems(services, source, options.destination);
+    }
     const files = await pickFiles(services, source, options);
     return files.map(file => ({...file, id: createId()}));
   };

@@ -6,6 +6,7 @@ import {documentUnloaded} from 'store/records/reducer';
 import {selectToolSets} from 'store/toolSets/selectors';
 import {recoverCaptures} from './captures';
 import {freeUnusedMedia} from './freeUnusedMedia';
+import {recoverInterruptedCapture} from './interruptedCapture';
 
 // Longer than a toast offers Undo, and keeps the work away from launch.
 export const FREE_DELAY_MS = 20_000;
@@ -15,10 +16,11 @@ export const watchMediaFiles =
   () =>
   (dispatch, getState, {crashReporter}) => {
     let timer;
+    let isWatching = true;
 
     // An AppError means that storage is full or the account closed; the next run repeats the work.
     function runInBackground(thunk) {
-      dispatch(thunk).catch(error => {
+      return dispatch(thunk).catch(error => {
         if (!(error instanceof AppError)) {
           crashReporter.notify(error);
         }
@@ -42,10 +44,13 @@ export const watchMediaFiles =
         }),
       ),
     ];
-    runInBackground(recoverCaptures());
+    runInBackground(recoverInterruptedCapture()).then(
+      () => isWatching && runInBackground(recoverCaptures()),
+    );
     scheduleFreeing();
 
     return () => {
+      isWatching = false;
       clearTimeout(timer);
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     };
