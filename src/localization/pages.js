@@ -86,6 +86,8 @@ export const pagesErrors = {
   ...pdfErrors,
   copyForbidden: 'That PDF doesn’t allow its pages to be copied.',
   notFound: 'A PDF that these pages come from is no longer on this device.',
+  mediaUnavailable:
+    'A colleague’s photo or file on the inserted pages isn’t on this device yet. Reconnect and try again.',
   pagesChanged:
     'The document changed while you were editing. Discard your changes and try again.',
   unreadableFile:

@@ -26,6 +26,8 @@ export const viewerText = {
   drawingBar: 'Shape in progress',
   removeLastPoint: 'Remove last point',
   finishShape: 'Finish',
+  shapeNotKept: minPointCount =>
+    `The unfinished shape wasn’t kept. It needs at least ${minPointCount} points.`,
   secondPointHint: 'Tap the second point',
   textField: 'Markup text',
   textBar: 'Text',
@@ -86,4 +88,11 @@ export const viewerErrorText = {
   ...pdfErrors,
   laterEdits: 'Use the Undo button to go back through your later changes.',
   notFound: 'Its file is missing from this device. Import it again.',
+};
+
+export const pasteErrorText = {
+  mediaUnavailable:
+    'Not pasted. A colleague’s photo or file in the copied markups isn’t on this device yet. Reconnect and try again.',
+  notFound:
+    'Not pasted. The copied markups have a photo or file from a document that is no longer on this device.',
 };

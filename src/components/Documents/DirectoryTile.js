@@ -9,6 +9,7 @@ import Touchable from 'common/Touchable';
 import {documentsText} from 'localization/documents';
 import {selectConnection} from 'store/connections/selectors';
 import {selectDocumentCounts} from 'store/documents/directoryTree';
+import {selectProviderLackingDirectory} from 'store/storageSync/status';
 import {spacing} from 'theme';
 import {DIRECTORY_ACTIONS, getMenuItems} from './entryActions';
 import {getDirectoryAppearance} from './presentation';
@@ -21,9 +22,13 @@ function DirectoryTile({directory, width, onOpen, onOpenDialog}) {
     state =>
       selectConnection(state, directory.remote?.connectionId)?.lastSyncAt,
   );
+  const isUnsynced = useSelector(
+    state => selectProviderLackingDirectory(state, directory.id) !== null,
+  );
   const {icon, subtitle} = getDirectoryAppearance(directory, {
     documentCount,
     lastSyncAt,
+    isUnsynced,
   });
   const menuItems = getMenuItems(DIRECTORY_ACTIONS, directory, onOpenDialog);
 

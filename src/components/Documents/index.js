@@ -23,6 +23,7 @@ import FilterBar from './FilterBar';
 import HeaderActions from './HeaderActions';
 import ImportStatus from './ImportStatus';
 import {openDocument} from './presentation';
+import UnsyncedDirectoryBanner from './UnsyncedDirectoryBanner';
 import {useOpenImportedDocument} from './useOpenImportedDocument';
 
 /** `route.params.directoryId` is the open directory; without it the top level shows. */
@@ -110,6 +111,7 @@ export default function Documents({navigation, route}) {
         <>
           <SessionBanner />
           <UploadBanner />
+          <UnsyncedDirectoryBanner directoryId={directoryId} />
           {!isLandscape && searchField}
           {hasEntries && (
             <FilterBar

@@ -50,7 +50,10 @@ export function getDocumentBadge(document, {isPhone}) {
     : {icon: Tablet, label: documentsText.onThisTablet};
 }
 
-export function getDirectoryAppearance(directory, {documentCount, lastSyncAt}) {
+export function getDirectoryAppearance(
+  directory,
+  {documentCount, lastSyncAt, isUnsynced},
+) {
   if (isStorageEntry(directory) && directory.parentId === null) {
     const {provider} = directory.remote;
     return {
@@ -64,5 +67,10 @@ export function getDirectoryAppearance(directory, {documentCount, lastSyncAt}) {
       subtitle: projectsText.directorySummary(documentCount),
     };
   }
-  return {icon: Folder, subtitle: documentsText.documentCount(documentCount)};
+  return {
+    icon: Folder,
+    subtitle: isUnsynced
+      ? connectionsText.unsyncedDirectorySummary(documentCount)
+      : documentsText.documentCount(documentCount),
+  };
 }

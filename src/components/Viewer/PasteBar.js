@@ -3,7 +3,9 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import X from 'lucide-react-native/icons/x';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
-import {viewerText} from 'localization/viewer';
+import {showErrorToast} from 'common/Toast';
+import {useAsyncAction} from 'hooks/useAsyncAction';
+import {pasteErrorText, viewerText} from 'localization/viewer';
 import {pasteMarkups} from 'store/viewer/editThunks';
 import {selectCanPaste} from 'store/viewer/selectors';
 import {clipboardChanged} from 'store/viewer/slice';
@@ -11,19 +13,17 @@ import {colors} from 'theme';
 import {getVisibleCenter} from './camera/getVisibleCenter';
 import CornerBar from './Sheet/CornerBar';
 import {useSheet} from './Sheet/SheetContext';
-import {useEditDispatch} from './useEditDispatch';
 
 export default function PasteBar({documentId}) {
   const dispatch = useDispatch();
-  const dispatchEdit = useEditDispatch();
   const {camera, isTyping} = useSheet();
   const canPaste = useSelector(
     state => state.viewer.tool === null && selectCanPaste(state, documentId),
   );
-
-  function pasteAtCenter() {
-    dispatchEdit(pasteMarkups(documentId, getVisibleCenter(camera)));
-  }
+  const pasting = useAsyncAction(
+    () => dispatch(pasteMarkups(documentId, getVisibleCenter(camera))),
+    {onError: error => showErrorToast(error, pasteErrorText)},
+  );
 
   return (
     canPaste &&
@@ -33,7 +33,8 @@ export default function PasteBar({documentId}) {
           variant="ghost"
           icon={ClipboardPaste}
           label={viewerText.paste}
-          onPress={pasteAtCenter}
+          isBusy={pasting.isBusy}
+          onPress={() => pasting.run()}
         />
         <IconButton
           icon={X}

@@ -78,10 +78,13 @@ export const moveDirectory = (directoryId, parentId) =>
 export const renameDocument = (documentId, name) =>
   updateDocument(documentId, {name, isConflictCopy: false});
 
+/** A PDF that sync has left alone is uploaded once the user moves it into a synced directory. */
 export const moveDocument =
   (documentId, directoryId) => async (dispatch, getState) => {
     assertDirectoryExists(getState(), directoryId);
-    return dispatch(updateDocument(documentId, {directoryId}));
+    return dispatch(
+      updateDocument(documentId, {directoryId, isLocalOnly: false}),
+    );
   };
 
 /**

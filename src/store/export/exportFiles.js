@@ -1,7 +1,6 @@
 import {createId} from 'services/createId';
-import {AppError, throwIfAborted} from 'services/errors';
+import {AppError} from 'services/errors';
 import {selectDocumentAccess} from 'store/documents/access';
-import {fetchMedia} from 'store/media/fetchMedia';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
@@ -44,25 +43,6 @@ export const writeCompleteFile =
       await fileSystem.remove(path);
       throw error;
     }
-  };
-
-/** Resolves the media records by id, after downloading those that this device lacks. */
-export const fetchExportMedia =
-  (documentId, mediaIds, signal) => async dispatch => {
-    const mediaById = {};
-    for (const id of new Set(mediaIds)) {
-      throwIfAborted(signal);
-      try {
-        mediaById[id] = await dispatch(fetchMedia(id, {documentId}));
-      } catch (cause) {
-        throw cause.code === 'storageFull'
-          ? cause
-          : new AppError('mediaUnavailable', `Cannot fetch media ${id}`, {
-              cause,
-            });
-      }
-    }
-    return mediaById;
   };
 
 export function listImageIds(markups) {

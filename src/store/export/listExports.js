@@ -1,11 +1,11 @@
 import {exportText} from 'localization/export';
 import {selectDocument} from 'store/documents/selectors';
+import {fetchRequiredMedia} from 'store/media/fetchMedia';
 import {getPdfSource} from 'store/pdf/source';
 import {buildReport} from './buildReport';
 import {
   assertAccess,
   createExportPath,
-  fetchExportMedia,
   listImageIds,
   PDF_MIME_TYPE,
   writeCompleteFile,
@@ -23,7 +23,7 @@ const writeReport =
       ...report.items.flatMap(item => item.photos.map(photo => photo.mediaId)),
     ];
     const originalsById = await dispatch(
-      fetchExportMedia(documentId, mediaIds, signal),
+      fetchRequiredMedia(documentId, mediaIds, signal),
     );
     // Thumbnails are sharp at the printed size, and keep the report small enough for email.
     const mediaById = Object.fromEntries(

@@ -2,13 +2,13 @@ import {exportText} from 'localization/export';
 import {AppError} from 'services/errors';
 import {MAX_PDF_BYTES} from 'shared/pdfLimits';
 import {selectDocument} from 'store/documents/selectors';
+import {fetchRequiredMedia} from 'store/media/fetchMedia';
 import {getPdfSource} from 'store/pdf/source';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {selectStructure} from 'store/records/selectors';
 import {
   assertAccess,
   createExportPath,
-  fetchExportMedia,
   listImageIds,
   PDF_MIME_TYPE,
   writeCompleteFile,
@@ -51,7 +51,7 @@ const writePdf =
       ...attachments.map(attachment => attachment.mediaId),
     ];
     const mediaById = await dispatch(
-      fetchExportMedia(documentId, mediaIds, signal),
+      fetchRequiredMedia(documentId, mediaIds, signal),
     );
     assertExportSize(
       selectDocument(getState(), documentId),

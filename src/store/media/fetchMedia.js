@@ -1,3 +1,4 @@
+import {AppError, throwIfAborted} from 'services/errors';
 import {
   createPhotoPreview,
   createVideoPreview,
@@ -56,4 +57,23 @@ export const fetchMedia =
       findMedia() ??
       mediaDownloadQueue.runTask(() => findMedia() ?? downloadMedia())
     );
+  };
+
+/** Resolves the media records by id, after downloading those that this device lacks. */
+export const fetchRequiredMedia =
+  (documentId, mediaIds, signal) => async dispatch => {
+    const mediaById = {};
+    for (const id of new Set(mediaIds)) {
+      throwIfAborted(signal);
+      try {
+        mediaById[id] = await dispatch(fetchMedia(id, {documentId}));
+      } catch (cause) {
+        throw cause.code === 'storageFull'
+          ? cause
+          : new AppError('mediaUnavailable', `Cannot fetch media ${id}`, {
+              cause,
+            });
+      }
+    }
+    return mediaById;
   };

@@ -1,5 +1,7 @@
 import {listRevisionPaths} from 'services/pdfFiles/revisionPaths';
+import {getRecordMediaId} from 'services/projects/cloudRecords';
 import {selectDocument} from 'store/documents/selectors';
+import {fetchRequiredMedia} from 'store/media/fetchMedia';
 import {
   commitRevision,
   readStructure,
@@ -20,9 +22,11 @@ import recordsReducer, {
 } from 'store/records/reducer';
 import {saveUnsavedRecords, summarizeContent} from 'store/records/saveRecords';
 import {
+  selectAttachmentsByMarkup,
   selectContent,
   selectForeignAnnotations,
   selectMarkups,
+  selectPageMarkups,
   selectPages,
 } from 'store/records/selectors';
 import {copyRecords} from './copyRecords';
@@ -58,6 +62,31 @@ function listTombstones(state, documentId, stagedPages) {
     replies: listDeleted('replies', 'markupId'),
   };
 }
+
+/** A copy cannot fetch a colleague's media: the server grants it only through the record in its own file. */
+const fetchCopiedMedia =
+  (stagedPages, signal) => async (dispatch, getState) => {
+    for (const {origin, page} of stagedPages.filter(isCopiedPage)) {
+      const {documentId} = origin;
+      const attachmentsByMarkup = selectAttachmentsByMarkup(
+        getState(),
+        documentId,
+      );
+      const mediaIds = [
+        ...selectPageMarkups(getState(), documentId, page.id),
+        ...selectForeignAnnotations(getState(), documentId).filter(
+          ({pageId}) => pageId === page.id,
+        ),
+      ]
+        .flatMap(markup => [
+          markup,
+          ...(attachmentsByMarkup.get(markup.id) ?? []),
+        ])
+        .map(getRecordMediaId)
+        .filter(Boolean);
+      await dispatch(fetchRequiredMedia(documentId, mediaIds, signal));
+    }
+  };
 
 const commitPages =
   ({documentId, stagedPages, revisionFields, structure}) =>
@@ -116,6 +145,7 @@ export const savePageEdits =
         async ({source, structure: stored, outputPath, restartsWorker}) => {
           await dispatch(saveUnsavedRecords());
           const edits = dispatch(describeEdits(stored, stagedPages));
+          await dispatch(fetchCopiedMedia(stagedPages, signal));
           await pdfWorker.request(
             'editPages',
             {...edits, source, outputPath},

@@ -4,7 +4,7 @@ import {selectDocument} from 'store/documents/selectors';
 import {documentRemoved} from 'store/documents/slice';
 import {saveDocument} from 'store/documents/thunks';
 import {withLoadedDocument} from 'store/records/loadDocument';
-import {selectContent} from 'store/records/selectors';
+import {selectContent, selectPages} from 'store/records/selectors';
 import {downloadDocument} from './downloadDocument';
 import {updateLink} from './links';
 import {selectWouldLoseWork} from './lostWork';
@@ -46,6 +46,24 @@ const assertKeepsWork = (documentId, revision) => (dispatch, getState) =>
     }),
   );
 
+/** Moves the last view to `newPages`: to the sheet with the same label, or else to the same index. */
+const transferLastViewport = (documentId, newPages) => (dispatch, getState) =>
+  dispatch(
+    withLoadedDocument(documentId, () => {
+      const {lastViewport} = selectDocument(getState(), documentId);
+      const pages = selectPages(getState(), documentId);
+      const index = pages.findIndex(({id}) => id === lastViewport?.pageId);
+      if (index === -1) {
+        return null;
+      }
+      const page =
+        [newPages[index], ...newPages].find(
+          newPage => newPage?.label === pages[index].label,
+        ) ?? newPages[index];
+      return page ? {...lastViewport, pageId: page.id} : null;
+    }),
+  );
+
 /** Stores `replacement` and takes `document` out of the store in one step, so that the user never sees both. */
 const swapDocuments =
   (document, replacement, relatedEntries) =>
@@ -75,7 +93,12 @@ const downloadReplacement =
       if (document.remote.revision !== DISCARDED_REVISION) {
         await dispatch(assertKeepsWork(document.id, revision));
       }
-      await dispatch(swapDocuments(document, replacement, relatedEntries));
+      const lastViewport = await dispatch(
+        transferLastViewport(document.id, revision.structure.pages),
+      );
+      await dispatch(
+        swapDocuments(document, {...replacement, lastViewport}, relatedEntries),
+      );
     };
     assertIsUntouched(getState(), document);
     await dispatch(downloadDocument(run, file, saveImport));

@@ -3,6 +3,7 @@ import {
   selectConnection,
   selectSyncProgress,
 } from 'store/connections/selectors';
+import {getDirectoryPath} from 'store/documents/directoryTree';
 import {
   selectDirectoriesById,
   selectDocuments,
@@ -63,6 +64,15 @@ export function selectConnectionState(state, connectionId) {
       states.includes(name),
     ) ?? null
   );
+}
+
+/** Returns the provider of the synced directory around a local one, which sync does not create remotely, or null. */
+export function selectProviderLackingDirectory(state, directoryId) {
+  const path = getDirectoryPath(selectDirectoriesById(state), directoryId);
+  const syncedAncestor = path.findLast(isStorageEntry);
+  return syncedAncestor && syncedAncestor.id !== directoryId
+    ? syncedAncestor.remote.provider
+    : null;
 }
 
 /** PDFs that the user has put in a synced directory, and that no sync has seen yet. */

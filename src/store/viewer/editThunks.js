@@ -9,12 +9,20 @@ import {calculateSheetScale} from 'markup/style';
 import {withProperties} from 'markup/transform';
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {getRecordMediaId} from 'services/projects/cloudRecords';
 import {selectDocumentAccess} from 'store/documents/access';
+import {fetchRequiredMedia} from 'store/media/fetchMedia';
+import {selectMedia} from 'store/media/selectors';
 import {
   selectAttachmentsByMarkup,
   selectContent,
 } from 'store/records/selectors';
-import {editRecords, undoEdit, updateMarkups} from 'store/records/thunks';
+import {
+  editRecords,
+  undoEdit,
+  updateMarkups,
+  withLoadedDocument,
+} from 'store/records/thunks';
 import {
   selectCurrentCalibration,
   selectCurrentPage,
@@ -78,6 +86,7 @@ export const copyMarkups = (documentId, markups) => (dispatch, getState) => {
   dispatch(
     clipboardChanged({
       ...captureMarkups(getState(), documentId, markups),
+      sourceId: documentId,
       restrictedDocumentId: canSave ? null : documentId,
     }),
   );
@@ -89,32 +98,54 @@ function calculateGroupCenter(markups, context) {
   );
 }
 
+/** The server grants a colleague's media only through the record in its own file, so a copy elsewhere cannot fetch it. */
+function listMediaToFetch(state, documentId) {
+  const {sourceId, entries} = state.viewer.clipboard;
+  return entries
+    .flatMap(({markup, attachments}) => [markup, ...attachments])
+    .map(getRecordMediaId)
+    .filter(id => id && sourceId !== documentId && !selectMedia(state, id));
+}
+
 /** Pastes onto the current page, as one group centred on the user-space point `center`. */
-export const pasteMarkups = (documentId, center) => (dispatch, getState) => {
-  const state = getState();
-  const {page: sourcePage, entries: sourceEntries} = state.viewer.clipboard;
-  const page = selectCurrentPage(state, documentId);
-  const calibration = selectCurrentCalibration(state, documentId);
-  // Each markup keeps its displayed position, so that the group keeps its arrangement on a rotated page.
-  const entries = sourceEntries.map(({markup, attachments}) => {
-    const sourceCenter = calculateGroupCenter([markup], {page: sourcePage});
-    const targetCenter = convertToUser(
-      page,
-      ...convertToDisplay(sourcePage, ...sourceCenter),
+export const pasteMarkups =
+  (documentId, center) => async (dispatch, getState) => {
+    const state = getState();
+    const {
+      sourceId,
+      page: sourcePage,
+      entries: sourceEntries,
+    } = state.viewer.clipboard;
+    const page = selectCurrentPage(state, documentId);
+    const calibration = selectCurrentCalibration(state, documentId);
+    // Each markup keeps its displayed position, so that the group keeps its arrangement on a rotated page.
+    const entries = sourceEntries.map(({markup, attachments}) => {
+      const sourceCenter = calculateGroupCenter([markup], {page: sourcePage});
+      const targetCenter = convertToUser(
+        page,
+        ...convertToDisplay(sourcePage, ...sourceCenter),
+      );
+      return {
+        markup: transferMarkup(markup, sourcePage, page, targetCenter),
+        attachments,
+      };
+    });
+    const [x, y] = calculateGroupCenter(
+      entries.map(entry => entry.markup),
+      {page, calibration},
     );
-    return {
-      markup: transferMarkup(markup, sourcePage, page, targetCenter),
-      attachments,
-    };
-  });
-  const [x, y] = calculateGroupCenter(
-    entries.map(entry => entry.markup),
-    {page, calibration},
-  );
-  return dispatch(
-    insertCopies(documentId, entries, center[0] - x, center[1] - y),
-  );
-};
+    const mediaIds = listMediaToFetch(state, documentId);
+    if (mediaIds.length > 0) {
+      await dispatch(
+        withLoadedDocument(sourceId, () =>
+          dispatch(fetchRequiredMedia(sourceId, mediaIds)),
+        ),
+      );
+    }
+    return dispatch(
+      insertCopies(documentId, entries, center[0] - x, center[1] - y),
+    );
+  };
 
 /** `position` is 'front' or 'back'. The markups keep their order among themselves. */
 export const restackMarkups =

@@ -1,6 +1,7 @@
 import {useDispatch} from 'react-redux';
 import {showToast} from 'common/Toast';
 import {useLayout} from 'hooks/useLayout';
+import {viewerText} from 'localization/viewer';
 import {updateMarkups} from 'store/records/thunks';
 import {placingPointsChanged, stylusModeChanged} from 'store/viewer/slice';
 import {
@@ -28,6 +29,11 @@ export function useSheetHandlers({documentId, page, tool, behavior}) {
       ),
     onInterruptedShape: fields =>
       dispatchEdit(saveInterruptedShape(documentId, fields)),
+    onIncompleteShape: minPointCount =>
+      showToast({
+        tone: 'warning',
+        text: viewerText.shapeNotKept(minPointCount),
+      }),
     onEmptyDrawing() {
       if (behavior?.emptyDrawingText) {
         showToast({tone: 'error', text: behavior.emptyDrawingText});

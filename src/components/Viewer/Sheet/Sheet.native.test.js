@@ -95,12 +95,13 @@ describe('an unfinished polygon', () => {
     [300, 200],
   ];
 
-  async function addVertices(points) {
+  async function addVertices(points, props) {
     const onInterruptedShape = jest.fn();
     render(
       <TestSheet
         tool={BUILT_IN_TOOLS.polygon}
         onInterruptedShape={onInterruptedShape}
+        {...props}
       />,
     );
     for (const point of points) {
@@ -139,6 +140,15 @@ describe('an unfinished polygon', () => {
     screen.unmount();
 
     expect(onInterruptedShape).not.toHaveBeenCalled();
+  });
+
+  test('with two points is reported as needing three', async () => {
+    const onIncompleteShape = jest.fn();
+    await addVertices(TRIANGLE.slice(0, 2), {onIncompleteShape});
+
+    screen.unmount();
+
+    expect(onIncompleteShape.mock.calls).toEqual([[3]]);
   });
 
   test('is not reported after Cancel', async () => {

@@ -41,7 +41,8 @@ function useHiddenIds(draft, textMarkup) {
  * - `behavior` is `{snapPoint(point, previousPoint, {markups, context}), hasMagnifier}`.
  * - `onCreate(fields, points)` reports a drawn markup. `onChange(patches, {coalesceKey}?)` reports edits:
  *   a patch with an unknown id is a new text markup, and `deleted: true` removes one.
- * - `onInterruptedShape(fields)` reports a valid outline that another tool or page ended.
+ * - `onInterruptedShape(fields)` reports a valid outline that another tool or page ended, and the optional
+ *   `onIncompleteShape(minPointCount)` one that had too few points.
  * - The other handlers are `onSelect(ids)`, `onTextPlaced(id)` and, optionally, `onTapPage(point)`,
  *   `onTouch()`, `onSwipe(pageStep)`, `onEmptyDrawing()`, `onStylusDetected()`,
  *   `onPlacingPointsChange(isPlacing)` and `canStart()`, which vetoes drawing by returning false.

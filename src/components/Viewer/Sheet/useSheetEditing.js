@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useLatestCallback} from 'hooks/useLatestCallback';
 import {convertToDisplay, convertToUser} from 'markup/pageSpace';
-import {isTextTool} from 'markup/tools';
+import {getMinimumPointCount, getToolGesture, isTextTool} from 'markup/tools';
 import {planDoubleTap} from '../camera/navigation';
 import {
   convertDisplayToScreen,
@@ -125,13 +125,20 @@ export function useSheetEditing({
   }, [environment]);
 
   const endDraft = useLatestCallback(() => {
+    const endedDraft = draftRef.current;
+    const {tool} = draftEnvironmentRef.current;
     const fields = createInterruptedFields(
-      draftRef.current,
+      endedDraft,
       draftEnvironmentRef.current,
     );
     storeDraft(null);
     if (fields) {
       handlers.onInterruptedShape?.(fields);
+    } else if (
+      hasPlacedPoints(endedDraft) &&
+      getToolGesture(tool) === 'vertices'
+    ) {
+      handlers.onIncompleteShape?.(getMinimumPointCount(tool));
     }
   });
 
