@@ -50,6 +50,65 @@ test('a toast outlasts the dialog that showed it', () => {
   expect(screen.getByText('Deleted')).toBeOnTheScreen();
 });
 
+test('a toast shows once when one dialog replaces another above it', () => {
+  render(<></>, {wrapper: Root});
+  act(() => showToast({text: 'Moved'}));
+
+  screen.rerender(<Dialog key="first" title="Move" onClose={jest.fn()} />);
+  screen.rerender(<Dialog key="second" title="Rename" onClose={jest.fn()} />);
+
+  expect(
+    screen.getAllByText('Moved', {includeHiddenElements: true}),
+  ).toHaveLength(1);
+});
+
+describe('a menu inside a dialog', () => {
+  function renderMenuInDialog({onPress = jest.fn(), onClose = jest.fn()} = {}) {
+    render(
+      <Dialog title="Columns" onClose={onClose}>
+        <MenuPopover
+          anchor={{x: 10, y: 10, width: 44, height: 44}}
+          items={[{label: 'Rename', onPress}]}
+          onClosed={jest.fn()}
+        />
+      </Dialog>,
+      {wrapper: Root},
+    );
+  }
+
+  test('shares the dialog’s native modal, so that one dismissal closes both', () => {
+    renderMenuInDialog();
+
+    expect(screen.getByRole('menuitem', {name: 'Rename'})).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('runs its action without waiting for a native dismissal', () => {
+    const onPress = jest.fn();
+    renderMenuInDialog({onPress});
+
+    fireEvent.press(screen.getByRole('menuitem', {name: 'Rename'}));
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('hides the dialog from screen readers', () => {
+    renderMenuInDialog();
+
+    expect(screen.queryByRole('heading', {name: 'Columns'})).toBeNull();
+  });
+
+  test('takes the back button and leaves the dialog open', () => {
+    const onClose = jest.fn();
+    renderMenuInDialog({onClose});
+
+    act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+
+    expect(screen.queryByRole('menuitem')).toBeNull();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
 test('a confirmation that fails stays open and shows the cause', async () => {
   const onClose = jest.fn();
   const onConfirm = () =>

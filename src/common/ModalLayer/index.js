@@ -1,50 +1,30 @@
-import {useEffect, useRef} from 'react';
-import {Modal, Platform, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {ToastHost} from 'common/Toast';
-
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+import {useContext, useEffect, useRef} from 'react';
+import {Platform} from 'react-native';
+import NativeLayer from './NativeLayer';
+import NestedLayer, {NestedLayerContext} from './NestedLayer';
 
 /**
- * A transparent native modal with its own gesture root and toast host. `onClosed` fires after
- * `isVisible` became false and the modal is gone: only then can iOS present another modal or a picker.
+ * A transparent layer above the screen. `onClosed` fires after `isVisible` became false and the layer
+ * is gone: only then can iOS present another modal or a picker.
+ *
+ * A layer inside another shares its native modal. If iOS is told to dismiss a modal that presents a
+ * second one, it dismisses only the second, and the first stays on screen and blocks all touches.
  */
-export default function ModalLayer({
-  isVisible = true,
-  label,
-  onClose,
-  onClosed,
-  children,
-}) {
+export default function ModalLayer({isVisible = true, onClosed, ...props}) {
+  const isNested = useContext(NestedLayerContext) !== null;
   const wasVisibleRef = useRef(isVisible);
 
   // Android never calls Modal's onDismiss.
   useEffect(() => {
     const hasClosed = wasVisibleRef.current && !isVisible;
     wasVisibleRef.current = isVisible;
-    if (hasClosed && Platform.OS === 'android') {
+    if (hasClosed && (isNested || Platform.OS === 'android')) {
       onClosed?.();
     }
-  }, [isVisible, onClosed]);
+  }, [isVisible, isNested, onClosed]);
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      visible={isVisible}
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={onClose}
-      onDismiss={onClosed}>
-      <GestureHandlerRootView style={styles.root}>
-        {children}
-        <ToastHost position="top" />
-      </GestureHandlerRootView>
-    </Modal>
-  );
+  if (isNested) {
+    return isVisible && <NestedLayer {...props} />;
+  }
+  return <NativeLayer isVisible={isVisible} onClosed={onClosed} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  root: {flex: 1},
-});

@@ -8,13 +8,18 @@ import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {colors, radii, shadows, sizes, spacing, tones} from 'theme';
 import {useToastClearance} from './clearance';
-import {presentActiveToast} from './showToast';
+import {presentActiveToast, useLatestPresentationId} from './showToast';
 
 // Clears the bottom bar and the page control.
 const BOTTOM_OFFSET = 84;
 
-function renderMessage({props: {text, tone, action}, isVisible, hide}) {
-  if (!isVisible) {
+function Message({
+  props: {text, tone, action, presentationId},
+  isVisible,
+  hide,
+}) {
+  const latestPresentationId = useLatestPresentationId();
+  if (!isVisible || presentationId !== latestPresentationId) {
     return null;
   }
 
@@ -46,7 +51,10 @@ function renderMessage({props: {text, tone, action}, isVisible, hide}) {
   );
 }
 
-const TOAST_CONFIG = {message: renderMessage, success: () => null};
+const TOAST_CONFIG = {
+  message: params => <Message {...params} />,
+  success: () => null,
+};
 
 export default function ToastHost({position = 'bottom'}) {
   const insets = useSafeAreaInsets();

@@ -50,6 +50,24 @@ function DocumentCell({document, isChecked, width, onPress}) {
   );
 }
 
+/** Holds its own text, because the chooser can be a NestedLayer. */
+function QueryField({onChange}) {
+  const [text, setText] = useState('');
+
+  function changeText(nextText) {
+    setText(nextText);
+    onChange(nextText);
+  }
+
+  return (
+    <SearchField
+      label={mediaText.searchDocuments}
+      value={text}
+      onChangeText={changeText}
+    />
+  );
+}
+
 /** Chooses documents of the media `kinds`. A PDF counts as a 'file'. */
 export default function DocumentChooser({
   kinds,
@@ -92,13 +110,7 @@ export default function DocumentChooser({
       height={580}
       isScrollable={false}
       onClose={onClose}
-      header={
-        <SearchField
-          label={mediaText.searchDocuments}
-          value={query}
-          onChangeText={setQuery}
-        />
-      }
+      header={<QueryField onChange={setQuery} />}
       actions={[
         {label: commonText.cancel, variant: 'secondary', onPress: onClose},
         {

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ConfirmDialog from 'common/ConfirmDialog';
 import {commonText} from 'localization/common';
@@ -28,29 +27,16 @@ function DeleteDialog({editor, onClose}) {
   );
 }
 
-/** Acts after it has closed: iOS cannot dismiss the screen while a dialog is presented on it. */
 function DiscardDialog({onDiscard, onClose}) {
-  const [isVisible, setIsVisible] = useState(true);
-  const [isConfirmed, setIsConfirmed] = useState(false);
-
-  function handleClosed() {
-    onClose();
-    if (isConfirmed) {
-      onDiscard();
-    }
-  }
-
   return (
     <ConfirmDialog
       isDestructive
-      isVisible={isVisible}
       title={pagesText.discardTitle}
       message={pagesText.discardMessage}
       confirmLabel={commonText.discard}
       cancelLabel={commonText.keepEditing}
-      onConfirm={() => setIsConfirmed(true)}
-      onClose={() => setIsVisible(false)}
-      onClosed={handleClosed}
+      onConfirm={onDiscard}
+      onClose={onClose}
     />
   );
 }
