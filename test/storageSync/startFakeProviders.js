@@ -1,4 +1,5 @@
 import {createRemoteAccount} from '../../dev/storageProviders/createRemoteAccount';
+import {ROOT_ID} from '../../dev/storageProviders/Drive';
 import {requireNatively} from '../requireNatively';
 
 export const {describeProviders} = requireNatively(
@@ -40,7 +41,14 @@ export async function startFakeProviders() {
       paths.forEach(path =>
         drive.writeByPath(path.split('/'), Buffer.from(content)),
       );
-    return {adapter, remote: {...remote, writeFiles}};
+    // `writeFiles` searches the directory for each name, which is too slow for thousands.
+    function addEmptyDirectories(count) {
+      for (let index = 0; index < count; index += 1) {
+        const id = `directory-${index}`;
+        drive.nodes.set(id, {id, parentId: ROOT_ID, name: id, version: 1});
+      }
+    }
+    return {adapter, remote: {...remote, writeFiles, addEmptyDirectories}};
   }
 
   return {createAccount, close};

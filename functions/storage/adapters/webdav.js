@@ -107,12 +107,18 @@ export function createWebdavAdapter({settings, account}) {
     async listEntries(directoryId) {
       const path = directoryId ?? '';
       const resources = await findResources(`${path}/`, '1');
-      assertEntryCount(resources);
       // The shortest path is the directory itself, whatever prefix a proxy has added.
-      const ownDepth = Math.min(...resources.map(item => item.segments.length));
-      return resources
-        .filter(item => item.segments.length > ownDepth)
-        .map(item => convertToEntry(item, `${path}/${item.segments.at(-1)}`));
+      const ownDepth = resources.reduce(
+        (depth, item) => Math.min(depth, item.segments.length),
+        Infinity,
+      );
+      const children = resources.filter(
+        item => item.segments.length > ownDepth,
+      );
+      assertEntryCount(children);
+      return children.map(item =>
+        convertToEntry(item, `${path}/${item.segments.at(-1)}`),
+      );
     },
 
     async downloadFile(entryId) {
