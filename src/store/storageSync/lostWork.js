@@ -1,9 +1,11 @@
 import {CUSTOM_FIELD_PREFIX} from 'markup/review';
+import {createMapById} from 'services/collections';
 import {selectUser} from 'store/account/selectors';
 import {getFieldKey} from 'store/records/collections';
 import {
   selectAttachmentsByMarkup,
   selectFieldValue,
+  selectForeignAnnotations,
   selectLatestChanges,
   selectMarkups,
   selectPagesById,
@@ -63,6 +65,38 @@ function createChangeMatcher(changes) {
   return change => lastTimes.get(getKey(change)) >= change.modifiedAt;
 }
 
+/** Another program's annotation has a new id in every downloaded version, and only these fields outlast its edits. */
+const isSameAnnotation = (first, second) =>
+  ['type', 'authorName', 'createdAt'].every(key => first[key] === second[key]);
+
+/** True when another program has set the field of `change` since, which the file holds instead of a record. */
+function isSuperseded({field, modifiedAt}, annotation, newAnnotation) {
+  if (field === 'status') {
+    return newAnnotation.statusAt > modifiedAt - 1000;
+  }
+  const columnId = field.slice(CUSTOM_FIELD_PREFIX.length);
+  const value = newAnnotation.customValues[columnId];
+  return Boolean(value) && value !== annotation.customValues[columnId];
+}
+
+/** Like `createChangeMatcher`, but also for the changes of `annotations`, which other programs made. */
+function createForeignChangeMatcher(changes, annotations, newAnnotations) {
+  const hasChange = createChangeMatcher(changes);
+  const annotationsById = createMapById(annotations);
+  return change => {
+    const annotation = annotationsById.get(change.targetId);
+    if (!annotation) {
+      return hasChange(change);
+    }
+    return newAnnotations.some(
+      newAnnotation =>
+        isSameAnnotation(annotation, newAnnotation) &&
+        (hasChange({...change, targetId: newAnnotation.id}) ||
+          isSuperseded(change, annotation, newAnnotation)),
+    );
+  };
+}
+
 /**
  * True when `revision`, from `analyzePdfFile`, lacks something that the user has added to the loaded
  * document, or lacks all of its markups: an older copy or a new sheet was saved over the file.
@@ -76,22 +110,27 @@ export function selectWouldLoseWork(state, documentId, {records, structure}) {
   } = records;
   const hasMarkup = createRecordMatcher(newMarkups, structure.annotations);
   const hasAttachment = createRecordMatcher(attachments, []);
-  const hasReply = createRecordMatcher(replies, replies);
+  const hasReply = createRecordMatcher(replies, [
+    ...replies,
+    ...structure.annotations.flatMap(annotation => annotation.replies),
+  ]);
   const lacksOwnRecord = (currentRecords, hasRecord) =>
     currentRecords.some(
       record => record.authorId === selectUser(state).id && !hasRecord(record),
     );
-  // The thread of a markup that other software has edited stays in the file, and is not compared.
+  const annotations = selectForeignAnnotations(state, documentId);
+  // The thread of a markup that other software has just edited stays in the file, and is not compared.
+  const threadRoots = [...newMarkups, ...annotations];
   const listThreadRecords = recordsByMarkup =>
-    newMarkups.flatMap(({id}) => recordsByMarkup.get(id) ?? []);
+    threadRoots.flatMap(({id}) => recordsByMarkup.get(id) ?? []);
 
   const markups = selectMarkups(state, documentId);
   return (
     (markups.length > 0 && !markups.some(hasMarkup)) ||
     lacksOwnRecord(markups, hasMarkup) ||
     lacksOwnRecord(
-      listExportedChanges(state, documentId, newMarkups),
-      createChangeMatcher(changes),
+      listExportedChanges(state, documentId, threadRoots),
+      createForeignChangeMatcher(changes, annotations, structure.annotations),
     ) ||
     lacksOwnRecord(
       listThreadRecords(selectAttachmentsByMarkup(state, documentId)),
