@@ -2,8 +2,8 @@
 import {clampValue} from 'markup/geometry/clampValue';
 import {getDisplaySize} from 'markup/pageSpace';
 
-// Fewer pixels make a sheet's small text illegible; the widest tablet screens have 2,960.
-const MIN_PAGE_IMAGE_PIXELS = 2048;
+// 50 dpi on a 36 in sheet, below which its notes are illegible. The widest tablet screens have 2,960 pixels.
+const MIN_PAGE_IMAGE_PIXELS = 1800;
 const MAX_PAGE_IMAGE_PIXELS = 3000;
 export const THUMBNAIL_PIXELS = 480;
 

@@ -23,6 +23,6 @@ test('a page image is at most 3,000 pixels long', () => {
   expect(calculateImageSize(ARCH_D_PAGE, 7680, 4320)).toEqual([3000, 2000]);
 });
 
-test('a page image is at least 2,048 pixels long', () => {
-  expect(calculateImageSize(ARCH_D_PAGE, 1280, 800)).toEqual([2048, 1365]);
+test('a page image is at least 1,800 pixels long', () => {
+  expect(calculateImageSize(ARCH_D_PAGE, 1280, 800)).toEqual([1800, 1200]);
 });
