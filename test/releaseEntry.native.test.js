@@ -2,13 +2,14 @@ import './nativeLibraries/mockNativeLibraries';
 import fs from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import Bugsnag from '@bugsnag/react-native';
+import {AppleButton} from '@invertase/react-native-apple-authentication';
 import {
   fireEvent,
   render,
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {AppRegistry, Linking} from 'react-native';
+import {AppRegistry, Linking, Platform} from 'react-native';
 import Pdf from 'react-native-pdf';
 import {keyValueStorage} from 'device/keyValueStorage';
 import {createSampleDrawings} from '../dev/sampleDrawings';
@@ -51,6 +52,32 @@ test('a fresh install starts the crash reporter and shows Sign in', async () => 
 
   await screen.findByRole('heading', {name: 'Sign in'}, WAIT_OPTIONS);
   expect(Bugsnag.start).toHaveBeenCalledTimes(1);
+});
+
+test('Sign in uses Apple’s own button on iOS only', async () => {
+  render(<ReleaseApp />);
+
+  await screen.findByRole('heading', {name: 'Sign in'}, WAIT_OPTIONS);
+  expect(screen.UNSAFE_queryAllByType(AppleButton)).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
+});
+
+test('Account opens the configured privacy policy', async () => {
+  await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
+  Linking.openURL.mockResolvedValue();
+  render(<ReleaseApp />);
+
+  fireEvent.press(
+    await screen.findByRole('tab', {name: 'Account'}, WAIT_OPTIONS),
+  );
+  fireEvent.press(
+    await screen.findByRole('link', {name: 'Privacy policy'}, WAIT_OPTIONS),
+  );
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    'https://example.invalid/privacy',
+  );
 });
 
 test('crash reports carry the signed-in user’s id', async () => {

@@ -8,6 +8,7 @@ import {
   FIREBASE_OPTIONS,
   getEmulatorAddresses,
   getPorts,
+  HOST,
 } from '../backend/ports';
 import {seedTestAccounts} from '../seed';
 import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
@@ -20,6 +21,7 @@ registerApp(
       servicesId: Config.APPLE_SERVICES_ID,
       redirectUri: Config.APPLE_REDIRECT_URI,
     },
+    privacyPolicyUrl: `http://${HOST}:${DEVELOPMENT_BASE_PORT}/privacy.html`,
     crashReporter: consoleCrashReporter,
   }),
   {onStoreCreated: seedTestAccounts},

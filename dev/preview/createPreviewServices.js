@@ -43,6 +43,7 @@ export function createPreviewServices() {
     PdfPageView,
     PdfWorkerHost,
     printer,
+    privacyPolicyUrl: '/privacy.html',
     shareSheet,
     videoCompressor,
     VideoPlayer,

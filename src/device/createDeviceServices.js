@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {getReactNativePersistence} from 'firebase/auth';
+import {Platform} from 'react-native';
 import {createFirebaseServices} from 'services/firebase/createFirebaseServices';
 import {authBrowser} from './authBrowser';
 import {createAppleSignIn} from './createAppleSignIn';
@@ -17,6 +18,7 @@ import PdfPageView from './PdfPageView';
 import PdfWorkerHost from './PdfWorkerHost';
 import {printer} from './printer';
 import {shareSheet} from './shareSheet';
+import SystemAppleButton from './SystemAppleButton';
 import {videoCompressor} from './videoCompressor';
 import VideoPlayer from './VideoPlayer';
 
@@ -24,6 +26,7 @@ export function createDeviceServices({
   firebaseOptions,
   emulators,
   appleWebClient,
+  privacyPolicyUrl,
   crashReporter,
 }) {
   const firebase = createFirebaseServices({
@@ -50,7 +53,9 @@ export function createDeviceServices({
     PdfPageView,
     PdfWorkerHost,
     printer,
+    privacyPolicyUrl,
     shareSheet,
+    SystemAppleButton: Platform.OS === 'ios' ? SystemAppleButton : null,
     videoCompressor,
     VideoPlayer,
   };

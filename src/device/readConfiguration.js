@@ -22,5 +22,6 @@ export function readConfiguration() {
       servicesId: readVariable('APPLE_SERVICES_ID'),
       redirectUri: readVariable('APPLE_REDIRECT_URI'),
     },
+    privacyPolicyUrl: readVariable('PRIVACY_POLICY_URL'),
   };
 }

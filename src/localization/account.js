@@ -71,6 +71,10 @@ export const accountText = {
   sessionExpired:
     'Your sign-in has expired. You can keep working on this device; sign in again to sync.',
   signInAgain: 'Sign in again',
+  about: 'About Keelmark',
+  aboutSummary:
+    'How your data is handled, and the software that Keelmark is built with.',
+  privacyPolicy: 'Privacy policy',
   device: 'This device',
   deviceSummary: (documents, size) => `${documents} · ${size}`,
   signOut: 'Sign out',

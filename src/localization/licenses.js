@@ -1,7 +1,5 @@
 export const licensesText = {
   title: 'Open-source licences',
-  about: 'About Keelmark',
-  summary: 'Keelmark is built with open-source software and fonts.',
   search: 'Search by name or licence',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'Check the spelling, or try a shorter name.',

@@ -14,6 +14,10 @@ jest.mock('@bugsnag/react-native', () => ({
 }));
 
 jest.mock('@invertase/react-native-apple-authentication', () => ({
+  AppleButton: Object.assign(
+    jest.fn(() => null),
+    {Style: {BLACK: 'Black'}, Type: {SIGN_IN: 'SignIn'}},
+  ),
   appleAuth: {
     Error: {CANCELED: '1001'},
     Operation: {LOGIN: 1},
@@ -52,6 +56,7 @@ jest.mock('react-native-config', () => ({
   FIREBASE_API_KEY: 'firebase-key',
   FIREBASE_APP_ID: 'firebase-app',
   FIREBASE_PROJECT_ID: 'demo-keelmark',
+  PRIVACY_POLICY_URL: 'https://example.invalid/privacy',
 }));
 
 jest.mock('react-native-inappbrowser-reborn', () => ({openAuth: jest.fn()}));

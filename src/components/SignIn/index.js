@@ -10,6 +10,7 @@ import {accountErrors, accountText} from 'localization/account';
 import {ROUTES} from 'navigation/routes';
 import {signInWithApple, signInWithPassword} from 'store/account/thunks';
 import {spacing} from 'theme';
+import AppleButton from './AppleButton';
 import AuthLayout from './AuthLayout';
 import AuthLink from './AuthLink';
 import EmailField from './EmailField';
@@ -65,10 +66,7 @@ export default function SignIn({navigation}) {
       <Text variant="caption" isSecondary align="center">
         {accountText.or}
       </Text>
-      <Button
-        isLarge
-        variant="dark"
-        label={accountText.signInWithApple}
+      <AppleButton
         isBusy={apple.isBusy}
         isDisabled={form.isBusy}
         onPress={apple.run}

@@ -15,12 +15,14 @@
       </intent>
     </queries>
 
+    <!-- The MP3 encoder that react-native-compressor includes sets allowBackup to true. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
       android:largeHeap="true"
       android:allowBackup="false"
+      tools:replace="android:allowBackup"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
