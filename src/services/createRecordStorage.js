@@ -1,3 +1,4 @@
+import {createKeyIndex} from './createKeyIndex';
 import {AppError} from './errors';
 import {splitIntoBatches} from './splitIntoBatches';
 
@@ -38,28 +39,14 @@ function extractIds(keys, prefix) {
 /** Stores one JSON record per key, as `USER_ID/COLLECTION/RECORD_ID`. */
 export function createRecordStorage({keyValueStorage, crashReporter}) {
   const corruptKeys = new Set();
+  const keyIndex = createKeyIndex(keyValueStorage);
   let userId = null;
-  let scheduledKeyRead = null;
 
   function getKey(collection, id) {
     if (userId === null) {
       throw new AppError('cancelled', `No account is open for ${collection}`);
     }
     return `${userId}/${collection}/${id}`;
-  }
-
-  // Every key crosses from native code on each read, so the loads of one tick share a read.
-  function readAllKeys() {
-    scheduledKeyRead ??= Promise.resolve().then(() => {
-      scheduledKeyRead = null;
-      return keyValueStorage.getAllKeys();
-    });
-    return scheduledKeyRead;
-  }
-
-  async function listKeys(prefix) {
-    const keys = await readAllKeys();
-    return keys.filter(key => key.startsWith(prefix));
   }
 
   function reportCorruptKey(key) {
@@ -72,6 +59,7 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
   async function removeKeys(keys) {
     for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
       await keyValueStorage.removeMany(batch);
+      await keyIndex.removeKeys(batch);
       batch.forEach(key => corruptKeys.delete(key));
     }
   }
@@ -91,14 +79,14 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
     /** Resolves the ids in `collection`, corrupt records included, without reading a value. */
     async listIds(collection) {
       const prefix = getKey(collection, '');
-      return extractIds(await readAllKeys(), prefix);
+      return extractIds(await keyIndex.listKeys(prefix), prefix);
     },
 
     /** Returns the records of `collection`, including those of collections nested in it. Skips corrupt ones. */
     async load(collection) {
       const batches = await Promise.all(
         splitIntoBatches(
-          await listKeys(getKey(collection, '')),
+          await keyIndex.listKeys(getKey(collection, '')),
           MAX_KEYS_PER_CALL,
         ).map(keys => keyValueStorage.getMany(keys)),
       );
@@ -128,6 +116,7 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
         jsonByKey[key] = serializeRecord(key, record);
       }
       await keyValueStorage.setMany(jsonByKey);
+      await keyIndex.addKeys(recordsByKey.keys());
       recordsByKey.forEach((record, key) => corruptKeys.delete(key));
     },
 
@@ -135,13 +124,15 @@ export function createRecordStorage({keyValueStorage, crashReporter}) {
     async remove(entries, collections = []) {
       const keys = entries.map(entry => getKey(entry.collection, entry.id));
       const collectionKeys = await Promise.all(
-        collections.map(collection => listKeys(getKey(collection, ''))),
+        collections.map(collection =>
+          keyIndex.listKeys(getKey(collection, '')),
+        ),
       );
       await removeKeys([...keys, ...collectionKeys.flat()]);
     },
 
     async removeAccount(deletedUserId) {
-      await removeKeys(await listKeys(`${deletedUserId}/`));
+      await removeKeys(await keyIndex.listKeys(`${deletedUserId}/`));
     },
   };
 }
