@@ -5,9 +5,9 @@ import {createTestStore} from '../createTestStore';
 import {connectNodeWorker} from './connectNodeWorker';
 
 /** `createTestStore` with a running PDF worker, and helpers that bring PDF bytes into it. */
-export async function createPdfTestStore(options) {
+export async function createPdfTestStore({workerHandlers, ...options} = {}) {
   const {store, services} = await createTestStore(options);
-  connectNodeWorker(services.pdfWorker);
+  connectNodeWorker(services.pdfWorker, {workerHandlers});
   await services.pdfWorker.request('initialize', {});
 
   /** Resolves a file as the document picker delivers it. */
