@@ -3,6 +3,7 @@ import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
 import {terminate} from 'firebase/firestore';
 import {createFirebaseServices} from 'services/firebase/createFirebaseServices';
+import {connectEmulators} from '../dev/backend/connectEmulators';
 import {createUniqueAccount} from '../dev/backend/createAccount';
 import {
   FIREBASE_OPTIONS,
@@ -13,12 +14,14 @@ import {
 /** Signs a new account, or the given `user`, in to the emulators. Resolves `{user, firebase, close}`. */
 export async function createFirebaseClient({displayName, user} = {}) {
   const account = user ?? (await createUniqueAccount(displayName));
-  const firebase = createFirebaseServices({
-    options: FIREBASE_OPTIONS,
-    persistence: inMemoryPersistence,
-    emulators: getEmulatorAddresses(getBackendPorts()),
-    appName: randomUUID(),
-  });
+  const firebase = connectEmulators(
+    createFirebaseServices({
+      options: FIREBASE_OPTIONS,
+      persistence: inMemoryPersistence,
+      appName: randomUUID(),
+    }),
+    getEmulatorAddresses(getBackendPorts()),
+  );
   await signInWithEmailAndPassword(
     firebase.auth,
     account.email,

@@ -32,7 +32,7 @@ function getBackendPorts() {
   return getPorts(Number(process.env.KEELMARK_TEST_PORT ?? TEST_BASE_PORT));
 }
 
-/** The `emulators` argument of `createFirebaseServices`. */
+/** The second argument of `connectEmulators`. */
 function getEmulatorAddresses(ports) {
   return {
     host: HOST,

@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 import Config from 'react-native-config';
 import {createDeviceServices} from 'device/createDeviceServices';
 import {registerApp} from '../../src/registerApp';
+import {connectEmulators} from '../backend/connectEmulators';
 import {
   DEVELOPMENT_BASE_PORT,
   FIREBASE_OPTIONS,
@@ -13,16 +14,18 @@ import {
 import {seedTestAccounts} from '../seed';
 import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
 
-registerApp(
-  createDeviceServices({
-    firebaseOptions: FIREBASE_OPTIONS,
-    emulators: getEmulatorAddresses(getPorts(DEVELOPMENT_BASE_PORT)),
-    appleWebClient: {
-      servicesId: Config.APPLE_SERVICES_ID,
-      redirectUri: Config.APPLE_REDIRECT_URI,
-    },
-    privacyPolicyUrl: `http://${HOST}:${DEVELOPMENT_BASE_PORT}/privacy.html`,
-    crashReporter: consoleCrashReporter,
-  }),
-  {onStoreCreated: seedTestAccounts},
+const services = createDeviceServices({
+  firebaseOptions: FIREBASE_OPTIONS,
+  appleWebClient: {
+    servicesId: Config.APPLE_SERVICES_ID,
+    redirectUri: Config.APPLE_REDIRECT_URI,
+  },
+  privacyPolicyUrl: `http://${HOST}:${DEVELOPMENT_BASE_PORT}/privacy.html`,
+  crashReporter: consoleCrashReporter,
+});
+const firebase = connectEmulators(
+  services.firebase,
+  getEmulatorAddresses(getPorts(DEVELOPMENT_BASE_PORT)),
 );
+
+registerApp({...services, firebase}, {onStoreCreated: seedTestAccounts});

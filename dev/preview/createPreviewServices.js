@@ -1,5 +1,6 @@
 import {browserLocalPersistence} from 'firebase/auth';
 import {createFirebaseServices} from 'services/firebase/createFirebaseServices';
+import {connectEmulators} from '../backend/connectEmulators';
 import {consoleCrashReporter} from '../standIns/consoleCrashReporter';
 import {appleSignIn} from './standIns/appleSignIn';
 import {authBrowser} from './standIns/authBrowser';
@@ -20,10 +21,11 @@ import {videoCompressor} from './standIns/videoCompressor';
 import VideoPlayer from './standIns/VideoPlayer';
 
 export function createPreviewServices() {
-  const firebase = createFirebaseServices({
-    ...import.meta.env.FIREBASE_SETTINGS,
-    persistence: browserLocalPersistence,
-  });
+  const {options, emulators} = import.meta.env.FIREBASE_SETTINGS;
+  const firebase = connectEmulators(
+    createFirebaseServices({options, persistence: browserLocalPersistence}),
+    emulators,
+  );
 
   return {
     appleSignIn,

@@ -24,14 +24,12 @@ import VideoPlayer from './VideoPlayer';
 
 export function createDeviceServices({
   firebaseOptions,
-  emulators,
   appleWebClient,
   privacyPolicyUrl,
   crashReporter,
 }) {
   const firebase = createFirebaseServices({
     options: firebaseOptions,
-    emulators,
     persistence: getReactNativePersistence(createAsyncStorage('keelmark-auth')),
   });
 
