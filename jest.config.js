@@ -56,6 +56,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'emulator',
       testMatch: ['**/*.emulator.test.js'],
+      resolver: '<rootDir>/test/firestoreResolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setupEmulator.js'],
     },
   ],

@@ -1,10 +1,11 @@
-import {onLog} from 'firebase/app';
+import {doc, getDocFromServer} from 'firebase/firestore';
 import {createId} from 'services/createId';
 import {waitForDelay} from 'services/waitForDelay';
 import {startAccountWatchers} from 'store/account/lifecycle';
 import {runCommand} from 'store/cloud/callServer';
-import {selectDocument} from 'store/documents/selectors';
-import {connectivityChanged, selectIsOnline} from 'store/network/slice';
+import {selectDocument, selectDocuments} from 'store/documents/selectors';
+import {connectivityChanged} from 'store/network/slice';
+import {selectProjectFiles} from 'store/projects/selectors';
 import {addDocumentToProject, waitUntilSynced} from 'store/projectSync/thunks';
 import {selectMarkups, selectPages} from 'store/records/selectors';
 import {addMarkups, withLoadedDocument} from 'store/records/thunks';
@@ -19,20 +20,6 @@ import {createTextPdf} from './pdfWorker/createTextPdf';
 const WAIT_TIMEOUT_MS = 40_000;
 
 const openDevices = [];
-
-/** After the emulator corrupts a stream (see setupEmulator.js), the SDK would wait a minute to reconnect. */
-function reconnectAfterCorruption({message}) {
-  if (message.includes('Received message larger than max')) {
-    for (const device of openDevices.filter(({getState}) =>
-      selectIsOnline(getState()),
-    )) {
-      device.setOnline(false);
-      device.setOnline(true);
-    }
-  }
-}
-
-onLog(reconnectAfterCorruption, {level: 'error'});
 
 /** Resolves when `isMet()` is truthy. */
 export async function waitUntil(isMet) {
@@ -74,11 +61,26 @@ export async function createCloudDevice({
     dispatch,
     getState,
     getDocument: documentId => selectDocument(getState(), documentId),
+    findConflictCopy: () =>
+      selectDocuments(getState()).find(document => document.isConflictCopy),
     runCommand: (command, args) => dispatch(runCommand(command, args)),
     setOnline: isOnline => dispatch(connectivityChanged(isOnline)),
 
     startWatchers() {
       stopWatchers = dispatch(startAccountWatchers());
+    },
+
+    /**
+     * Resolves when the emulator has registered the listeners started so far: it answers a read on
+     * the same stream after them. It would not report a write that commits during a registration.
+     */
+    waitForListeners: () =>
+      getDocFromServer(doc(client.firebase.firestore, 'users', createId())),
+
+    /** Starts the watchers, and resolves when they listen to the files of `project`. */
+    async watchProject(project) {
+      device.startWatchers();
+      await waitUntil(() => selectProjectFiles(getState(), project.id));
     },
 
     readMarkups: documentId =>
@@ -145,4 +147,17 @@ export async function addProjectFile(
   );
   await device.dispatch(waitUntilSynced(fileId));
   return {projectId: project.id, fileId};
+}
+
+/** Resolves `{admin, member, project, file}`: two devices that share a project with one PDF. `prepare(admin, documentId)` runs before its upload. */
+export async function createProjectTeam(prepare) {
+  const [admin, member] = await Promise.all([
+    createCloudDevice(),
+    createCloudDevice({displayName: 'Architect'}),
+  ]);
+  const project = await createSharedProject(admin, [member]);
+  const file = await addProjectFile(admin, project, {
+    prepare: documentId => prepare?.(admin, documentId),
+  });
+  return {admin, member, project, file};
 }

@@ -25,13 +25,22 @@ function listWriteMethods({fileSystem, keyValueStorage}) {
 
 /**
  * Counts the calls of all `methods` together, and replaces each from the `failingCall`th on with
- * `fail(callOriginal)`, until `jest.restoreAllMocks`. Returns a function that says whether any was replaced.
+ * `fail(callOriginal)`, until `jest.restoreAllMocks`. Calls whose arguments match `isExempt` are left alone.
+ * Returns a function that says whether any was replaced.
  */
-export function failFromCall(methods, failingCall, fail) {
+export function failFromCall(
+  methods,
+  failingCall,
+  fail,
+  isExempt = () => false,
+) {
   let callCount = 0;
   for (const [target, methodName] of methods) {
     const original = target[methodName];
     jest.spyOn(target, methodName).mockImplementation((...args) => {
+      if (isExempt(...args)) {
+        return original(...args);
+      }
       callCount += 1;
       return callCount < failingCall
         ? original(...args)

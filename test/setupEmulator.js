@@ -1,4 +1,20 @@
-// The Firestore emulator of Firebase CLI 14 is not thread-safe. When it answers several listeners of
-// one client at once, it sometimes corrupts their gRPC stream ("Received message larger than max"),
-// and it can lose a write that commits while a listener starts. Both happen with the bare SDK too.
-jest.retryTimes(2, {logErrorsBeforeRetry: true});
+import {isFirestoreRequest} from './isFirestoreRequest';
+
+const WEB_CHANNEL_TIMEOUT_MS = 45_000;
+
+const {fetch: sendRequest, setTimeout: startTimer} = global;
+
+// The Firestore emulator closes the connection after a WebChannel response without announcing it.
+// Node.js would reuse that connection, and WebChannel repeats a failed request only after 5 to 15 s.
+global.fetch = (resource, options) => {
+  if (isFirestoreRequest(resource)) {
+    resource.headers.set('Connection', 'close');
+  }
+  return sendRequest(resource, options);
+};
+
+// A closed WebChannel leaves its last request's timeout running, which would delay Jest's exit.
+global.setTimeout = (callback, delayMs, ...args) => {
+  const timer = startTimer(callback, delayMs, ...args);
+  return delayMs === WEB_CHANNEL_TIMEOUT_MS ? timer.unref() : timer;
+};

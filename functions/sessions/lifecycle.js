@@ -67,22 +67,23 @@ export async function createSession(
   const profile = await readProfile(userId);
   return getFirestore().runTransaction(async transaction => {
     await readProjectAsMember(transaction, settings.projectId, userId);
-    const earlierSessions = await transaction.get(
-      getFirestore()
-        .collection('sessions')
-        .where('hostId', '==', userId)
-        .where('requestId', '==', requestId),
-    );
-    if (!earlierSessions.empty) {
-      return {sessionId: earlierSessions.docs[0].id};
-    }
-    const sessionReference = await findUnusedSessionReference(transaction);
     const files = await Promise.all(
       [...new Set(fileIds)].map(async fileId => {
         const reference = getFileReference(settings.projectId, fileId);
         return {reference, file: await readFile(transaction, reference)};
       }),
     );
+    // Outside the transaction, so that unrelated starts do not contend. A simultaneous repeat
+    // conflicts on the files that were just read, and finds this session when it is retried.
+    const earlierSessions = await getFirestore()
+      .collection('sessions')
+      .where('hostId', '==', userId)
+      .where('requestId', '==', requestId)
+      .get();
+    if (!earlierSessions.empty) {
+      return {sessionId: earlierSessions.docs[0].id};
+    }
+    const sessionReference = await findUnusedSessionReference(transaction);
     for (const {reference, file} of files) {
       assertIsUnlocked(file);
       updateFile(transaction, reference, file, {

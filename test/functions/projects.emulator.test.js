@@ -76,7 +76,7 @@ async function attachTextFile(documentId) {
 }
 
 async function addLargeSheet() {
-  admin.startWatchers();
+  await admin.watchProject(project);
   const file = await addProjectFile(admin, project, {
     bytes: await createLargeSheet(),
     prepare: attachTextFile,

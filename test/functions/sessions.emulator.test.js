@@ -58,6 +58,17 @@ test('repeating a request returns the same session', async () => {
   );
 });
 
+test('a request that arrives twice at once starts one session', async () => {
+  const {fileId} = await addFreeFile();
+
+  const [first, second] = await Promise.all([
+    createSession([fileId], 'request-1'),
+    createSession([fileId], 'request-1'),
+  ]);
+
+  expect(second.sessionId).toBe(first.sessionId);
+});
+
 test('a session locks none of its files when one is taken', async () => {
   const freeFile = await addFreeFile();
 

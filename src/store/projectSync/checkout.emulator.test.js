@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {selectDocumentAccess} from 'store/documents/access';
-import {selectDocuments} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {attachItems} from 'store/media/attachments';
 import {selectAllMedia} from 'store/media/selectors';
@@ -15,8 +14,7 @@ import {
 import {
   addProjectFile,
   closeCloudDevices,
-  createCloudDevice,
-  createSharedProject,
+  createProjectTeam,
   waitUntil,
 } from '../../../test/createCloudDevice';
 import {downloadFile} from './downloadFile';
@@ -31,14 +29,9 @@ let project;
 let file;
 
 beforeEach(async () => {
-  [admin, member] = await Promise.all([
-    createCloudDevice(),
-    createCloudDevice({displayName: 'Architect'}),
-  ]);
-  project = await createSharedProject(admin, [member]);
-  file = await addProjectFile(admin, project, {
-    prepare: id => admin.addMarkup(id, {comment: 'Original'}),
-  });
+  ({admin, member, project, file} = await createProjectTeam(
+    (device, documentId) => device.addMarkup(documentId, {comment: 'Original'}),
+  ));
 });
 
 afterEach(closeCloudDevices);
@@ -58,11 +51,6 @@ async function readComments(device, documentId = file.fileId) {
     .map(markup => markup.comment)
     .sort();
 }
-
-const findConflictCopy = device =>
-  selectDocuments(device.getState()).find(
-    document => document.name === 'Plans (conflict)',
-  );
 
 async function releaseMemberLock() {
   const lockId = member.getDocument(file.fileId).remote.checkout.id;
@@ -139,7 +127,7 @@ test('a deleted markup disappears for colleagues after check-in', async () => {
 });
 
 test('a check-in queued offline is sent on reconnect', async () => {
-  member.startWatchers();
+  await member.watchProject(project);
   await member.dispatch(checkOutFile(file));
   member.setOnline(false);
   await member.addMarkup(file.fileId, {comment: 'Offline'});
@@ -155,7 +143,7 @@ test('a check-in queued offline is sent on reconnect', async () => {
 });
 
 test('an attachment reaches a colleague’s device without being opened', async () => {
-  admin.startWatchers();
+  await admin.watchProject(project);
   await admin.dispatch(checkOutFile(file));
   const [original] = await admin.readMarkups(file.fileId);
   const pickedFile = {
@@ -194,16 +182,17 @@ test('a check-in after the lock was released keeps the work as a conflict copy a
 
   await checkIn(member);
 
-  expect(await readComments(member, findConflictCopy(member).id)).toEqual([
+  expect(await readComments(member, member.findConflictCopy().id)).toEqual([
     'Original',
     'Unsent',
   ]);
+  expect(member.findConflictCopy().name).toBe('Plans (conflict)');
   expect(await readComments(member)).toEqual(['Original']);
   expect(member.getState().notices.latest.text).toContain('Plans (conflict)');
 });
 
 test('a removed member keeps unsent work and loses the project’s file', async () => {
-  member.startWatchers();
+  await member.watchProject(project);
   await member.dispatch(checkOutFile(file));
   await member.addMarkup(file.fileId, {comment: 'Unsent'});
 
@@ -213,7 +202,7 @@ test('a removed member keeps unsent work and loses the project’s file', async 
   });
 
   await waitUntil(() => !member.getDocument(file.fileId));
-  expect(await readComments(member, findConflictCopy(member).id)).toContain(
+  expect(await readComments(member, member.findConflictCopy().id)).toContain(
     'Unsent',
   );
 });
@@ -230,7 +219,7 @@ test('an expired sign-in is not mistaken for lost access', async () => {
 });
 
 test('a directory kept offline receives files that are added later', async () => {
-  member.startWatchers();
+  await member.watchProject(project);
   await member.dispatch(setKeptOffline(project, ['Issued'], true));
 
   const {fileId} = await addProjectFile(admin, project, {

@@ -10,6 +10,7 @@ import {
   createSharedProject,
 } from '../../../test/createCloudDevice';
 import {failFromCall, stopAtWrite} from '../../../test/interruptCalls';
+import {isFirestoreRequest} from '../../../test/isFirestoreRequest';
 import {syncDocument} from './syncDocument';
 import {checkInDocument, checkOutFile} from './thunks';
 
@@ -85,18 +86,21 @@ async function checkInWithInterruptions(interruptAt) {
   }
 }
 
+async function dropResponse(sendRequest) {
+  await sendRequest();
+  throw new TypeError('The response was lost');
+}
+
 test('stopping the app at each storage write of a check-in raises the version by exactly 1', async () => {
   const interruptionCount = await checkInWithInterruptions(stopAtWrite);
 
   expect(interruptionCount).toBeGreaterThanOrEqual(3);
 }, 180_000);
 
+// Firestore's SDK repeats its own requests.
 test('dropping each response of a check-in raises the version by exactly 1', async () => {
   const interruptionCount = await checkInWithInterruptions((device, step) =>
-    failFromCall([[global, 'fetch']], step, async sendRequest => {
-      await sendRequest();
-      throw new TypeError('The response was lost');
-    }),
+    failFromCall([[global, 'fetch']], step, dropResponse, isFirestoreRequest),
   );
 
   expect(interruptionCount).toBeGreaterThanOrEqual(3);

@@ -10,7 +10,7 @@ import {
   fillKeptDirectories,
   setKeptOffline,
 } from 'store/projects/keptDirectories';
-import {selectProject, selectProjectFiles} from 'store/projects/selectors';
+import {selectProject} from 'store/projects/selectors';
 import {selectFieldValue} from 'store/records/selectors';
 import {setFieldValues} from 'store/records/thunks';
 import {
@@ -20,10 +20,8 @@ import {
   startSession,
 } from 'store/sessions/thunks';
 import {
-  addProjectFile,
   closeCloudDevices,
-  createCloudDevice,
-  createSharedProject,
+  createProjectTeam,
   waitUntil,
 } from '../../../test/createCloudDevice';
 import {ALL_PERMISSIONS} from '../../../test/createLiveSession';
@@ -39,18 +37,10 @@ let project;
 let file;
 
 beforeEach(async () => {
-  [admin, member] = await Promise.all([
-    createCloudDevice(),
-    createCloudDevice({displayName: 'Architect'}),
-  ]);
-  project = await createSharedProject(admin, [member]);
-  file = await addProjectFile(admin, project);
+  ({admin, member, project, file} = await createProjectTeam());
 });
 
 afterEach(closeCloudDevices);
-
-const findConflictCopy = device =>
-  selectDocuments(device.getState()).find(document => document.isConflictCopy);
 
 const startReview = settings =>
   admin.dispatch(
@@ -135,7 +125,7 @@ test('a member keeps work that an ended session refused, although it forbade sav
 
   await leaveReview(session);
 
-  expect(await member.readMarkups(findConflictCopy(member).id)).toMatchObject([
+  expect(await member.readMarkups(member.findConflictCopy().id)).toMatchObject([
     {comment: 'Unsent'},
   ]);
 });
@@ -155,8 +145,7 @@ test('a sheet that still shows tiles takes no markup, which no conflict copy cou
 });
 
 test('a former member who returns as a session’s guest syncs to a stop', async () => {
-  member.startWatchers();
-  await waitUntil(() => selectProjectFiles(member.getState(), project.id));
+  await member.watchProject(project);
   await admin.runCommand('removeMember', {
     projectId: project.id,
     userId: member.user.id,
@@ -205,7 +194,7 @@ test('a directory kept offline fetches a file again after the file server failed
   jest
     .spyOn(member.services.mediaStore, 'get')
     .mockRejectedValueOnce(new AppError('fileServerFailed', 'Status 502'));
-  member.startWatchers();
+  await member.watchProject(project);
   await member.dispatch(setKeptOffline(project, [], true));
   await waitUntil(() => member.getState().notices.latest);
 

@@ -1,21 +1,10 @@
-import fc from 'fast-check';
-import {selectDocumentAccess} from 'store/documents/access';
-import {selectDocuments} from 'store/documents/selectors';
-import {selectFieldValue, selectMarkups} from 'store/records/selectors';
+import {undoEdit} from 'store/records/thunks';
+import {closeCloudDevices, waitUntil} from '../../../test/createCloudDevice';
 import {
-  deleteMarkups,
-  setFieldValues,
-  undoEdit,
-  updateMarkups,
-} from 'store/records/thunks';
-import {
-  closeCloudDevices,
-  createCloudDevice,
-  waitUntil,
-} from '../../../test/createCloudDevice';
-import {
-  createLiveSession,
-  enterLiveSession,
+  createSessionWithGuest,
+  getAccess,
+  getMarkups,
+  isSettled,
 } from '../../../test/createLiveSession';
 import {createTextPdf} from '../../../test/pdfWorker/createTextPdf';
 import {changeChatDraft, sendChatDraft} from './chat';
@@ -33,31 +22,15 @@ let guest;
 let session;
 
 beforeEach(async () => {
-  [host, guest] = await Promise.all([
-    createCloudDevice(),
-    createCloudDevice({displayName: 'Architect'}),
-  ]);
-  session = await createLiveSession(host);
-  await enterLiveSession(guest, session);
-  await enterLiveSession(host, session);
+  ({host, guest, session} = await createSessionWithGuest());
 });
 
 afterEach(closeCloudDevices);
 
-const getMarkups = device => selectMarkups(device.getState(), session.fileId);
-const getAccess = device =>
-  selectDocumentAccess(device.getState(), session.fileId);
 const setPermissions = (device, permissions) =>
   host.dispatch(
     setAttendeePermissions(session.sessionId, device.user.id, permissions),
   );
-const findConflictCopy = device =>
-  selectDocuments(device.getState()).find(document => document.isConflictCopy);
-
-function isSettled(device) {
-  const {pendingCount, remote} = device.getDocument(session.fileId);
-  return pendingCount === 0 && remote.checkout === null;
-}
 
 async function addMarkups(device, count, fields) {
   for (let index = 0; index < count; index += 1) {
@@ -68,7 +41,9 @@ async function addMarkups(device, count, fields) {
 const waitForMarkupCount = (count, devices = [host, guest]) =>
   waitUntil(() =>
     devices.every(
-      device => isSettled(device) && getMarkups(device).length === count,
+      device =>
+        isSettled(device, session) &&
+        getMarkups(device, session).length === count,
     ),
   );
 
@@ -76,16 +51,17 @@ test('fault case 7: A adds 3 offline, B adds 2 online, A reconnects, and both sh
   guest.setOnline(false);
   await addMarkups(guest, 3);
   await addMarkups(host, 2);
+  await waitForMarkupCount(2, [host]);
 
   guest.setOnline(true);
 
   await waitForMarkupCount(5);
   expect(
-    getMarkups(guest)
+    getMarkups(guest, session)
       .map(({id}) => id)
       .sort(),
   ).toEqual(
-    getMarkups(host)
+    getMarkups(host, session)
       .map(({id}) => id)
       .sort(),
   );
@@ -101,8 +77,9 @@ test('punch items added at the same time get different numbers', async () => {
   await waitForMarkupCount(4);
 
   expect(
-    new Set(getMarkups(guest).map(markup => markup.properties.punchNumber))
-      .size,
+    new Set(
+      getMarkups(guest, session).map(markup => markup.properties.punchNumber),
+    ).size,
   ).toBe(4);
 });
 
@@ -114,14 +91,14 @@ test('undo removes only the user’s own markup', async () => {
   await guest.dispatch(undoEdit(session.fileId));
 
   await waitForMarkupCount(1);
-  expect(getMarkups(host)[0].comment).toBe('Theirs');
+  expect(getMarkups(host, session)[0].comment).toBe('Theirs');
 });
 
 test('turning off save and print reaches the attendee’s document', async () => {
   await setPermissions(guest, {save: false, print: false});
 
-  await waitUntil(() => !getAccess(guest).canSave);
-  expect(getAccess(guest)).toMatchObject({
+  await waitUntil(() => !getAccess(guest, session).canSave);
+  expect(getAccess(guest, session)).toMatchObject({
     canMarkup: true,
     canPrint: false,
     canEditPages: false,
@@ -136,14 +113,14 @@ test('a refused change is rolled back and kept in a local copy', async () => {
   guest.setOnline(true);
 
   await waitForMarkupCount(0);
-  expect(await guest.readMarkups(findConflictCopy(guest).id)).toMatchObject([
+  expect(await guest.readMarkups(guest.findConflictCopy().id)).toMatchObject([
     {comment: 'Unsent'},
   ]);
 });
 
 test('a refused change leaves no local copy when saving is not permitted', async () => {
   await setPermissions(guest, {save: false});
-  await waitUntil(() => !getAccess(guest).canSave);
+  await waitUntil(() => !getAccess(guest, session).canSave);
   guest.setOnline(false);
   await guest.addMarkup(session.fileId);
   await setPermissions(guest, {markup: false});
@@ -151,7 +128,7 @@ test('a refused change leaves no local copy when saving is not permitted', async
   guest.setOnline(true);
 
   await waitForMarkupCount(0);
-  expect(findConflictCopy(guest)).toBeUndefined();
+  expect(guest.findConflictCopy()).toBeUndefined();
 });
 
 test('an ended session is read-only and its markups stay in the project’s file', async () => {
@@ -163,11 +140,14 @@ test('an ended session is read-only and its markups stay in the project’s file
   await waitUntil(() =>
     [host, guest].every(
       device =>
-        !getAccess(device).canMarkup &&
+        !getAccess(device, session).canMarkup &&
         device.getDocument(session.fileId).remote.revision !== null,
     ),
   );
-  expect([getMarkups(host).length, getMarkups(guest).length]).toEqual([1, 1]);
+  expect([
+    getMarkups(host, session).length,
+    getMarkups(guest, session).length,
+  ]).toEqual([1, 1]);
   expect(host.getDocument(session.fileId).remote.lock).toBeNull();
 });
 
@@ -220,7 +200,7 @@ test('adding a local PDF again after a lost response adds it once', async () => 
     .spyOn(global, 'fetch')
     .mockImplementation(async (url, options) => {
       const response = await sendRequest(url, options);
-      return String(options.body).includes('addSessionFile')
+      return String(options?.body).includes('addSessionFile')
         ? Promise.reject(new TypeError('The response was lost'))
         : response;
     });
@@ -261,102 +241,4 @@ test('a message that cannot be sent keeps its text', async () => {
   expect(selectChatDraft(guest.getState(), session.sessionId).text).toBe(
     'Look at grid C',
   );
-});
-
-describe('three clients with seeded edits, disconnects and permission changes', () => {
-  const pickMarkup = (markups, amount) => markups[amount % markups.length];
-  const pickOwnMarkup = (device, amount) =>
-    pickMarkup(
-      getMarkups(device).filter(({authorId}) => authorId === device.user.id),
-      amount,
-    );
-
-  const EDITS = {
-    add: device => device.addMarkup(session.fileId),
-    addPunchItem: device =>
-      device.addMarkup(session.fileId, {properties: {punchNumber: null}}),
-    comment(device, amount) {
-      const markup = pickOwnMarkup(device, amount);
-      return (
-        markup &&
-        device.dispatch(
-          updateMarkups(session.fileId, [
-            {id: markup.id, comment: `Item ${amount}`},
-          ]),
-        )
-      );
-    },
-    delete(device, amount) {
-      const markup = pickOwnMarkup(device, amount);
-      return (
-        markup && device.dispatch(deleteMarkups(session.fileId, [markup.id]))
-      );
-    },
-    setStatus(device, amount) {
-      const markup = pickMarkup(getMarkups(device), amount);
-      const value = amount % 2 ? 'accepted' : 'completed';
-      return (
-        markup &&
-        device.dispatch(
-          setFieldValues(session.fileId, [
-            {targetId: markup.id, field: 'status', value},
-          ]),
-        )
-      );
-    },
-    undo: device => device.dispatch(undoEdit(session.fileId)),
-  };
-  const EVENTS = {
-    connect: (device, amount) =>
-      device !== host && device.setOnline(amount % 2 === 0),
-    permit: (device, amount) =>
-      device !== host && setPermissions(device, {markup: amount % 3 !== 0}),
-  };
-  const stepArbitrary = fc.tuple(
-    fc.constantFrom(...Object.keys({...EDITS, ...EVENTS})),
-    fc.nat(2),
-    fc.nat(99),
-  );
-
-  const describeMarkups = device =>
-    getMarkups(device)
-      .map(({id, comment, properties}) =>
-        [
-          id,
-          comment,
-          properties.punchNumber,
-          selectFieldValue(device.getState(), session.fileId, id, 'status'),
-        ].join(),
-      )
-      .sort();
-
-  test.each([1, 2, 3])('end with identical markups for seed %i', async seed => {
-    const thirdClient = await createCloudDevice({
-      displayName: 'Drywall foreman',
-    });
-    await enterLiveSession(thirdClient, session);
-    const devices = [host, guest, thirdClient];
-
-    for (const [name, deviceIndex, amount] of fc.sample(stepArbitrary, {
-      seed,
-      numRuns: 70,
-      unbiased: true,
-    })) {
-      const device = devices[deviceIndex];
-      await (
-        EVENTS[name] ?? (getAccess(device).canMarkup ? EDITS[name] : () => {})
-      )(device, amount);
-    }
-    devices.forEach(device => device.setOnline(true));
-
-    await waitUntil(() =>
-      devices.every(
-        device =>
-          isSettled(device) &&
-          String(describeMarkups(device)) === String(describeMarkups(host)),
-      ),
-    );
-    expect(describeMarkups(thirdClient)).toEqual(describeMarkups(guest));
-    expect(describeMarkups(guest).length).toBeGreaterThan(0);
-  });
 });

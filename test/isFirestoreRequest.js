@@ -1,0 +1,7 @@
+import {getBackendPorts, HOST} from '../dev/backend/ports';
+
+const FIRESTORE_URL = `http://${HOST}:${getBackendPorts().firestore}/`;
+
+/** Whether `resource`, the first argument of `fetch`, is a request of the Firestore SDK. */
+export const isFirestoreRequest = resource =>
+  resource instanceof Request && resource.url.startsWith(FIRESTORE_URL);
