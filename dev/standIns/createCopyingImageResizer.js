@@ -1,5 +1,6 @@
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
+import {assertResizable} from 'services/media/assertResizable';
 
 const PNG_SIGNATURE = '\x89PNG';
 
@@ -23,9 +24,10 @@ function readImageSize(bytes) {
 /** The `imageResizer` service for Node.js. It reads the size from the header and changes no pixel. */
 export function createCopyingImageResizer(fileSystem) {
   return {
-    async resizeImage(sourcePath, {extension}) {
+    async resizeImage(sourcePath, {maxSize, extension}) {
       const base64 = await fileSystem.readBase64(sourcePath);
       const size = readImageSize(Buffer.from(base64, 'base64'));
+      assertResizable(size, maxSize);
       const path = `cache/media/${createId()}.${extension}`;
       await fileSystem.writeBase64(path, base64);
       return {path, ...size, sourceSize: size, capturedAt: null};

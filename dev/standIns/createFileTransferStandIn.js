@@ -20,6 +20,9 @@ export function createFileTransferStandIn({
   return {
     async sendRequest(request) {
       const {url, method, headers, signal, bodyPath, responsePath} = request;
+      if (responsePath) {
+        await fileSystem.writeBase64(responsePath, '');
+      }
       const body = bodyPath
         ? decodeBase64(await fileSystem.readBase64(bodyPath))
         : request.bodyText;
@@ -30,11 +33,14 @@ export function createFileTransferStandIn({
         signal,
       });
       request.onProgress?.(1);
-      if (responsePath && status === 200) {
+      if (responsePath) {
         await fileSystem.writeBase64(responsePath, encodeBase64(bytes));
-        return {status, text: ''};
       }
-      return {status, text: new TextDecoder().decode(bytes)};
+      const isBodyInFile = responsePath && status === 200;
+      return {
+        status,
+        text: isBodyInFile ? '' : new TextDecoder().decode(bytes),
+      };
     },
 
     async copyRange(fromPath, toPath, range) {
@@ -43,6 +49,8 @@ export function createFileTransferStandIn({
     },
 
     async appendFile(fromPath, toPath) {
+      // Rejects when the target is missing, as on a device.
+      await fileSystem.getSize(toPath);
       const base64 = await fileSystem.readBase64(fromPath);
       await fileSystem.appendBase64(toPath, base64);
     },

@@ -5,7 +5,7 @@ import {
 } from 'react-native-compressor';
 import {parse} from 'date-fns/parse';
 import {AppError} from 'services/errors';
-import {MAX_PHOTO_PIXELS} from 'services/media/limits';
+import {assertResizable} from 'services/media/assertResizable';
 import {adoptCompressorOutput} from './adoptCompressorOutput';
 import {assertFreeSpace, fileSystem} from './fileSystem';
 
@@ -23,18 +23,9 @@ async function resizeImage(sourcePath, {maxSize, extension}) {
   // iOS terminates the app when the compressor cannot decode its input, so these reads come first.
   const {exif} = await getImageMetaData(uri);
   const {width, height} = await Image.getSize(uri);
-  if (width * height > MAX_PHOTO_PIXELS) {
-    throw new AppError(
-      'photoTooLarge',
-      `${width} x ${height} exceeds ${MAX_PHOTO_PIXELS} pixels`,
-    );
-  }
+  assertResizable({width, height}, maxSize);
   // The manual method also enlarges an image that is smaller than its limits.
   const targetSize = Math.min(maxSize, Math.max(width, height));
-  const scale = targetSize / Math.max(width, height);
-  if (!(Math.min(width, height) * scale >= 1)) {
-    throw new RangeError(`${width} x ${height} scales to less than one pixel`);
-  }
   // A failed write terminates the app on iOS, and returns no output on Android.
   await assertFreeSpace(MAX_BYTES_PER_PIXEL * targetSize ** 2);
   const output = await ImageCompressor.compress(uri, {

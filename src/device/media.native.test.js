@@ -6,6 +6,7 @@ import {fileURLToPath, pathToFileURL} from 'node:url';
 import {render, screen, fireEvent} from '@testing-library/react-native';
 import {Image, Platform} from 'react-native';
 import * as compressor from 'react-native-compressor';
+import {describeImageResizerContract} from '../../test/contracts/imageResizerContract';
 import {createMediaTestStore} from '../../test/media/createMediaTestStore';
 import {
   deviceDisk,
@@ -43,6 +44,12 @@ describe('imageResizer', () => {
         `${isIos ? 'file://' : 'file:'}${writeTemporaryFile('resized')}`,
     );
   });
+
+  describeImageResizerContract(() => ({
+    imageResizer,
+    fillStorage: () => (deviceDisk.isFull = true),
+    writeImage: (imagePath, width, height) => setImageSize(width, height),
+  }));
 
   test('moves the output into the cache', async () => {
     expect(await fileSystem.readText((await resize()).path)).toBe('resized');

@@ -61,6 +61,8 @@ export const listText = {
   choicesMissing: 'Enter at least one choice.',
   choicesLimit: (maxCount, maxLength) =>
     `Use at most ${maxCount} choices of up to ${maxLength} characters.`,
+  columnLimit: maxCount =>
+    `A document holds up to ${maxCount} custom columns. Delete one to add another.`,
   columnNameTaken: 'Another column has that name.',
   columnDeleted: name => `Deleted the column “${name}”`,
   cellOf: (column, title) => `${column} of ${title}`,

@@ -12,15 +12,16 @@ import {createTestStore} from '../createTestStore';
 
 export const DOCUMENT_ID = 'document-1';
 
-// The start of a 400 x 300 JPEG, which is all that the resizer stand-in reads.
-const JPEG_HEADER = Buffer.from('ffd8ffc0001108012c019003', 'hex');
-
 const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'media-store-'));
 afterAll(() => fs.rmSync(rootDirectory, {recursive: true}));
 
-/** Returns a JPEG whose bytes no other call returns. */
-export const buildJpeg = () =>
-  Buffer.concat([JPEG_HEADER, Buffer.from(createId())]);
+/** Returns the start of a JPEG, which is all that the resizer stand-in reads. No other call returns the same bytes. */
+export function buildJpeg(width = 400, height = 300) {
+  const header = Buffer.from('ffd8ffc00011080000000003', 'hex');
+  header.writeUInt16BE(height, 7);
+  header.writeUInt16BE(width, 9);
+  return Buffer.concat([header, Buffer.from(createId())]);
+}
 
 /** Returns 1,000 bytes that the compressor stand-in reads as a video of `durationSeconds`. */
 export const buildVideo = durationSeconds =>

@@ -6,7 +6,17 @@ import {deviceDisk} from './deviceDisk';
 /** The requests so far. A test ends one with `respond(status, body)` or `fail(error)`. */
 export const requests = [];
 
-beforeEach(() => requests.splice(0));
+let handleRequest = null;
+
+/** Calls `listener(request)` when the test's next request starts. */
+export function answerNextRequest(listener) {
+  handleRequest = listener;
+}
+
+beforeEach(() => {
+  requests.splice(0);
+  handleRequest = null;
+});
 
 function startRequest(options, method, url, headers, body) {
   const request = {method, url, headers, body};
@@ -20,6 +30,7 @@ function startRequest(options, method, url, headers, body) {
     };
   });
   requests.push(request);
+  handleRequest?.(request);
   return Object.assign(task, {
     cancel: () => request.fail(new Error('canceled')),
     progress: listener => (request.reportDownload = listener),

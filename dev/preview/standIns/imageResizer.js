@@ -1,6 +1,6 @@
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
-import {MAX_PHOTO_PIXELS} from 'services/media/limits';
+import {assertResizable} from 'services/media/assertResizable';
 import {fileSystem} from './fileSystem';
 import {indexedDbByteStore} from './indexedDbByteStore';
 
@@ -31,9 +31,7 @@ export const imageResizer = {
       throw new AppError('unreadableMedia', `Cannot decode ${path}`, {cause});
     });
     try {
-      if (bitmap.width * bitmap.height > MAX_PHOTO_PIXELS) {
-        throw new AppError('photoTooLarge', `${path} exceeds MAX_PHOTO_PIXELS`);
-      }
+      assertResizable(bitmap, options.maxSize);
       const image = await writeScaledImage(bitmap, bitmap, options);
       const sourceSize = {width: bitmap.width, height: bitmap.height};
       return {...image, sourceSize, capturedAt: null};

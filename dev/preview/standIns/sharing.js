@@ -1,4 +1,6 @@
+import {AppError} from 'services/errors';
 import {downloadBlob} from './browserFiles';
+import {storageFullCondition} from './conditions';
 import {fileSystem} from './fileSystem';
 import {indexedDbByteStore} from './indexedDbByteStore';
 
@@ -9,8 +11,13 @@ async function downloadStoredFile(path, fileName, mimeType) {
 }
 
 export const shareSheet = {
-  shareFile: ({path, fileName, mimeType}) =>
-    downloadStoredFile(path, fileName, mimeType),
+  async shareFile({path, fileName, mimeType}) {
+    // A device shares a copy of the file.
+    if (storageFullCondition.isActive()) {
+      throw new AppError('storageFull', `No space left to copy ${path}`);
+    }
+    await downloadStoredFile(path, fileName, mimeType);
+  },
 
   async shareText(text) {
     downloadBlob(new Blob([text], {type: 'text/plain'}), 'Shared text.txt');

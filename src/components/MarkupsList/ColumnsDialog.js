@@ -35,10 +35,9 @@ export default function ColumnsDialog({documentId, onClose}) {
   );
   const [editedDefinition, setEditedDefinition] = useState(null);
   const visibleCount = columns.filter(column => column.isVisible).length;
-  const canAddColumn =
-    canMarkup &&
-    columns.filter(column => column.definition).length <
-      MAX_CUSTOM_COLUMN_COUNT;
+  const isAtColumnLimit =
+    columns.filter(column => column.definition).length >=
+    MAX_CUSTOM_COLUMN_COUNT;
 
   async function deleteColumn(definition) {
     if (await dispatchEdit(deleteCustomColumn(documentId, definition))) {
@@ -102,13 +101,19 @@ export default function ColumnsDialog({documentId, onClose}) {
   return (
     <Dialog
       title={listText.columns}
+      subtitle={
+        canMarkup && isAtColumnLimit
+          ? listText.columnLimit(MAX_CUSTOM_COLUMN_COUNT)
+          : undefined
+      }
       contentStyle={styles.list}
       onClose={onClose}
       actions={[
-        canAddColumn && {
+        canMarkup && {
           label: listText.addColumn,
           icon: Plus,
           variant: 'secondary',
+          isDisabled: isAtColumnLimit,
           onPress: () => setEditedDefinition({}),
         },
         {label: commonText.done, onPress: onClose},

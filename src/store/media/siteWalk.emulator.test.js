@@ -48,7 +48,7 @@ async function recordItemsOffline() {
   const hashesByMarkup = {};
   for (let index = 0; index < MARKUP_COUNT; index += 1) {
     const markupId = await app.addMarkup();
-    const photos = Array.from({length: PHOTOS_PER_MARKUP}, buildJpeg);
+    const photos = Array.from({length: PHOTOS_PER_MARKUP}, () => buildJpeg());
     hashesByMarkup[markupId] = photos.map(calculateHash);
     for (const bytes of photos) {
       const isStopped = index === STOPPED_MARKUP_INDEX && bytes === photos[0];

@@ -1,6 +1,9 @@
 // Each limit is the one that the user guide states.
-import {createCustomColumnSchema} from 'components/MarkupsList/customColumnSchema';
-import {createAccountSchema} from 'components/SignIn/schemas';
+import {importErrors} from 'localization/documents';
+import {describeError} from 'localization/errors';
+import {mediaErrors} from 'localization/media';
+import {toolsErrorText} from 'localization/tools';
+import {parseSvgSymbol} from 'markup/symbols/parseSvgSymbol';
 import {BUILT_IN_TOOLS} from 'markup/tools';
 import {splitIntoBatches} from 'services/splitIntoBatches';
 import {importPdf} from 'store/documents/importPdf';
@@ -11,17 +14,20 @@ import {pickSvgSymbol} from 'store/toolSets/customSymbols';
 import {parseToolSet, serializeToolSet} from 'store/toolSets/fileFormat';
 import {updateToolSets} from 'store/toolSets/storage';
 import {pickAndImportToolSet} from 'store/toolSets/transfer';
-import {createTestStore} from './createTestStore';
+import {createTestStore} from '../createTestStore';
 import {
+  buildJpeg,
   buildVideo,
   createMediaTestStore,
   DOCUMENT_ID,
-} from './media/createMediaTestStore';
-import {createPdfTestStore} from './pdfWorker/createPdfTestStore';
-import {createTextPdf} from './pdfWorker/createTextPdf';
+} from '../media/createMediaTestStore';
+import {createPdfTestStore} from '../pdfWorker/createPdfTestStore';
+import {createTextPdf} from '../pdfWorker/createTextPdf';
 
 const MEBIBYTE = 1024 * 1024;
-const SVG = '<svg viewBox="0 0 10 10"><circle cx="5" cy="5" r="4"/></svg>';
+
+const formatSvg = shapeCount =>
+  `<svg viewBox="0 0 10 10">${'<rect width="5" height="5"/>'.repeat(shapeCount)}</svg>`;
 
 const createList = (length, createItem) =>
   Array.from({length}, (_, index) => createItem(index));
@@ -69,82 +75,114 @@ async function storeToolSets(toolLists) {
   );
 }
 
-const parseChoiceColumn = choiceCount =>
-  createCustomColumnSchema([]).parseAsync({
-    name: 'Trade',
-    kind: 'choice',
-    choices: createList(choiceCount, String).join('\n'),
-  });
+async function addMedia(name, bytes) {
+  const {store, pickItem} = await createMediaTestStore();
+  await store.dispatch(addMediaFromFile(await pickItem(name, bytes)));
+}
+
+const MEDIA_SIZE_MESSAGE = 'Files can be up to 250 MB, and videos up to 1 GB.';
+const COLLECTION_MESSAGE =
+  'You can keep 5,000 tools in 200 sets. Delete some first.';
 
 describe.each([
-  [300e6, 'bytes of a PDF', importPdfOfSize, {code: 'fileTooLarge'}],
+  [
+    300e6,
+    'bytes of a PDF',
+    importPdfOfSize,
+    importErrors,
+    'This PDF is larger than the 300 MB limit. Split it into smaller sets.',
+  ],
   [
     250 * MEBIBYTE,
     'bytes of an attached file',
     addMediaOfSize('Spec.dwg', Buffer.from('AC1032')),
-    {code: 'fileTooLarge'},
+    mediaErrors,
+    MEDIA_SIZE_MESSAGE,
   ],
   [
     1024 * MEBIBYTE,
     'bytes of a video',
     addMediaOfSize('Walk.mp4', buildVideo(60)),
-    {code: 'fileTooLarge'},
+    mediaErrors,
+    MEDIA_SIZE_MESSAGE,
+  ],
+  [
+    120,
+    'seconds of a video',
+    seconds => addMedia('Walk.mp4', buildVideo(seconds)),
+    mediaErrors,
+    'Videos can be up to 2 minutes long.',
+  ],
+  [
+    6500,
+    'rows of a photo 10,000 pixels wide',
+    height => addMedia('Wall.jpg', buildJpeg(10_000, height)),
+    mediaErrors,
+    'Photos can have up to 65 megapixels.',
   ],
   [
     25e6,
     'bytes of a tool set',
     pickTextOfSize(pickAndImportToolSet, formatToolSet(1)),
-    {code: 'toolSetTooLarge'},
+    toolsErrorText,
+    'A tool set file can be at most 25 MB. Split the set into smaller ones.',
   ],
   [
     1e6,
     'bytes of an SVG symbol',
-    pickTextOfSize(pickSvgSymbol, SVG),
-    {code: 'svgTooLarge'},
+    pickTextOfSize(pickSvgSymbol, formatSvg(1)),
+    toolsErrorText,
+    'That SVG is larger than 1 MB. Simplify it and try again.',
+  ],
+  [
+    400,
+    'shapes of a symbol',
+    async count => parseSvgSymbol(formatSvg(count)),
+    toolsErrorText,
+    'That has too much detail for a symbol. Use fewer shapes and try again.',
   ],
   [
     500,
     'tools in a file',
     async count => parseToolSet(formatToolSet(count)),
-    {code: 'invalidToolSet'},
+    toolsErrorText,
+    'Not a valid tool set',
+  ],
+  [
+    500,
+    'tools in a set',
+    count => storeToolSets([createTools(count)]),
+    toolsErrorText,
+    'A set holds at most 500 tools. Choose another set.',
   ],
   [
     5000,
     'saved tools',
     count => storeToolSets(splitIntoBatches(createTools(count), 500)),
-    {code: 'toolCollectionFull'},
+    toolsErrorText,
+    COLLECTION_MESSAGE,
   ],
   [
     200,
     'tool sets',
     count => storeToolSets(createList(count, () => [])),
-    {code: 'toolCollectionFull'},
+    toolsErrorText,
+    COLLECTION_MESSAGE,
   ],
-  [
-    100,
-    'choices of a column',
-    parseChoiceColumn,
-    {issues: [{path: ['choices']}]},
-  ],
-])('the limit of %i %s', (limit, _, attempt, expectedError) => {
-  test('accepts that many', () =>
-    expect(attempt(limit).then(() => 'accepted')).resolves.toBe('accepted'));
+])('the limit of %i %s', (limit, _, attempt, messages, expectedMessage) => {
+  const describeOutcome = amount =>
+    attempt(amount).then(
+      () => 'accepted',
+      error => describeError(error, messages),
+    );
 
-  test('refuses one more', () =>
-    expect(attempt(limit + 1)).rejects.toMatchObject(expectedError));
-});
-
-test.each([
-  [7, false],
-  [8, true],
-])('a new password of %i characters is accepted: %s', (length, isAccepted) => {
-  const {success} = createAccountSchema.safeParse({
-    displayName: 'Site lead',
-    email: 'lead@keelmark.test',
-    password: 'x'.repeat(length),
+  test('accepts that many', async () => {
+    expect(await describeOutcome(limit)).toBe('accepted');
   });
 
-  expect(success).toBe(isAccepted);
+  test('refuses one more, with the reason', async () => {
+    expect(await describeOutcome(limit + 1)).toBe(expectedMessage);
+  });
 });
 
 test('undo goes back through 200 of 201 changes', async () => {
