@@ -13,6 +13,7 @@ const {
   submitSessionSetup,
 } = require('./support/sessions');
 const {
+  chooseTool,
   dragOnSheet,
   getSheetTransform,
   pinchSheet,
@@ -69,6 +70,25 @@ test('acceptance 10: the attendee’s tools disappear when the host turns markup
   await expect(
     guestPage.getByText('The host has turned off markups for you.'),
   ).toBeVisible();
+});
+
+test('an attendee who loses markup keeps no tool options and no empty rail', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const guestPage = await startSessionWithGuest(
+    {page, account, openDevice},
+    {Plans: ['A101']},
+  );
+  await chooseTool(guestPage, 'Pen');
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+
+  await page.getByRole('switch', {name: 'Mark up'}).click();
+
+  await expect(guestPage.getByRole('toolbar', {name: /^Tool/})).toHaveCount(0);
+  await expect(guestPage.getByRole('button', {name: 'Back'})).toBeVisible();
 });
 
 test('an attendee sees only the save, print and add actions that the host permits', async ({
@@ -172,6 +192,66 @@ test('a follower mirrors the host’s document and zoom', async ({
   await expect
     .poll(async () => (await getSheetTransform(guestPage)).scale)
     .toBeCloseTo(scale, 2);
+});
+
+test.describe('a follower', () => {
+  let guestPage;
+
+  test.beforeEach(async ({page, account, openDevice}) => {
+    guestPage = await startSessionWithGuest(
+      {page, account, openDevice},
+      {Plans: ['A101']},
+    );
+    await followHost(guestPage);
+  });
+
+  /** Resolves the page point in the centre of the part that no panel covers. */
+  async function getVisibleCenter(page) {
+    const {x, y, width, height} = await page
+      .getByTestId('visible-sheet-area')
+      .boundingBox();
+    const {left, top, scale} = await getSheetTransform(page);
+    return [x + width / 2 - left, y + height / 2 - top].map(
+      length => length / scale,
+    );
+  }
+
+  test('keeps the centre of the host’s view above a docked list', async ({
+    page,
+  }) => {
+    await pinchSheet(page, [600, 500], 3);
+
+    await guestPage.getByRole('button', {name: 'Markups list'}).click();
+
+    const hostCenter = await getVisibleCenter(page);
+    await expect
+      .poll(() => getVisibleCenter(guestPage))
+      .toEqual(hostCenter.map(value => expect.closeTo(value, -1)));
+  });
+
+  test('can stop while a tool’s options are shown', async () => {
+    await chooseTool(guestPage, 'Highlight');
+
+    await guestPage.getByRole('button', {name: 'Stop following'}).click();
+
+    await expect(guestPage.getByText('Following Site lead')).toBeHidden();
+  });
+
+  test('stops by choosing a markup in the list', async ({page}) => {
+    await chooseTool(page, 'Shapes', 'Ellipse');
+    await dragOnSheet(page, [
+      [500, 400],
+      [700, 500],
+    ]);
+    await guestPage.getByRole('button', {name: 'Markups list'}).click();
+
+    await guestPage
+      .getByRole('row', {name: 'Ellipse'})
+      .getByText('Ellipse')
+      .click();
+
+    await expect(guestPage.getByText('Following Site lead')).toBeHidden();
+  });
 });
 
 test('an unknown session ID gets one clear message', async ({

@@ -1,4 +1,5 @@
 import {createSampleDrawings} from '../dev/sampleDrawings/index.js';
+import {WINDOW_SIZES} from './support/browser';
 import {openDocument} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {findColorCenter} from './support/pixels';
@@ -45,6 +46,34 @@ test('a document reopens at the sheet and view where it was left', async ({
     top,
     scale: expect.closeTo(scale),
   });
+});
+
+test('a docked panel leaves the whole sheet in view in portrait', async ({
+  page,
+}) => {
+  await page.setViewportSize(WINDOW_SIZES.portrait);
+  await page.getByRole('button', {name: 'Next page'}).click();
+  await waitForSheet(page);
+
+  await page.getByRole('button', {name: 'Bookmarks'}).click();
+
+  const dock = await page
+    .getByRole('slider', {name: 'Resize panel'})
+    .boundingBox();
+  await expect
+    .poll(async () => {
+      const {y, height} = await page.getByTestId('sheet-page').boundingBox();
+      return y + height;
+    })
+    .toBeLessThanOrEqual(dock.y + 1);
+});
+
+test('opening Stamps deactivates the pen', async ({page}) => {
+  await chooseTool(page, 'Pen');
+
+  await chooseTool(page, 'Stamp');
+
+  await expect(page.getByRole('toolbar', {name: 'Tool options'})).toBeHidden();
 });
 
 test('a swipe across the whole sheet turns the page', async ({page}) => {

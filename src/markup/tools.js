@@ -36,7 +36,7 @@ export function createTool({id, type, label, subject, style, properties = {}}) {
 const SHAPE_STYLE = {fillOpacity: 0.2};
 const BOX_STYLE = {fillColor: WHITE, hasBorder: true, width: 1.5};
 
-const MEASURE_STYLE = {color: MARKUP_COLORS.teal, fontSize: 16};
+const MEASURE_STYLE = {color: MARKUP_COLORS.teal, fontSize: 12};
 const DIMENSION_STYLE = {
   ...MEASURE_STYLE,
   startStyle: 'butt',

@@ -11,7 +11,11 @@ import {useViewportListener} from 'components/Viewer/camera/useViewportListener'
 import {useSheet} from 'components/Viewer/Sheet/SheetContext';
 import {useLatestCallback} from 'hooks/useLatestCallback';
 import {sessionsText} from 'localization/sessions';
-import {createViewportPublisher, stopFollowing} from 'store/sessions/follow';
+import {
+  createViewportPublisher,
+  showFollowedViewport,
+  stopFollowing,
+} from 'store/sessions/follow';
 import {
   selectAttendee,
   selectIsPublishingViewport,
@@ -47,6 +51,12 @@ function FollowFrame({leader}) {
   const {isUserDriven} = camera.live;
   const stop = useLatestCallback(() => dispatch(stopFollowing()));
 
+  const hasTool = useSelector(state => state.viewer.tool !== null);
+
+  useEffect(() => {
+    dispatch(showFollowedViewport());
+  }, [dispatch, camera.visibleSize]);
+
   // The flag is still set from the user's last pan.
   useEffect(() => isUserDriven.set(false), [isUserDriven]);
   useAnimatedReaction(
@@ -60,7 +70,12 @@ function FollowFrame({leader}) {
 
   return (
     <View
-      style={[styles.frame, camera.visibleSize, {borderColor: leader.color}]}>
+      style={[
+        styles.frame,
+        hasTool && styles.belowToolOptions,
+        camera.visibleSize,
+        {borderColor: leader.color},
+      ]}>
       <Touchable
         aria-label={sessionsText.stopFollowing}
         onPress={stop}
@@ -106,6 +121,8 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     pointerEvents: 'box-none',
   },
+  // The tool options take the top, so the pill moves to just above the page control.
+  belowToolOptions: {justifyContent: 'flex-end', paddingBottom: 68},
   pill: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,

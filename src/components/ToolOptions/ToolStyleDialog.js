@@ -30,7 +30,6 @@ export default function ToolStyleDialog({tool, onClose}) {
   return (
     <Dialog
       title={toolsText.toolStyle(label)}
-      width={400}
       isVisible={step === 'style'}
       onClose={onClose}
       onClosed={() => setStep('save')}

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import LiveSession from 'components/SessionPanel/LiveSession';
 import {useLayout} from 'hooks/useLayout';
@@ -27,8 +28,8 @@ function getHeaderMode(status, canMarkup) {
 
 function DocumentViewer({documentId, onBack}) {
   const {isPhone} = useLayout();
+  const insets = useSafeAreaInsets();
   const opening = useOpenDocument(documentId);
-  const rail = useToolRail(documentId);
   // Signing out empties the store before this screen unmounts.
   const isLoaded = useSelector(state =>
     Boolean(selectStructure(state, documentId)),
@@ -42,10 +43,13 @@ function DocumentViewer({documentId, onBack}) {
   const canMarkup = useSelector(
     state => hasWorkspace && selectDocumentAccess(state, documentId).canMarkup,
   );
+  const rail = useToolRail(documentId, canMarkup);
+  // Most documents open with tools, so the rail's width is reserved while opening.
+  const hasRail = !isPhone && (canMarkup || opening.status === 'opening');
 
   return (
-    <View style={styles.screen}>
-      {!isPhone && (
+    <View style={[styles.screen, !hasRail && {paddingLeft: insets.left}]}>
+      {hasRail && (
         <ToolRail rail={rail} canMarkup={canMarkup} onBack={onBack} />
       )}
       <View style={styles.main}>
@@ -53,7 +57,7 @@ function DocumentViewer({documentId, onBack}) {
           documentId={documentId}
           mode={getHeaderMode(opening.status, canMarkup)}
           hasActions={hasWorkspace}
-          onBack={onBack}
+          onBack={hasRail ? undefined : onBack}
         />
         {!isReady && (
           <OpeningState

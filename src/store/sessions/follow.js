@@ -46,7 +46,7 @@ export const createViewportPublisher =
     );
   };
 
-const showFollowedViewport = () => (dispatch, getState) => {
+export const showFollowedViewport = () => (dispatch, getState) => {
   const state = getState();
   const {fileId, pageId, ...viewport} =
     selectLive(state).followedViewport ?? {};
@@ -54,7 +54,7 @@ const showFollowedViewport = () => (dispatch, getState) => {
     fileId === state.viewer.documentId &&
     selectPagesById(state, fileId).has(pageId)
   ) {
-    dispatch(focusRequested({pageId, viewport}));
+    dispatch(focusRequested({pageId, viewport, isFollowed: true}));
   }
 };
 
@@ -92,6 +92,13 @@ const mirrorViewport =
         subscribeToSelector(
           ({viewer}) => `${viewer.documentId}/${viewer.pageId}`,
           handleNavigation,
+        ),
+      ),
+      // The user chose a markup, a search hit or a bookmark.
+      dispatch(
+        subscribeToSelector(
+          ({viewer}) => viewer.focusRequest?.bounds,
+          bounds => bounds && dispatch(stopFollowing()),
         ),
       ),
     ];

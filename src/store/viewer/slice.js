@@ -68,7 +68,10 @@ const viewerSlice = createSlice({
     listToggled(state) {
       state.isListOpen = !state.isListOpen;
     },
-    /** The payload is {pageId} and optionally user-space `bounds` or a `viewport` {x, y, zoom}. */
+    /**
+     * The payload is {pageId} and optionally user-space `bounds` or a `viewport` {x, y, zoom}.
+     * With `isFollowed`, the viewport is centred in the part that no panel covers.
+     */
     focusRequested(state, {payload: focusRequest}) {
       state.pageId = focusRequest.pageId;
       state.focusRequest = focusRequest;

@@ -30,8 +30,13 @@ export default function Header({documentId, mode, hasActions, onBack}) {
         styles.header,
         {paddingTop: insets.top, paddingRight: insets.right},
       ]}>
-      <View style={isPhone ? styles.phoneRow : styles.tabletRow}>
-        {isPhone && (
+      <View
+        style={
+          isPhone
+            ? styles.phoneRow
+            : [styles.tabletRow, onBack && styles.rowWithBack]
+        }>
+        {onBack && (
           <IconButton
             icon={ChevronLeft}
             label={commonText.back}
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
     paddingLeft: 20,
     paddingRight: spacing.md,
   },
+  rowWithBack: {paddingLeft: spacing.sm},
   phoneRow: {
     minHeight: 52,
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import {useLatestCallback} from 'hooks/useLatestCallback';
 import {convertBoundsToDisplay} from 'markup/pageSpace';
 import {focusApplied} from 'store/viewer/slice';
 import {saveLastViewport} from 'store/viewer/thunks';
+import {calculateFocusArea, moveCenter} from '../camera/dockedView';
 import {useCamera} from '../camera/useCamera';
 import {
   convertFromViewport,
@@ -19,11 +20,18 @@ const SAVE_DELAY_MS = 600;
 
 function getFocusTransform(focusRequest, {page, pageSize, size, visibleSize}) {
   if (focusRequest?.viewport) {
-    return convertFromViewport(focusRequest.viewport, pageSize, size);
+    const transform = convertFromViewport(
+      focusRequest.viewport,
+      pageSize,
+      size,
+    );
+    return focusRequest.isFollowed
+      ? moveCenter(transform, size, visibleSize)
+      : transform;
   }
   if (focusRequest?.bounds) {
     const bounds = convertBoundsToDisplay(page, focusRequest.bounds);
-    return focusBounds(bounds, pageSize, visibleSize);
+    return focusBounds(bounds, pageSize, calculateFocusArea(visibleSize));
   }
   return fitPage(pageSize, visibleSize);
 }

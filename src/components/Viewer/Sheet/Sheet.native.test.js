@@ -7,7 +7,7 @@ import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {BUILT_IN_TOOLS} from 'markup/tools';
 import {applyStyle} from 'store/tools/applyStyle';
-import {LETTER_PAGE} from '../../../../test/markupFixtures';
+import {drawMarkup, LETTER_PAGE} from '../../../../test/markupFixtures';
 import {useCamera} from '../camera/useCamera';
 import Sheet from '.';
 
@@ -86,6 +86,41 @@ test('a veto stops a drawing before it starts', async () => {
   await startDrag();
 
   expect(screen.queryByTestId('draft-layer')).toBeNull();
+});
+
+describe('a panel that covers the bottom of the page', () => {
+  const DOCKED_SIZE = {...SIZE, height: 400};
+  const LOW_RECTANGLE = drawMarkup(
+    BUILT_IN_TOOLS.rectangle,
+    [100, 50, 200, 100],
+  );
+  const SELECTION = [LOW_RECTANGLE];
+
+  async function getSettledOffsetY() {
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    return getAnimatedStyle(screen.getByTestId('sheet-page')).transform[1]
+      .translateY;
+  }
+
+  test('pans the selection above it', async () => {
+    render(<TestSheet tool={null} selection={SELECTION} />);
+
+    screen.rerender(
+      <TestSheet tool={null} selection={SELECTION} visibleSize={DOCKED_SIZE} />,
+    );
+
+    expect(792 - 50 + (await getSettledOffsetY())).toBeLessThan(400);
+  });
+
+  test('does not move the page during a drag', async () => {
+    const props = {tool: BUILT_IN_TOOLS.line, selection: SELECTION};
+    render(<TestSheet {...props} />);
+    await startDrag();
+
+    screen.rerender(<TestSheet {...props} visibleSize={DOCKED_SIZE} />);
+
+    expect(await getSettledOffsetY()).toBe(0);
+  });
 });
 
 describe('an unfinished polygon', () => {

@@ -17,8 +17,8 @@ import Magnifier from './Magnifier';
 import SelectionAnchor from './SelectionAnchor';
 import {SheetContext} from './SheetContext';
 import TextEditor from './TextEditor';
-import {useRevealSelection} from './useRevealSelection';
 import {useSheetEditing} from './useSheetEditing';
+import {useUncoverPage} from './useUncoverPage';
 
 const NONE = [];
 const NO_BEHAVIOR = {};
@@ -110,7 +110,12 @@ export default function Sheet({
   const {draft, text} = editing;
   const isTyping = text.markup !== null;
   const hiddenIds = useHiddenIds(draft, text.markup);
-  useRevealSelection(camera, isTyping ? NONE : selection, context);
+  useUncoverPage(camera, {
+    selection,
+    context,
+    isDragging: isDragging(draft),
+    isTyping,
+  });
 
   const grabBounds = useMemo(
     () =>

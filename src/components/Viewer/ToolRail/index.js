@@ -20,7 +20,7 @@ export default function ToolRail({rail, canMarkup, isHorizontal, onBack}) {
       key={entry.label}
       entry={entry}
       isActive={entry === rail.activeEntry}
-      isRaised={isRaised}
+      isRaised={isRaised || entry === rail.flyout?.entry}
       isNarrow={isHorizontal}
       onPress={rail.pressEntry}
     />

@@ -1,6 +1,6 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {panelClosed, panelOpened} from 'store/viewer/slice';
+import {panelClosed, panelOpened, toolChosen} from 'store/viewer/slice';
 import {
   PINNED_RAIL_ENTRIES,
   RAIL_ENTRIES,
@@ -27,17 +27,28 @@ function selectActiveEntry(state) {
 }
 
 /** `flyout` is null or `{entry, centerY}`, the entry whose variants are listed and its position in the window. */
-export function useToolRail(documentId) {
+export function useToolRail(documentId, canMarkup) {
   const dispatch = useDispatch();
   const dispatchEdit = useEditDispatch();
   const activeEntry = useSelector(selectActiveEntry);
   const activeVariantId = useSelector(selectActiveVariantId);
+  const toolType = useSelector(state => state.viewer.tool?.template.type);
   const isEntryPanelOpen = useSelector(
     state => state.viewer.panel === activeEntry?.panel,
   );
   const [flyout, setFlyout] = useState(null);
   const [lastVariants, setLastVariants] = useState(() => new Map());
   const closeFlyout = useCallback(() => setFlyout(null), []);
+
+  // A session's host or a lock can withdraw the permission while a tool is in use.
+  useEffect(() => {
+    if (!canMarkup) {
+      dispatch(toolChosen(null));
+      if (isEntryPanelOpen) {
+        dispatch(panelClosed());
+      }
+    }
+  }, [dispatch, canMarkup, isEntryPanelOpen]);
 
   function activateVariant(variant) {
     if (isEntryPanelOpen) {
@@ -51,6 +62,10 @@ export function useToolRail(documentId) {
       closeFlyout();
       const isOpen = entry === activeEntry && isEntryPanelOpen;
       dispatch(isOpen ? panelClosed() : panelOpened(entry.panel));
+      // The rail now highlights this entry, so a tap must not draw with another entry's tool.
+      if (entry.toolTypes && !entry.toolTypes.includes(toolType)) {
+        dispatch(toolChosen(null));
+      }
       return;
     }
     const isReturnToSelect = entry === SELECT_ENTRY && entry !== activeEntry;

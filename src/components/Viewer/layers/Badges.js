@@ -6,7 +6,7 @@ import {formatCircle} from './screenSpace';
 const RADIUS = 9.5;
 const MAX_INSET = 3;
 // On a wide markup, badges start past the corner's resize handle.
-const WIDE_MARKUP_WIDTH = 64;
+const WIDE_MARKUP_WIDTH = 120;
 const HANDLE_CLEARANCE = 22;
 const MIN_SCALE = 0.6;
 const FULL_SIZE_MARKUP_LENGTH = 32;
@@ -26,7 +26,10 @@ const BADGE_KINDS = {
   },
 };
 
-/** Badges stack leftwards from the markup's top right corner, and shrink with a small markup. */
+/**
+ * Badges start at the markup's top right corner, and shrink with a small markup. They stack leftwards
+ * on a wide markup, and downwards on a narrow one, where they would cover a punch item's code.
+ */
 function calculateBadgePosition({bounds, index}, matrix) {
   const [left, top, right, bottom] = transformBounds(matrix, bounds);
   const length = Math.max(right - left, bottom - top);
@@ -35,13 +38,10 @@ function calculateBadgePosition({bounds, index}, matrix) {
     1,
   );
   const inset = Math.min(length * 0.08, MAX_INSET);
-  const rightInset =
-    right - left >= WIDE_MARKUP_WIDTH ? HANDLE_CLEARANCE : inset;
-  return {
-    x: right - rightInset - index * 2 * RADIUS * scale,
-    y: top + inset,
-    scale,
-  };
+  const offset = index * 2 * RADIUS * scale;
+  return right - left >= WIDE_MARKUP_WIDTH
+    ? {x: right - HANDLE_CLEARANCE - offset, y: top + inset, scale}
+    : {x: right - inset, y: top + inset + offset, scale};
 }
 
 function formatGlyph(glyph, {x, y, scale}) {
