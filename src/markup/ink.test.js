@@ -4,7 +4,7 @@ import {
   drawMarkup,
   PROPERTY_OPTIONS,
 } from '../../test/markupFixtures';
-import {isPointNearPolyline} from './geometry/polyline';
+import {getVertices, isPointNearPolyline} from './geometry/polyline';
 import {
   appendStroke,
   createStrokePath,
@@ -44,6 +44,17 @@ test('a simplified stroke stays within a screen point of the drawn one', () => {
     ),
     PROPERTY_OPTIONS,
   );
+});
+
+test('keeps every turn of a hatching of 1,001 samples', () => {
+  // Each leg has 10 samples and is 50 points high.
+  const getHeight = x => 5 * Math.abs((x % 20) - 10);
+  const points = Array.from({length: 1001}, (_, x) => [x, getHeight(x)]);
+  const isTurn = ([x]) => x % 10 === 0;
+
+  const vertices = getVertices(simplifyStroke(points.flat(), {zoom: 100}));
+
+  expect(vertices.filter(isTurn)).toEqual(points.filter(isTurn));
 });
 
 test('a straight stroke of many samples is stored as its two ends', () => {

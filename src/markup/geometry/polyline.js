@@ -102,11 +102,18 @@ export function isPointInPolygon(coordinates, x, y) {
   return isInside;
 }
 
+// Ramer-Douglas-Peucker takes quadratic time on hatching, so it runs on sections of bounded length.
+const SECTION_COORDINATE_COUNT = 256;
+
 /** Ramer-Douglas-Peucker: no removed vertex is further than `tolerance` from the result. */
 export function simplifyPolyline(coordinates, tolerance) {
   const lastIndex = coordinates.length - 2;
-  const keptIndexes = new Set([0, lastIndex]);
-  const ranges = [[0, lastIndex]];
+  const keptIndexes = new Set([lastIndex]);
+  const ranges = [];
+  for (let index = 0; index < lastIndex; index += SECTION_COORDINATE_COUNT) {
+    keptIndexes.add(index);
+    ranges.push([index, Math.min(index + SECTION_COORDINATE_COUNT, lastIndex)]);
+  }
   while (ranges.length > 0) {
     const [startIndex, endIndex] = ranges.pop();
     let farthestIndex = -1;

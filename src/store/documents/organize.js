@@ -17,7 +17,7 @@ import {
   selectDirectoryContents,
 } from './directoryTree';
 import {selectDirectoriesById, selectDirectory} from './selectors';
-import {directoryRemoved, documentRemoved} from './slice';
+import {directoriesRemoved, documentRemoved} from './slice';
 import {saveDirectory, updateDocument} from './thunks';
 
 function assertDirectoryExists(state, directoryId) {
@@ -147,5 +147,5 @@ export const deleteDirectory =
     await recordStorage.remove(
       directories.map(({id}) => ({collection: 'directories', id})),
     );
-    directories.forEach(({id}) => dispatch(directoryRemoved(id)));
+    dispatch(directoriesRemoved(directories.map(({id}) => id)));
   };

@@ -15,11 +15,11 @@ const documentsSlice = createSlice({
     documentRemoved(state, {payload: documentId}) {
       delete state.documentsById[documentId];
     },
-    directorySaved(state, {payload: directory}) {
-      state.directoriesById[directory.id] = directory;
+    directoriesSaved(state, {payload: directories}) {
+      Object.assign(state.directoriesById, indexById(directories));
     },
-    directoryRemoved(state, {payload: directoryId}) {
-      delete state.directoriesById[directoryId];
+    directoriesRemoved(state, {payload: directoryIds}) {
+      directoryIds.forEach(id => delete state.directoriesById[id]);
     },
   },
 });
@@ -28,7 +28,7 @@ export const {
   documentsLoaded,
   documentSaved,
   documentRemoved,
-  directorySaved,
-  directoryRemoved,
+  directoriesSaved,
+  directoriesRemoved,
 } = documentsSlice.actions;
 export default documentsSlice.reducer;

@@ -1,7 +1,7 @@
 import {AppError} from 'services/errors';
 import {BACKUPS_COLLECTION, DOCUMENTS_COLLECTION} from './collections';
 import {selectDocument} from './selectors';
-import {directorySaved, documentSaved, documentsLoaded} from './slice';
+import {directoriesSaved, documentSaved, documentsLoaded} from './slice';
 
 /** Resolves the backups of `ids`, and stores them as the documents' records. */
 async function restoreBackups(recordStorage, ids) {
@@ -36,13 +36,19 @@ export const loadDocuments =
     dispatch(documentsLoaded({documents, directories}));
   };
 
-export const saveDirectory =
-  directory =>
+export const saveDirectories =
+  directories =>
   async (dispatch, getState, {recordStorage}) => {
-    await recordStorage.save([{collection: 'directories', record: directory}]);
-    dispatch(directorySaved(directory));
-    return directory;
+    await recordStorage.save(
+      directories.map(record => ({collection: 'directories', record})),
+    );
+    dispatch(directoriesSaved(directories));
   };
+
+export const saveDirectory = directory => async dispatch => {
+  await dispatch(saveDirectories([directory]));
+  return directory;
+};
 
 /** Stores a new document and `relatedEntries` (`{collection, record}`) in one transaction. */
 export const saveDocument =

@@ -47,16 +47,16 @@ const setKeptFileIds = (directoryId, update) => async (dispatch, getState) => {
 function findMissingFile(state, projectId) {
   const files = selectProjectFiles(state, projectId) ?? [];
   for (const {id: directoryId, remote} of selectDirectories(state)) {
-    const file =
-      remote?.projectId === projectId &&
-      remote.keptFileIds &&
-      files.find(
+    if (remote?.projectId === projectId && remote.keptFileIds) {
+      const keptIds = new Set(remote.keptFileIds);
+      const file = files.find(
         candidate =>
-          isInDirectory(candidate, remote.directoryNames) &&
-          !remote.keptFileIds.includes(candidate.id),
+          !keptIds.has(candidate.id) &&
+          isInDirectory(candidate, remote.directoryNames),
       );
-    if (file) {
-      return {directoryId, file};
+      if (file) {
+        return {directoryId, file};
+      }
     }
   }
   return null;

@@ -39,15 +39,16 @@ export const isInDirectory = (file, directoryNames) =>
 /** Returns `{directories: [{name, fileCount}], files}` directly inside `directoryNames`. */
 export function listDirectory(allFiles, directoryNames) {
   const files = allFiles.filter(file => isInDirectory(file, directoryNames));
-  const childNames = files
-    .map(file => file.directoryNames[directoryNames.length])
-    .filter(name => name !== undefined);
+  const fileCounts = new Map();
+  for (const file of files) {
+    const name = file.directoryNames[directoryNames.length];
+    if (name !== undefined) {
+      fileCounts.set(name, (fileCounts.get(name) ?? 0) + 1);
+    }
+  }
   return {
     directories: sortByName(
-      [...new Set(childNames)].map(name => ({
-        name,
-        fileCount: childNames.filter(childName => childName === name).length,
-      })),
+      Array.from(fileCounts, ([name, fileCount]) => ({name, fileCount})),
     ),
     files: files.filter(
       file => file.directoryNames.length === directoryNames.length,

@@ -1,4 +1,5 @@
 // A link is the `remote` field of a document or directory. docs/storage-sync.md lists its fields.
+import {foldName} from 'localization/collation';
 import {selectConnection} from 'store/connections/selectors';
 import {getDirectoryPath} from 'store/documents/directoryTree';
 import {
@@ -44,10 +45,10 @@ export const linkToNewFile =
       .filter(
         ({id, remote}) => id !== documentId && remote.parentId === parentId,
       )
-      .map(({remote}) => getDocumentName(remote.name));
+      .map(({remote}) => foldName(getDocumentName(remote.name)));
     const stem = createUniqueName(
       getDocumentName(getFileName(name)),
-      takenNames,
+      new Set(takenNames),
     );
     const remote = createDocumentLink(
       {connectionId, provider},

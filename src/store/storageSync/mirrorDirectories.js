@@ -1,35 +1,43 @@
-import {
-  selectChildDirectories,
-  selectDirectoryContents,
-} from 'store/documents/directoryTree';
-import {createDirectory, deleteDirectory} from 'store/documents/organize';
-import {selectDirectory} from 'store/documents/selectors';
-import {saveDirectory} from 'store/documents/thunks';
+import {foldName} from 'localization/collation';
+import {createId} from 'services/createId';
+import {selectDirectoryContents} from 'store/documents/directoryTree';
+import {deleteDirectory} from 'store/documents/organize';
+import {selectDirectories, selectDirectory} from 'store/documents/selectors';
+import {saveDirectories, saveDirectory} from 'store/documents/thunks';
 import {selectLinkedDirectories} from './links';
 import {createUniqueName} from './names';
 
-const saveMirror =
-  ({connection, entry, existing, parentId}) =>
-  (dispatch, getState) => {
-    const takenNames = selectChildDirectories(getState(), parentId)
-      .filter(sibling => sibling.id !== existing?.id)
-      .map(sibling => sibling.name);
-    const name = createUniqueName(entry.name.normalize('NFC'), takenNames);
-    const remote = {
-      kind: 'storage',
-      connectionId: connection.id,
-      provider: connection.provider,
-      entryId: entry.id,
-      name: entry.name,
-    };
-    return dispatch(
-      existing
-        ? saveDirectory({...existing, name, remote})
-        : createDirectory({parentId, name, remote}),
-    );
-  };
+/** Returns `assignName(directory, name)`, which returns a name that no sibling has and reserves it. */
+function createNameAssigner(directories) {
+  const namesByParentId = new Map();
+  function getSiblingNames({parentId}) {
+    if (!namesByParentId.has(parentId)) {
+      namesByParentId.set(parentId, new Set());
+    }
+    return namesByParentId.get(parentId);
+  }
+  directories.forEach(directory =>
+    getSiblingNames(directory).add(foldName(directory.name)),
+  );
 
-/** Creates or renames the local directory of each remote one. Resolves local ids by entry id. */
+  return (directory, name) => {
+    const foldedNames = getSiblingNames(directory);
+    foldedNames.delete(foldName(directory.name));
+    const uniqueName = createUniqueName(name.normalize('NFC'), foldedNames);
+    foldedNames.add(foldName(uniqueName));
+    return uniqueName;
+  };
+}
+
+const createDirectoryLink = (connection, entry) => ({
+  kind: 'storage',
+  connectionId: connection.id,
+  provider: connection.provider,
+  entryId: entry.id,
+  name: entry.name,
+});
+
+/** Creates or renames the local directory of each remote one, in one write. Resolves local ids by entry id. */
 export const mirrorDirectories =
   (connection, entries) => async (dispatch, getState) => {
     const directoriesByEntryId = new Map(
@@ -38,17 +46,28 @@ export const mirrorDirectories =
         directory,
       ]),
     );
+    const assignName = createNameAssigner(selectDirectories(getState()));
     const localIds = new Map();
+    const changedDirectories = [];
     for (const entry of entries) {
-      const existing = directoriesByEntryId.get(entry.id);
-      const parentId = existing
-        ? existing.parentId
-        : (localIds.get(entry.parentId) ?? null);
-      const directory =
-        existing?.remote.name === entry.name
-          ? existing
-          : await dispatch(saveMirror({connection, entry, existing, parentId}));
+      const directory = directoriesByEntryId.get(entry.id) ?? {
+        id: createId(),
+        parentId: localIds.get(entry.parentId) ?? null,
+        name: '',
+        createdAt: Date.now(),
+        remote: null,
+      };
       localIds.set(entry.id, directory.id);
+      if (directory.remote?.name !== entry.name) {
+        changedDirectories.push({
+          ...directory,
+          name: assignName(directory, entry.name),
+          remote: createDirectoryLink(connection, entry),
+        });
+      }
+    }
+    if (changedDirectories.length > 0) {
+      await dispatch(saveDirectories(changedDirectories));
     }
     return localIds;
   };

@@ -20,9 +20,8 @@ export function getConflictName(documentName) {
   );
 }
 
-/** Returns `name`, or else the first of "name 2", "name 3"... that `takenNames` lacks in any case. */
-export function createUniqueName(name, takenNames) {
-  const foldedNames = new Set(takenNames.map(foldName));
+/** Returns `name`, or else the first of "name 2", "name 3"... whose `foldName` the set `foldedNames` lacks. */
+export function createUniqueName(name, foldedNames) {
   let candidate = name;
   for (let number = 2; foldedNames.has(foldName(candidate)); number += 1) {
     candidate = `${name} ${number}`;

@@ -47,6 +47,19 @@ test('mirrors subdirectories', async () => {
   expect(selectDirectory(device.getState(), directoryId).name).toBe('Level 2');
 });
 
+test('numbers a WebDAV directory whose name differs from a sibling’s only in case', async () => {
+  const {device} = await createSyncTestDevice({
+    provider: 'webdav',
+    paths: ['Set/rfi/A.pdf', 'Set/RFI/B.pdf'],
+  });
+
+  const names = selectDirectories(device.getState()).map(({name}) =>
+    name.toLowerCase(),
+  );
+
+  expect(names.sort()).toEqual(['rfi', 'rfi 2', 'set']);
+});
+
 test('syncs a single PDF without its neighbours', async () => {
   const paths = ['A.pdf', 'B.pdf'];
 
