@@ -12,7 +12,9 @@ import {
 import {AppRegistry, Linking, Platform} from 'react-native';
 import Pdf from 'react-native-pdf';
 import {keyValueStorage} from 'device/keyValueStorage';
+import {accountClosed} from 'store/account/slice';
 import {createSampleDrawings} from '../dev/sampleDrawings';
+import {registerApp} from '../src/registerApp';
 import {TEST_USER} from './createTestStore';
 import {chooseFilesOnNextPick} from './nativeLibraries/documentsPicker';
 import {findAfterLayout, WAIT_OPTIONS} from './reportLayouts';
@@ -24,38 +26,54 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-/** Runs index.js, and returns the component that it registers. */
+jest.mock('../src/registerApp', () => ({registerApp: jest.fn()}));
+
+/** Runs index.js, and returns the services that it registers the app with. */
 function bootReleaseEntry() {
   // The release entry addresses production, which no test may contact.
   globalThis.fetch = () =>
     Promise.reject(new TypeError('Network request failed'));
   Linking.getInitialURL.mockResolvedValue(null);
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../index');
-  const [, getComponent] = registerComponent.mock.calls.find(
-    ([name]) => name === 'Keelmark',
-  );
-  return getComponent();
+  return registerApp.mock.lastCall[0];
 }
 
 // The app never stops its PDF worker, whose watchdog timer would keep Jest from exiting.
 const startTimer = globalThis.setTimeout;
 globalThis.setTimeout = (...args) => startTimer(...args).unref();
 
-const ReleaseApp = bootReleaseEntry();
+const deviceServices = bootReleaseEntry();
+let store;
+
+/** Launches the app as a new process would, and returns its mounted component. */
+function launchReleaseApp() {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../src/registerApp').registerApp(deviceServices, {
+    onStoreCreated: newStore => (store = newStore),
+  });
+  const [, getComponent] = registerComponent.mock.calls.findLast(
+    ([name]) => name === 'Keelmark',
+  );
+  const ReleaseApp = getComponent();
+  render(<ReleaseApp />);
+  return ReleaseApp;
+}
+
+// Closing the account stops its background work.
+afterEach(() => store.dispatch(accountClosed()));
 
 const readFileHeader = uri =>
   fs.readFileSync(fileURLToPath(uri), 'latin1').slice(0, 5);
 
 test('a fresh install starts the crash reporter and shows Sign in', async () => {
-  render(<ReleaseApp />);
+  launchReleaseApp();
 
   await screen.findByRole('heading', {name: 'Sign in'}, WAIT_OPTIONS);
   expect(Bugsnag.start).toHaveBeenCalledTimes(1);
 });
 
 test('Sign in uses Apple’s own button on iOS only', async () => {
-  render(<ReleaseApp />);
+  launchReleaseApp();
 
   await screen.findByRole('heading', {name: 'Sign in'}, WAIT_OPTIONS);
   expect(screen.UNSAFE_queryAllByType(AppleButton)).toHaveLength(
@@ -66,7 +84,7 @@ test('Sign in uses Apple’s own button on iOS only', async () => {
 test('Account opens the configured privacy policy', async () => {
   await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
   Linking.openURL.mockResolvedValue();
-  render(<ReleaseApp />);
+  launchReleaseApp();
 
   fireEvent.press(
     await screen.findByRole('tab', {name: 'Account'}, WAIT_OPTIONS),
@@ -83,7 +101,7 @@ test('Account opens the configured privacy policy', async () => {
 test('crash reports carry the signed-in user’s id', async () => {
   await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
 
-  render(<ReleaseApp />);
+  launchReleaseApp();
 
   await screen.findByRole('button', {name: 'Import PDF'}, WAIT_OPTIONS);
   expect(Bugsnag.setUser).toHaveBeenCalledWith(TEST_USER.id);
@@ -93,7 +111,7 @@ test('an offline start imports and opens a PDF through the device adapters', asy
   await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
   const content = await createSampleDrawings({sheetNumbers: ['A601']});
   chooseFilesOnNextPick([{name: 'Door schedule.pdf', content}]);
-  render(<ReleaseApp />);
+  launchReleaseApp();
 
   fireEvent.press(
     await screen.findByRole('button', {name: 'Import PDF'}, WAIT_OPTIONS),
@@ -111,4 +129,23 @@ test('an offline start imports and opens a PDF through the device adapters', asy
   expect(readFileHeader(image.props.source.uri)).toBe('\x89PNG\r');
   expect(readFileHeader(Pdf.mock.lastCall[0].source.uri)).toBe('%PDF-');
   expect(Bugsnag.notify).not.toHaveBeenCalled();
+});
+
+test('an import finishes when Android recreates the activity meanwhile', async () => {
+  await keyValueStorage.setItem('cachedUser', JSON.stringify(TEST_USER));
+  const content = await createSampleDrawings({sheetNumbers: ['A601']});
+  chooseFilesOnNextPick([{name: 'Door schedule.pdf', content}]);
+  const ReleaseApp = launchReleaseApp();
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Import PDF'}, WAIT_OPTIONS),
+  );
+
+  screen.unmount();
+  render(<ReleaseApp />);
+
+  expect(
+    await findAfterLayout(() =>
+      screen.getByRole('button', {name: 'Open Door schedule'}),
+    ),
+  ).toBeTruthy();
 });

@@ -56,8 +56,7 @@ export const connectionsText = {
   },
   directorySummary: (provider, time) =>
     `${providerNames[provider]} · ${time ? formatSyncTime(time) : 'pending'}`,
-  unsyncedDirectorySummary: count =>
-    `Not synced · ${formatCount(count, 'document')}`,
+  notSynced: 'Not synced',
   unsyncedDirectory: provider =>
     `This folder isn’t in ${describeLocation(provider)}, so PDFs that you add here stay on this device. To upload one, move it to a synced folder.`,
   showAllProblems: count => `Show all ${count}`,

@@ -70,7 +70,7 @@ export function getDirectoryAppearance(
   return {
     icon: Folder,
     subtitle: isUnsynced
-      ? connectionsText.unsyncedDirectorySummary(documentCount)
+      ? connectionsText.notSynced
       : documentsText.documentCount(documentCount),
   };
 }

@@ -1,5 +1,5 @@
-import {useEffect, useSyncExternalStore} from 'react';
-import {AppState, StyleSheet, View} from 'react-native';
+import {useSyncExternalStore} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useServices} from 'hooks/useServices';
 
 /** Keeps the PDF worker's page mounted behind the app. iOS suspends a WebView that is hidden or off screen. */
@@ -9,13 +9,6 @@ const PdfWorkerMount = () => {
     pdfWorker.subscribe,
     pdfWorker.getState,
   );
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState =>
-      pdfWorker.setAppActive(appState !== 'background'),
-    );
-    return () => subscription.remove();
-  }, [pdfWorker]);
 
   return (
     <View aria-hidden style={styles.container}>
