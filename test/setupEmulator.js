@@ -1,8 +1,12 @@
+import XMLHttpRequest from 'xhr2';
 import {isFirestoreRequest} from './isFirestoreRequest';
 
 const WEB_CHANNEL_TIMEOUT_MS = 45_000;
 
 const {fetch: sendRequest, setTimeout: startTimer} = global;
+
+// Firestore's browser build sends transactions with it.
+global.XMLHttpRequest = XMLHttpRequest;
 
 // The Firestore emulator closes the connection after a WebChannel response without announcing it.
 // Node.js would reuse that connection, and WebChannel repeats a failed request only after 5 to 15 s.
