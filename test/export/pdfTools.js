@@ -66,20 +66,33 @@ export function extractText(bytes, password = '') {
   ]).toString();
 }
 
+const listAreaOptions = (area = []) =>
+  area.flatMap((value, index) => [
+    ['-x', '-y', '-W', '-H'][index],
+    String(value),
+  ]);
+
 /** Returns `{width, height, data}` (RGBA) of a page's CropBox. `area` is [x, y, width, height] in pixels. */
 export function renderWithPoppler(
   bytes,
   {pageNumber = 1, scale = 1, area} = {},
 ) {
-  const areaOptions = (area ?? []).flatMap((value, index) => [
-    ['-x', '-y', '-W', '-H'][index],
-    String(value),
-  ]);
   const png = runTool('pdftoppm', bytes, path => [
     ...['-png', '-cropbox', '-singlefile', '-r', String(72 * scale)],
-    ...['-f', String(pageNumber), ...areaOptions, path],
+    ...['-f', String(pageNumber), ...listAreaOptions(area), path],
   ]);
   return PNG.sync.read(png);
+}
+
+/** Returns the RGB bytes of `area`, [x, y, width, height] in pixels, of page 1. For large images: it skips PNG coding. */
+export function renderAreaWithPoppler(bytes, {scale, area}) {
+  const ppm = runTool('pdftoppm', bytes, path => [
+    ...['-cropbox', '-singlefile', '-r', String(72 * scale)],
+    ...listAreaOptions(area),
+    path,
+  ]);
+  const [, , width, height] = area;
+  return ppm.subarray(-3 * width * height);
 }
 
 export function renderWithPdfjs(bytes) {
