@@ -1,8 +1,10 @@
+import {fetchMedia} from 'store/media/fetchMedia';
 import {selectMedia} from 'store/media/selectors';
 import {stageCopies, stagePages} from 'store/pages/stagedPages';
 import {savePageEdits} from 'store/pages/thunks';
 import {selectContent} from 'store/records/selectors';
 import {addReply, deleteMarkups, editRecords} from 'store/records/thunks';
+import {copyMarkups, pasteMarkups} from 'store/viewer/editThunks';
 import {
   addMarkupWithPhoto,
   checkIn,
@@ -12,7 +14,10 @@ import {
   listLiveRecords,
   shareFile,
 } from '../../../test/createCheckedOutFile';
-import {closeCloudDevices} from '../../../test/createCloudDevice';
+import {
+  addProjectFile,
+  closeCloudDevices,
+} from '../../../test/createCloudDevice';
 import {createTextPdf} from '../../../test/pdfWorker/createTextPdf';
 import {checkOutFile} from './thunks';
 
@@ -42,6 +47,19 @@ async function insertMarkedPage() {
       ...stageCopies(id, getPages(author, {fileId: id})),
     ]),
   );
+}
+
+/** Returns the spy, whose `mockRestore` allows the download again. */
+function blockDownload(device, mediaId) {
+  const {mediaStore} = device.services;
+  const {get} = mediaStore;
+  return jest
+    .spyOn(mediaStore, 'get')
+    .mockImplementation((url, options) =>
+      url.includes(mediaId)
+        ? Promise.reject(new Error('Not downloaded'))
+        : get(url, options),
+    );
 }
 
 const keepPages = (device, pages) =>
@@ -99,15 +117,7 @@ test('deleting a page clears a colleague’s markup and the replies to its annot
 
 test('a copy of a colleague’s photo that is not downloaded yet gets its own upload', async () => {
   const {mediaId} = await addMarkupWithPhoto(author, file);
-  const {mediaStore} = colleague.services;
-  const {get} = mediaStore;
-  const download = jest
-    .spyOn(mediaStore, 'get')
-    .mockImplementation((url, options) =>
-      url.includes(mediaId)
-        ? Promise.reject(new Error('Not downloaded'))
-        : get(url, options),
-    );
+  const download = blockDownload(colleague, mediaId);
   await shareFile(author, colleague, file);
   await colleague.dispatch(checkOutFile(file));
   const [attachment] = listLiveRecords(colleague, file, 'attachments');
@@ -129,4 +139,27 @@ test('a copy of a colleague’s photo that is not downloaded yet gets its own up
     isDownloaded: false,
     uploadState: 'done',
   });
+});
+
+test('a colleague’s photo that was not downloaded can be read in the file that it is pasted into', async () => {
+  const {mediaId} = await addMarkupWithPhoto(author, file);
+  const download = blockDownload(colleague, mediaId);
+  await shareFile(author, colleague, file);
+  await colleague.watchProject(project);
+  const otherFile = await addProjectFile(colleague, project);
+  await colleague.dispatch(checkOutFile(otherFile));
+  colleague.dispatch(
+    copyMarkups(file.fileId, listLiveRecords(colleague, file, 'markups')),
+  );
+  download.mockRestore();
+
+  await colleague.dispatch(pasteMarkups(otherFile.fileId, [100, 100]));
+  await shareFile(colleague, author, otherFile);
+
+  const [copy] = listLiveRecords(author, otherFile, 'attachments');
+  expect(
+    await author.dispatch(
+      fetchMedia(copy.mediaId, {documentId: otherFile.fileId}),
+    ),
+  ).toMatchObject({kind: 'photo', isDownloaded: true});
 });
