@@ -1,14 +1,21 @@
 const {PDFDocument} = require('pdf-lib');
 const {createSampleDrawings} = require('../dev/sampleDrawings');
 const {openSection, signIn, submitSignIn} = require('./support/account');
-const {getEntry, openDocument} = require('./support/documents');
+const {
+  chooseEntryAction,
+  getEntry,
+  openDocument,
+} = require('./support/documents');
 const {expect, test} = require('./support/fixtures');
 const {setOnline} = require('./support/network');
 const {
+  checkInRotatedPage,
   checkOut,
+  enterPdfPassword,
   getTileImages,
   holdPdfDownloads,
   shareProject,
+  shareProtectedFile,
   waitForTiles,
 } = require('./support/projects');
 const {
@@ -109,6 +116,32 @@ test('a large sheet shows tiles while its PDF downloads, then changes over witho
   await waitForSheet(colleague.page);
   await expect(getTileImages(colleague.page)).toHaveCount(0);
   expect(await getSheetTransform(colleague.page)).toEqual(transform);
+});
+
+test('a new version of a protected file syncs once its password is entered', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const colleague = await openDevice('Architect');
+  await shareProtectedFile(
+    {page, account},
+    colleague,
+    await createPlans(),
+    'secret',
+  );
+  await checkInRotatedPage(page);
+  await expect(getEntry(colleague.page, 'Plans')).toContainText('Sync error');
+  await chooseEntryAction(colleague.page, 'Plans', 'Show sync error');
+
+  await enterPdfPassword(colleague.page, 'guess');
+  await expect(
+    colleague.page.getByText('That password is not correct.'),
+  ).toBeVisible();
+  await enterPdfPassword(colleague.page, 'secret');
+
+  await expect(colleague.page.getByRole('dialog')).toBeHidden();
+  await expect(getEntry(colleague.page, 'Plans')).toContainText('Synced');
 });
 
 test('a deleted account can no longer sign in', async ({page, account}) => {

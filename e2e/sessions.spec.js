@@ -1,7 +1,7 @@
 const {createSampleDrawings} = require('../dev/sampleDrawings');
 const {signIn} = require('./support/account');
 const {importPdf} = require('./support/documents');
-const {expect, test} = require('./support/fixtures');
+const {expect, test: baseTest} = require('./support/fixtures');
 const {setOnline} = require('./support/network');
 const {
   confirmJoin,
@@ -20,28 +20,33 @@ const {
   waitForSheet,
 } = require('./support/viewer');
 
-/** The host starts a session from local PDFs, and a guest joins it. Resolves the guest's page. */
-async function startSessionWithGuest(
-  {page, account, openDevice},
-  sheetNumbersByName,
-) {
-  const guest = await openDevice('Architect');
-  await Promise.all([signIn(page, account), signIn(guest.page, guest.account)]);
-  for (const [name, sheetNumbers] of Object.entries(sheetNumbersByName)) {
-    await importPdf(page, name, await createSampleDrawings({sheetNumbers}));
-  }
-  await fillSessionSetup(
-    page,
-    'Level 1 review',
-    Object.keys(sheetNumbersByName),
-  );
-  const sessionId = await submitSessionSetup(page);
-  await enterSessionId(guest.page, sessionId.replaceAll(' ', '-'));
-  // In sequence: the emulator can lose a write that commits while a listener starts.
-  await confirmJoin(guest.page, 'Level 1 review');
-  await openStartedSession(page);
-  return guest.page;
-}
+const test = baseTest.extend({
+  /** The session's documents. */
+  sheetNumbersByName: [{Plans: ['A101']}, {option: true}],
+
+  /** The page of a guest who has joined the session that `page` hosts. */
+  guestPage: async ({page, account, openDevice, sheetNumbersByName}, use) => {
+    const guest = await openDevice('Architect');
+    await Promise.all([
+      signIn(page, account),
+      signIn(guest.page, guest.account),
+    ]);
+    for (const [name, sheetNumbers] of Object.entries(sheetNumbersByName)) {
+      await importPdf(page, name, await createSampleDrawings({sheetNumbers}));
+    }
+    await fillSessionSetup(
+      page,
+      'Level 1 review',
+      Object.keys(sheetNumbersByName),
+    );
+    const sessionId = await submitSessionSetup(page);
+    await enterSessionId(guest.page, sessionId.replaceAll(' ', '-'));
+    // In sequence: the emulator does not report a write that commits while a listener starts.
+    await confirmJoin(guest.page, 'Level 1 review');
+    await openStartedSession(page);
+    await use(guest.page);
+  },
+});
 
 async function followHost(guestPage) {
   await openSessionTab(guestPage, 'People');
@@ -52,13 +57,8 @@ async function followHost(guestPage) {
 // The 3 s of the specification is a row of the benchmark.
 test('acceptance 10: the attendee’s tools disappear when the host turns markup off', async ({
   page,
-  account,
-  openDevice,
+  guestPage,
 }) => {
-  const guestPage = await startSessionWithGuest(
-    {page, account, openDevice},
-    {Plans: ['A101']},
-  );
   const penTool = guestPage.getByRole('button', {name: 'Pen', exact: true});
   await expect(penTool).toBeVisible();
   await openSessionTab(page, 'People');
@@ -74,13 +74,8 @@ test('acceptance 10: the attendee’s tools disappear when the host turns markup
 
 test('an attendee who loses markup keeps no tool options and no empty rail', async ({
   page,
-  account,
-  openDevice,
+  guestPage,
 }) => {
-  const guestPage = await startSessionWithGuest(
-    {page, account, openDevice},
-    {Plans: ['A101']},
-  );
   await chooseTool(guestPage, 'Pen');
   await openSessionTab(page, 'People');
   await page.getByRole('button', {name: 'Permissions for Architect'}).click();
@@ -93,13 +88,8 @@ test('an attendee who loses markup keeps no tool options and no empty rail', asy
 
 test('an attendee sees only the save, print and add actions that the host permits', async ({
   page,
-  account,
-  openDevice,
+  guestPage,
 }) => {
-  const guestPage = await startSessionWithGuest(
-    {page, account, openDevice},
-    {Plans: ['A101']},
-  );
   const addButton = guestPage.getByRole('button', {name: 'Add document'});
   const shareButton = guestPage.getByRole('button', {
     name: 'Share',
@@ -125,13 +115,8 @@ test('an attendee sees only the save, print and add actions that the host permit
 
 test('chat delivers a message, and asks to reconnect when offline', async ({
   page,
-  account,
-  openDevice,
+  guestPage,
 }) => {
-  const guestPage = await startSessionWithGuest(
-    {page, account, openDevice},
-    {Plans: ['A101']},
-  );
   await openSessionTab(page, 'Chat');
   await openSessionTab(guestPage, 'Chat');
 
@@ -147,61 +132,49 @@ test('chat delivers a message, and asks to reconnect when offline', async ({
   ).toBeHidden();
 });
 
-test('acceptance 11: a follower’s page changes with the host’s, and a pan stops following', async ({
-  page,
-  account,
-  openDevice,
-}) => {
-  const guestPage = await startSessionWithGuest(
-    {page, account, openDevice},
-    {Plans: ['A101', 'A102']},
-  );
-  await followHost(guestPage);
+test.describe('following', () => {
+  test.use({sheetNumbersByName: {Plans: ['A101', 'A102'], Site: ['C101']}});
 
-  await page.getByRole('button', {name: 'Next page'}).click();
-  await expect(guestPage.getByText('2 of 2')).toBeVisible();
-  await waitForSheet(guestPage);
-  await expect(guestPage.getByText('Following Site lead')).toBeVisible();
-  await dragOnSheet(guestPage, [
-    [500, 600],
-    [700, 700],
-  ]);
+  test('acceptance 11: a follower’s page changes with the host’s, and a pan stops following', async ({
+    page,
+    guestPage,
+  }) => {
+    await followHost(guestPage);
 
-  await expect(guestPage.getByText('Following Site lead')).toBeHidden();
-});
+    await page.getByRole('button', {name: 'Next page'}).click();
+    await expect(guestPage.getByText('2 of 2')).toBeVisible();
+    await waitForSheet(guestPage);
+    await expect(guestPage.getByText('Following Site lead')).toBeVisible();
+    await dragOnSheet(guestPage, [
+      [500, 600],
+      [700, 700],
+    ]);
 
-test('a follower mirrors the host’s document and zoom', async ({
-  page,
-  account,
-  openDevice,
-}) => {
-  const guestPage = await startSessionWithGuest(
-    {page, account, openDevice},
-    {Plans: ['A101'], Site: ['C101']},
-  );
-  await followHost(guestPage);
+    await expect(guestPage.getByText('Following Site lead')).toBeHidden();
+  });
 
-  await openSessionTab(page, 'Files');
-  await page.getByRole('button', {name: /^Site/}).click();
-  await expect(page.getByRole('heading', {name: 'Site'})).toBeVisible();
-  await waitForSheet(page);
-  await pinchSheet(page, [600, 500], 3);
+  test('a follower mirrors the host’s document and zoom', async ({
+    page,
+    guestPage,
+  }) => {
+    await followHost(guestPage);
 
-  await expect(guestPage.getByRole('heading', {name: 'Site'})).toBeVisible();
-  const {scale} = await getSheetTransform(page);
-  await expect
-    .poll(async () => (await getSheetTransform(guestPage)).scale)
-    .toBeCloseTo(scale, 2);
+    await openSessionTab(page, 'Files');
+    await page.getByRole('button', {name: /^Site/}).click();
+    await expect(page.getByRole('heading', {name: 'Site'})).toBeVisible();
+    await waitForSheet(page);
+    await pinchSheet(page, [600, 500], 3);
+
+    await expect(guestPage.getByRole('heading', {name: 'Site'})).toBeVisible();
+    const {scale} = await getSheetTransform(page);
+    await expect
+      .poll(async () => (await getSheetTransform(guestPage)).scale)
+      .toBeCloseTo(scale, 2);
+  });
 });
 
 test.describe('a follower', () => {
-  let guestPage;
-
-  test.beforeEach(async ({page, account, openDevice}) => {
-    guestPage = await startSessionWithGuest(
-      {page, account, openDevice},
-      {Plans: ['A101']},
-    );
+  test.beforeEach(async ({guestPage}) => {
     await followHost(guestPage);
   });
 
@@ -218,6 +191,7 @@ test.describe('a follower', () => {
 
   test('keeps the centre of the host’s view above a docked list', async ({
     page,
+    guestPage,
   }) => {
     await pinchSheet(page, [600, 500], 3);
 
@@ -229,7 +203,7 @@ test.describe('a follower', () => {
       .toEqual(hostCenter.map(value => expect.closeTo(value, -1)));
   });
 
-  test('can stop while a tool’s options are shown', async () => {
+  test('can stop while a tool’s options are shown', async ({guestPage}) => {
     await chooseTool(guestPage, 'Highlight');
 
     await guestPage.getByRole('button', {name: 'Stop following'}).click();
@@ -237,7 +211,7 @@ test.describe('a follower', () => {
     await expect(guestPage.getByText('Following Site lead')).toBeHidden();
   });
 
-  test('stops by choosing a markup in the list', async ({page}) => {
+  test('stops by choosing a markup in the list', async ({page, guestPage}) => {
     await chooseTool(page, 'Shapes', 'Ellipse');
     await dragOnSheet(page, [
       [500, 400],

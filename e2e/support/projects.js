@@ -2,10 +2,24 @@ const playwright = require('@playwright/test');
 const {getFirestore} = require('firebase-admin/firestore');
 const {getAdminApp} = require('../../dev/backend/createAccount');
 const {openSection, signIn} = require('./account');
-const {getEntry, importPdf} = require('./documents');
+const {
+  chooseEntryAction,
+  getEntry,
+  openDocument,
+  pickPdfs,
+} = require('./documents');
+const {encryptPdf} = require('./encryptPdf');
+const {
+  choosePageAction,
+  openPagesScreen,
+  savePages,
+  togglePage,
+} = require('./pages');
 
 // The benchmark uses these helpers too, without the timeout of playwright.config.js.
 const expect = playwright.expect.configure({timeout: 30_000});
+
+const PDF_DOWNLOAD_URL = /serveMedia\/[\w-]{36}\?/;
 
 async function openProject(page, name) {
   await openSection(page, 'Projects');
@@ -52,16 +66,50 @@ async function checkOut(page, name) {
   await expect(getEntry(page, name)).toContainText('Checked out by you');
 }
 
+async function enterPdfPassword(page, password) {
+  await page.getByRole('textbox', {name: 'Password'}).fill(password);
+  await page.keyboard.press('Enter');
+}
+
 /** The owner shares `bytes` as the file "Plans". Both users end in the project's browser. */
-async function shareProject(owner, colleague, bytes) {
+async function shareProject(owner, colleague, bytes, password) {
   await Promise.all(
     [owner, colleague].map(({page, account}) => signIn(page, account)),
   );
-  await importPdf(owner.page, 'Plans', bytes);
+  await pickPdfs(owner.page, [{name: 'Plans.pdf', bytes}]);
+  if (password) {
+    await enterPdfPassword(owner.page, password);
+  }
+  await expect(getEntry(owner.page, 'Plans')).toBeVisible();
   await createProject(owner.page, 'Clinic');
   await addMember(owner.page, colleague.account);
   await addPdfs(owner.page, ['Plans']);
   await openProject(colleague.page, 'Clinic');
+}
+
+/** Shares `bytes` with a password. The colleague downloads the file and restarts the app, which forgets the password. */
+async function shareProtectedFile(owner, colleague, bytes, password) {
+  await shareProject(owner, colleague, encryptPdf(bytes, password), password);
+  await chooseEntryAction(colleague.page, 'Plans', 'Download');
+  await enterPdfPassword(colleague.page, password);
+  await expect(getEntry(colleague.page, 'Plans')).toContainText('Synced');
+  await colleague.page.reload();
+  await openProject(colleague.page, 'Clinic');
+}
+
+/** Checks in a new PDF of "Plans", from the project's browser. */
+async function checkInRotatedPage(page) {
+  await checkOut(page, 'Plans');
+  await openDocument(page, 'Plans');
+  await openPagesScreen(page);
+  await togglePage(page, 1);
+  await choosePageAction(page, 'Rotate left');
+  await savePages(page);
+  await page.getByRole('button', {name: 'Check in'}).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Check in'})
+    .click();
 }
 
 /** Resolves when the server has rendered the tiles of the only file in the user's only project. */
@@ -81,16 +129,18 @@ async function holdPdfDownloads(page) {
   const release = new Promise(resolve => (releaseDownloads = resolve));
   await page
     .context()
-    .route(/serveMedia\/[\w-]{36}\?/, route =>
-      release.then(() => route.continue()),
-    );
+    .route(PDF_DOWNLOAD_URL, route => release.then(() => route.continue()));
   return releaseDownloads;
 }
 
 const getTileImages = page => page.locator('img[src*="-tile-"]');
 
 module.exports = {
+  checkInRotatedPage,
+  enterPdfPassword,
+  PDF_DOWNLOAD_URL,
   shareProject,
+  shareProtectedFile,
   getTileImages,
   holdPdfDownloads,
   waitForTiles,

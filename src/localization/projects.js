@@ -134,6 +134,9 @@ export const projectsText = {
   },
 };
 
+const SERVER_FAILED =
+  'The server couldn’t complete the request. Nothing on this device is lost. Try again in a few minutes.';
+
 export const projectErrors = {
   ...pdfErrors,
   fileCheckedOut: ({fileName, holderName}) =>
@@ -150,6 +153,9 @@ export const projectErrors = {
   tooManyMembers: `A project can have up to ${MAX_PROJECT_MEMBERS} members.`,
   tooManyPages: `A project file can have up to ${formatCount(MAX_FILE_PAGES, 'page')}.`,
   quotaExceeded: 'Your cloud storage is full.',
+  serverError: SERVER_FAILED,
+  fileServerFailed: SERVER_FAILED,
+  hashMismatch: 'The file was damaged on its way. Try again.',
   mediaNotConfigured:
     'The server has no file storage set up. Tell your administrator.',
 };

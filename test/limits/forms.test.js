@@ -1,6 +1,8 @@
 // Each limit is the one that the user guide or the specification states.
+import {addDays} from 'date-fns/addDays';
 import {createNameSchema} from 'common/createNameSchema';
 import {createCustomColumnSchema} from 'components/MarkupsList/customColumnSchema';
+import {setupSchema} from 'components/Sessions/setupSchema';
 import {createAccountSchema} from 'components/SignIn/schemas';
 import {parseLength} from 'markup/measurement/parseLength';
 import {profileSchema} from 'services/firebase/profile';
@@ -25,7 +27,37 @@ const parseProfile = fields =>
     ...fields,
   });
 
+const parseSession = fields =>
+  setupSchema.safeParse({
+    name: 'Review',
+    endDate: addDays(new Date(), 7),
+    projectId: 'clinic',
+    documentIds: ['plans'],
+    defaultPermissions: {
+      markup: true,
+      save: true,
+      print: true,
+      addDocuments: true,
+    },
+    ...fields,
+  });
+
 describe.each([
+  [
+    50,
+    'documents of a session',
+    length =>
+      parseSession({
+        documentIds: Array.from({length}, (_, index) => `${index}`),
+      }),
+    'Choose up to 50 documents.',
+  ],
+  [
+    365,
+    'days of a session',
+    dayCount => parseSession({endDate: addDays(new Date(), dayCount)}),
+    'Choose today or a day within the next 365 days.',
+  ],
   [
     120,
     'characters of a name',

@@ -3,6 +3,7 @@ import '../../../test/nativeLibraries/mockNativeLibraries';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import DeviceCard from 'components/Account/DeviceCard';
 import ReadOnlyNotice from 'components/Viewer/ReadOnlyNotice';
+import {AppError} from 'services/errors';
 import {selectDocument} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {createRemote} from 'store/projectSync/remote';
@@ -87,6 +88,20 @@ describe('the sync error dialog', () => {
     await renderDialog('quotaExceeded');
 
     expect(screen.getByText('Your cloud storage is full.')).toBeOnTheScreen();
+  });
+
+  test('asks for the password when a retry finds that the PDF needs one', async () => {
+    await renderDialog('serverError');
+    jest.spyOn(app.services.projectSyncQueues, 'getQueue').mockReturnValueOnce({
+      runTask: () =>
+        Promise.reject(new AppError('passwordRequired', 'No password')),
+    });
+
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', {name: 'Try again'})),
+    );
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
   });
 
   test('clears the error when a retry succeeds', async () => {

@@ -5,10 +5,8 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {z} from 'zod';
 import Button from 'common/Button';
 import Card from 'common/Card';
-import {createNameSchema} from 'common/createNameSchema';
 import ErrorBanner from 'common/ErrorBanner';
 import FormField from 'common/FormField';
 import SectionLabel from 'common/SectionLabel';
@@ -18,16 +16,12 @@ import {useLayout} from 'hooks/useLayout';
 import {useServices} from 'hooks/useServices';
 import {sessionErrors, sessionsText} from 'localization/sessions';
 import {createId} from 'services/createId';
-import {
-  MAX_SESSION_DAYS,
-  MAX_SESSION_FILES,
-  permissionsSchema,
-} from 'shared/commandSchemas';
 import {startSession} from 'store/sessions/thunks';
 import {spacing, tones} from 'theme';
 import DocumentChoices from './DocumentChoices';
 import PermissionSwitches from './PermissionSwitches';
 import ProjectMenu from './ProjectMenu';
+import {setupSchema} from './setupSchema';
 
 const DEFAULT_DURATION_DAYS = 7;
 const DEFAULT_PERMISSIONS = {
@@ -36,21 +30,6 @@ const DEFAULT_PERMISSIONS = {
   print: true,
   addDocuments: false,
 };
-
-const isAllowedEnd = date =>
-  endOfDay(date) > new Date() &&
-  endOfDay(date) < addDays(new Date(), MAX_SESSION_DAYS);
-
-const setupSchema = z.object({
-  name: createNameSchema(),
-  endDate: z.date().refine(isAllowedEnd, sessionsText.endDateInvalid),
-  projectId: z.string(),
-  documentIds: z
-    .array(z.string())
-    .min(1, sessionsText.chooseDocuments)
-    .max(MAX_SESSION_FILES, sessionsText.tooManyDocuments),
-  defaultPermissions: permissionsSchema,
-});
 
 function FieldError({controller}) {
   const {error} = controller.fieldState;

@@ -243,6 +243,14 @@ test('a punch number is not reused by the next holder after its markup was delet
   expect(markup.properties.punchNumber).toBe(2);
 });
 
+test('a PDF of 5,000 pages is added to the project', async () => {
+  const {fileId} = await addProjectFile(admin, project, {
+    prepare: id => admin.dispatch(updateDocument(id, {pageCount: 5000})),
+  });
+
+  expect(admin.getDocument(fileId).remote.version).toBe(1);
+});
+
 test('a PDF of 5,001 pages stays a local document, with the reason', async () => {
   const {fileId} = await addProjectFile(admin, project, {
     prepare: id => admin.dispatch(updateDocument(id, {pageCount: 5001})),

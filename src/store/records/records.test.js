@@ -68,6 +68,23 @@ test('sets the author itself, whatever the caller passes', async () => {
   expect(markup.authorId).toBe(TEST_USER.id);
 });
 
+test('an edit cannot change the author or the creation date', async () => {
+  const {dispatch, getState} = await openDocument();
+  const {id, authorId, authorName, createdAt} = await addRectangle(dispatch);
+
+  await dispatch(
+    updateMarkups(DOCUMENT_ID, [
+      {id, authorId: 'forged', authorName: 'Forged', createdAt: 1},
+    ]),
+  );
+
+  expect(selectMarkup(getState(), DOCUMENT_ID, id)).toMatchObject({
+    authorId,
+    authorName,
+    createdAt,
+  });
+});
+
 test('refuses to delete another author’s markup', async () => {
   const {dispatch} = await openDocument();
   const markup = await addRectangle(dispatch);

@@ -110,3 +110,22 @@ test('works when storage is full', async () => {
 
   expect(search('stair')).toHaveLength(1);
 });
+
+test.each([
+  [2000, 2000],
+  [2001, 2000],
+])('of %i matches, %i are listed', async (matchCount, expectedCount) => {
+  const markup = {
+    pageId: pages[0].id,
+    type: 'rectangle',
+    geometry: [0, 0, 9, 9],
+    style: {width: 1},
+    comment: 'Zinc',
+  };
+  await app.store.dispatch(
+    addMarkups(documentId, Array(matchCount).fill(markup)),
+  );
+  await loadText();
+
+  expect(search('zinc')).toHaveLength(expectedCount);
+});

@@ -1,4 +1,6 @@
+import {waitForPendingWrites} from 'firebase/firestore';
 import {undoEdit} from 'store/records/thunks';
+import {panelOpened} from 'store/viewer/slice';
 import {closeCloudDevices, waitUntil} from '../../../test/createCloudDevice';
 import {
   createSessionWithGuest,
@@ -8,7 +10,14 @@ import {
 } from '../../../test/createLiveSession';
 import {createTextPdf} from '../../../test/pdfWorker/createTextPdf';
 import {changeChatDraft, sendChatDraft} from './chat';
-import {selectChatDraft, selectSession, selectUnreadCount} from './selectors';
+import {
+  selectActivity,
+  selectAttendee,
+  selectChatDraft,
+  selectSession,
+  selectUnreadCount,
+} from './selectors';
+import {sessionLeft} from './slice';
 import {
   addDocumentToSession,
   endSession,
@@ -16,6 +25,7 @@ import {
   removeAttendee,
   setAttendeePermissions,
 } from './thunks';
+import {SESSION_PANEL} from './watchLiveSession';
 
 let host;
 let guest;
@@ -241,4 +251,45 @@ test('a message that cannot be sent keeps its text', async () => {
   expect(selectChatDraft(guest.getState(), session.sessionId).text).toBe(
     'Look at grid C',
   );
+});
+
+describe('the Session panel', () => {
+  beforeEach(async () => {
+    await Promise.all(
+      [host, guest].map(({services}) =>
+        waitForPendingWrites(services.firebase.firestore),
+      ),
+    );
+    host.dispatch(panelOpened(SESSION_PANEL));
+    await host.waitForListeners();
+  });
+
+  test('shows an attendee as online until they leave', async () => {
+    const isGuestOnline = () =>
+      selectAttendee(host.getState(), guest.user.id).isOnline;
+    await waitUntil(isGuestOnline);
+
+    guest.dispatch(sessionLeft());
+
+    await waitUntil(() => !isGuestOnline());
+  });
+
+  test('records who started, joined, marked up and changed permissions, newest first', async () => {
+    const listActivity = () =>
+      selectActivity(host.getState(), session.fileId).map(
+        ({actorName, kind}) => `${actorName} ${kind}`,
+      );
+    await guest.addMarkup(session.fileId);
+    await waitForMarkupCount(1);
+
+    await setPermissions(guest, {print: false});
+
+    await waitUntil(() => listActivity().length === 4);
+    expect(listActivity()).toEqual([
+      'Site lead permissionsChanged',
+      'Architect markupAdded',
+      'Architect joined',
+      'Site lead started',
+    ]);
+  });
 });

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import ConfirmDialog from 'common/ConfirmDialog';
 import PasswordDialog from 'common/PasswordDialog';
@@ -6,7 +7,7 @@ import {describeError} from 'localization/errors';
 import {projectErrors, projectsText} from 'localization/projects';
 import {deleteDocument} from 'store/documents/organize';
 import {selectIsOnline} from 'store/network/slice';
-import {PASSWORD_ERROR_CODES} from 'store/pdf/source';
+import {isPasswordError} from 'store/pdf/source';
 import {downloadFile} from 'store/projectSync/downloadFile';
 import {hasEditedPdf} from 'store/projectSync/remote';
 import {syncDocument} from 'store/projectSync/syncDocument';
@@ -90,26 +91,40 @@ export function RemoveDownloadDialog({entry, onClose}) {
 export function SyncErrorDialog({entry, onClose}) {
   const dispatch = useDispatch();
   const {projectId, fileId, errorCode} = entry.remote;
+  const [isPasswordNeeded, setIsPasswordNeeded] = useState(false);
+  const storedError = {code: errorCode, details: {}};
 
-  if (PASSWORD_ERROR_CODES.includes(errorCode)) {
-    return (
-      <PasswordDialog
-        name={entry.name}
-        errorMessages={projectErrors}
-        onSubmit={password =>
-          dispatch(downloadFile({projectId, fileId, password}))
-        }
-        onClose={onClose}
-      />
-    );
+  async function retrySync() {
+    try {
+      await dispatch(syncDocument(entry.id));
+    } catch (error) {
+      setIsPasswordNeeded(isPasswordError(error));
+      throw error;
+    }
   }
-  return (
-    <ProjectConfirmDialog
-      title={projectsText.syncErrorTitle(entry.name)}
-      message={describeError({code: errorCode, details: {}}, projectErrors)}
-      confirmLabel={commonText.retry}
-      createThunk={() => syncDocument(entry.id)}
+
+  const passwordDialog = (
+    <PasswordDialog
+      name={entry.name}
+      errorMessages={projectErrors}
+      onSubmit={password =>
+        dispatch(downloadFile({projectId, fileId, password}))
+      }
       onClose={onClose}
     />
+  );
+  if (isPasswordError(storedError)) {
+    return passwordDialog;
+  }
+  return (
+    <ConfirmDialog
+      title={projectsText.syncErrorTitle(entry.name)}
+      message={describeError(storedError, projectErrors)}
+      confirmLabel={commonText.retry}
+      errorMessages={projectErrors}
+      onConfirm={retrySync}
+      onClose={onClose}>
+      {isPasswordNeeded && passwordDialog}
+    </ConfirmDialog>
   );
 }

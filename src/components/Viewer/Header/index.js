@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import IconButton from 'common/IconButton';
 import {useLayout} from 'hooks/useLayout';
 import {commonText} from 'localization/common';
+import {selectDocumentAccess} from 'store/documents/access';
 import {colors, sizes, spacing} from 'theme';
 import RegisteredComponents from '../RegisteredComponents';
 import {
@@ -18,6 +20,9 @@ import Title from './Title';
 export default function Header({documentId, mode, hasActions, onBack}) {
   const {isPhone} = useLayout();
   const insets = useSafeAreaInsets();
+  const {canSave, canPrint} = useSelector(state =>
+    selectDocumentAccess(state, documentId),
+  );
   const renderRegistry = registry =>
     hasActions && (
       <RegisteredComponents registry={registry} documentId={documentId} />
@@ -50,7 +55,7 @@ export default function Header({documentId, mode, hasActions, onBack}) {
           <>
             {mode === 'editing' && divider}
             {renderRegistry(HEADER_ACTIONS)}
-            {divider}
+            {(canSave || canPrint) && divider}
             {renderRegistry(HEADER_PRIMARY_ACTIONS)}
           </>
         )}

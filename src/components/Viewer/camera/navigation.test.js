@@ -45,6 +45,21 @@ test('a pinch keeps the drawing under the fingers', () => {
   );
 });
 
+test.each([
+  [63.9, 63.9],
+  [64.1, 64],
+])(
+  'a pinch to %d times the whole sheet stops at %d',
+  (scaleChange, expectedZoom) => {
+    const step = {x: 500, y: 400, changeX: 0, changeY: 0, scaleChange};
+    const before = fitPage(PAGE_SIZE, VIEW_SIZE);
+
+    const after = applyNavigation(before, step, PAGE_SIZE, VIEW_SIZE);
+
+    expect(after.scale / before.scale).toBeCloseTo(expectedZoom);
+  },
+);
+
 test('a viewport shows the same centre and zoom on a phone as on a tablet', () => {
   const phoneSize = {width: 390, height: 680};
   fc.assert(
