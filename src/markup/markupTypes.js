@@ -1,11 +1,6 @@
 // `context` is {page, calibration, zoom}; `zoom` is screen points per user space unit.
 // Functions that edit a markup return a new one.
-import {
-  calculateBounds,
-  getBoundsCenter,
-  isPointInBounds,
-  mergeBounds,
-} from './geometry/bounds';
+import {calculateBounds, isPointInBounds, mergeBounds} from './geometry/bounds';
 import {
   calculateDirection,
   getFrameCorners,
@@ -68,6 +63,12 @@ export function getMarkupBounds(markup, context) {
 /** Returns the four corners of the rectangle that shows the markup as selected. */
 export function getSelectionOutline(markup) {
   return getFrameCorners(TYPE_DEFINITIONS[markup.type].getFrame(markup));
+}
+
+/** Unlike the centre of its bounds, this does not depend on where a measurement's label fits. */
+export function getMarkupCenter(markup) {
+  const {x, y} = TYPE_DEFINITIONS[markup.type].getFrame(markup);
+  return [x, y];
 }
 
 export function hasHandlesOnStroke(markup) {
@@ -175,7 +176,7 @@ export function transferMarkup(markup, sourcePage, targetPage, center) {
   if (!center) {
     return result;
   }
-  const [x, y] = getBoundsCenter(getMarkupBounds(result, {page: targetPage}));
+  const [x, y] = getMarkupCenter(result);
   return translateMarkup(result, center[0] - x, center[1] - y);
 }
 

@@ -5,6 +5,7 @@ import {
   transformCoordinates,
 } from './geometry/matrix';
 import {translateCoordinates} from './geometry/polyline';
+import {getSheetScale} from './style';
 
 export function withProperties(markup, properties) {
   return {...markup, properties: {...markup.properties, ...properties}};
@@ -21,6 +22,14 @@ function mapPositions(markup, convert) {
 
 export function translateMarkup(markup, dx, dy) {
   return mapPositions(markup, points => translateCoordinates(points, dx, dy));
+}
+
+/** Scales the whole markup, strokes and text included, about the origin. */
+export function scaleMarkup(markup, factor) {
+  return withProperties(
+    mapPositions(markup, points => points.map(value => value * factor)),
+    {sheetScale: getSheetScale(markup) * factor},
+  );
 }
 
 export function rotateCoordinates(coordinates, degrees, {x, y}) {

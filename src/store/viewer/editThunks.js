@@ -1,12 +1,13 @@
 import {getBoundsCenter, mergeBounds} from 'markup/geometry/bounds';
 import {
   getMarkupBounds,
+  getMarkupCenter,
   transferMarkup,
   translateMarkup,
 } from 'markup/markupTypes';
 import {convertToDisplay, convertToUser} from 'markup/pageSpace';
 import {calculateSheetScale} from 'markup/style';
-import {withProperties} from 'markup/transform';
+import {scaleMarkup, withProperties} from 'markup/transform';
 import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {getRecordMediaId} from 'services/projects/cloudRecords';
@@ -118,12 +119,14 @@ export const pasteMarkups =
     } = state.viewer.clipboard;
     const page = selectCurrentPage(state, documentId);
     const calibration = selectCurrentCalibration(state, documentId);
+    // A copy keeps its size on paper, and so a measurement its value at the same printed scale.
+    const unitRatio = sourcePage.userUnit / page.userUnit;
     // Each markup keeps its displayed position, so that the group keeps its arrangement on a rotated page.
-    const entries = sourceEntries.map(({markup, attachments}) => {
-      const sourceCenter = calculateGroupCenter([markup], {page: sourcePage});
+    const entries = sourceEntries.map(({markup: original, attachments}) => {
+      const markup = scaleMarkup(original, unitRatio);
       const targetCenter = convertToUser(
         page,
-        ...convertToDisplay(sourcePage, ...sourceCenter),
+        ...convertToDisplay(sourcePage, ...getMarkupCenter(markup)),
       );
       return {
         markup: transferMarkup(markup, sourcePage, page, targetCenter),

@@ -1,5 +1,7 @@
 import {getBoundsCenter} from 'markup/geometry/bounds';
 import {getMarkupBounds} from 'markup/markupTypes';
+import {createRatioCalibration} from 'markup/measurement/calibration';
+import {formatMeasurement} from 'markup/measurement/measure';
 import {convertToDisplay} from 'markup/pageSpace';
 import {SYMBOL_SETS} from 'markup/symbols/catalog';
 import {BUILT_IN_TOOLS, createMarkupFields} from 'markup/tools';
@@ -118,6 +120,51 @@ test('markups pasted on a rotated page keep their arrangement on screen', async 
     [650, 1000],
     [950, 1000],
   ]);
+});
+
+describe('measurements pasted on another page', () => {
+  const ROOM = [100, 100, 300, 100, 300, 140, 140, 140, 140, 300, 100, 300];
+
+  async function pasteOnPage(pageFields, fieldsList) {
+    const page = {...TEST_PAGE, id: 'page-2', ...pageFields};
+    const structure = {
+      ...selectStructure(store.getState(), DOCUMENT_ID),
+      pages: [TEST_PAGE, page],
+    };
+    store.dispatch(structureReplaced({documentId: DOCUMENT_ID, structure}));
+    const markups = await store.dispatch(addMarkups(DOCUMENT_ID, fieldsList));
+    store.dispatch(copyMarkups(DOCUMENT_ID, markups));
+    store.dispatch(focusRequested({pageId: page.id}));
+    await store.dispatch(pasteMarkups(DOCUMENT_ID, [1000, 800]));
+    return page;
+  }
+
+  test('keep their value at the same printed scale and another UserUnit', async () => {
+    // 72 pt is 25.4 mm on paper.
+    const page = await pasteOnPage({userUnit: 4}, [
+      drawFields(BUILT_IN_TOOLS.length, [100, 100, 172, 100]),
+    ]);
+
+    const calibration = createRatioCalibration({ratio: 100, unit: 'm'}, page);
+    expect(formatMeasurement(getMarkups()[0], calibration)).toBe('2.54 m');
+  });
+
+  test.each([{rotation: 90}, {rotation: 270, userUnit: 4}])(
+    'of one room still coincide with %j',
+    async pageFields => {
+      await pasteOnPage(
+        pageFields,
+        [BUILT_IN_TOOLS.area, BUILT_IN_TOOLS.perimeter].map(tool =>
+          drawFields(tool, ROOM),
+        ),
+      );
+
+      const [area, perimeter] = getMarkups();
+      expect(perimeter.geometry).toEqual(
+        area.geometry.map(coordinate => expect.closeTo(coordinate)),
+      );
+    },
+  );
 });
 
 test.each([
