@@ -24,6 +24,15 @@ export const permissionsSchema = z.object(
   Object.fromEntries(PERMISSION_NAMES.map(key => [key, z.boolean()])),
 );
 
+/** `message` is the error for an invalid address. A copied address can carry invisible direction marks. */
+export const createEmailSchema = message =>
+  z
+    .string()
+    .overwrite(text => text.replace(/\p{Cf}/gu, ''))
+    .trim()
+    .toLowerCase()
+    .pipe(z.email({pattern: z.regexes.unicodeEmail, error: message}));
+
 const newFile = {
   lastPunchNumber,
   name: z.string().trim().min(1).max(255),
@@ -35,7 +44,7 @@ export const COMMAND_SCHEMAS = {
   createProject: z.object({projectId: idSchema, name}),
   addMember: z.object({
     projectId: idSchema,
-    email: z.string().trim().toLowerCase().pipe(z.email()),
+    email: createEmailSchema(),
   }),
   removeMember: z.object({projectId: idSchema, userId: idSchema}),
   addFile: z.object({

@@ -1,16 +1,11 @@
 import {z} from 'zod';
 import {accountText} from 'localization/account';
 import {profileSchema} from 'services/firebase/profile';
+import {createEmailSchema} from 'shared/commandSchemas';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-const email = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .pipe(
-    z.email({pattern: z.regexes.unicodeEmail, error: accountText.emailInvalid}),
-  );
+const email = createEmailSchema(accountText.emailInvalid);
 
 export const resetPasswordSchema = z.object({email});
 

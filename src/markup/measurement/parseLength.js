@@ -31,11 +31,13 @@ const NUMBER_WITH_UNIT = Object.entries(UNIT_PATTERNS).map(
 function normalizeText(text) {
   return (
     text
+      // Copied text can carry invisible direction marks.
+      .replace(/\p{Cf}/gu, '')
       .replace(/[’‘′‚´`]/g, "'")
       .replace(/[”“″„]|''/g, '"')
       .replace(/[‐‑–—−]/g, '-')
-      // NFKC alone would join "6½" into "61⁄2".
-      .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      // NFKC alone would join "6½" or "6¹⁄₂" into "61⁄2".
+      .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/]/g, ' $&')
       .normalize('NFKC')
       .replace(/ ?[⁄/] ?/g, '/')
       .replace(/\s+/g, ' ')
@@ -48,7 +50,7 @@ function normalizeText(text) {
 function parseDecimal(text, decimalSeparator) {
   const groupSeparator = decimalSeparator === '.' ? ',' : '.';
   const isLocaleGrouped =
-    /^[1-9]\d*[.,]\d{3}$/.test(text) && text.includes(groupSeparator);
+    /^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && text.includes(groupSeparator);
   if (isLocaleGrouped) {
     return Number(text.replace(groupSeparator, ''));
   }

@@ -5,7 +5,8 @@ import {unparse} from 'papaparse';
 const BYTE_ORDER_MARK = '\ufeff';
 
 // Papa Parse's default pattern misses text with a line break, and would turn a negative number into text.
-const FORMULA_START = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+const FORMULA_START =
+  /^(?!-[$€£¥]?[.,]?\d[\d., \u00a0\u202f]*[$€£¥%]?$)[=+\-@\t\r]/;
 
 function getCellText(column, row) {
   const {comment, createdAt} = row.markup;

@@ -35,9 +35,12 @@ test('a measurement without a comment has its value in the Comment column', () =
   expect(formatCsv([row], [COMMENT_COLUMN])).toContain('50.00 m²');
 });
 
-test('a negative number stays a number', () => {
-  expect(formatCell('-12.5')).toBe('-12.5');
-});
+test.each(['-12.5', '-12,5', '-1,250.50', '-$40', '-5%'])(
+  'the negative number %s stays a number',
+  text => {
+    expect(formatCell(text)).toBe(text);
+  },
+);
 
 test('a date is absolute', () => {
   const rows = [{markup: {createdAt: new Date(2027, 0, 8, 14, 2).getTime()}}];

@@ -1,25 +1,20 @@
 import {measureMarkup} from 'markup/measurement/measure';
-import {
-  convertUnit,
-  INCHES_PER_FOOT,
-  MILLIMETERS_PER_UNIT,
-} from 'markup/measurement/units';
+import {parseLength} from 'markup/measurement/parseLength';
+import {convertUnit, MILLIMETERS_PER_UNIT} from 'markup/measurement/units';
 import {parseNumber} from './parseNumber';
 
 const DIMENSIONS_BY_TYPE = {area: 2, volume: 3};
 const UNIT_ALIASES = {sf: 'ft', cy: 'yd'};
-const FEET_AND_INCHES = /(?:(\d+)'-?\s*)?(\d+)(?: (\d+)\/(\d+))?"/;
+const FEET_OR_INCHES = /\d[\d.,/ '-]{0,30}['"]/;
+const LABEL_FORMAT = {unit: 'in', decimalSeparator: '.'};
 const NUMBER_AND_UNIT = /(\d[\d.,]*)\s*(?:sq |cu )?([a-z]*)/i;
 
 /** Other software stores only the label, such as `18'-11 1/2"` or `4,868.04 mm`. */
 function parseLabel(label) {
-  const imperialMatch = FEET_AND_INCHES.exec(label);
-  if (imperialMatch) {
-    const [, feet = 0, inches, numerator = 0, denominator = 1] = imperialMatch;
-    return {
-      value: feet * INCHES_PER_FOOT + Number(inches) + numerator / denominator,
-      unit: 'in',
-    };
+  const [imperialText] = FEET_OR_INCHES.exec(label) ?? [];
+  if (imperialText) {
+    const length = parseLength(imperialText, LABEL_FORMAT);
+    return length.error ? null : length;
   }
   const [, number = '', unit = ''] = NUMBER_AND_UNIT.exec(label) ?? [];
   const value = parseNumber(number);

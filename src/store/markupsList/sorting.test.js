@@ -1,3 +1,4 @@
+import {sortByKey} from 'localization/collation';
 import {TEST_PAGE} from '../../../test/buildDocument';
 import {
   buildAnnotation,
@@ -8,6 +9,7 @@ import {
   getTitles,
   SECOND_PAGE,
 } from '../../../test/createListTestStore';
+import {getMeasurementSortKey} from './measurementSortKey';
 import {toggleSort} from './thunks';
 
 test('puts "Item 2" before "Item 10"', async () => {
@@ -53,4 +55,12 @@ test('keeps an annotation without a date last in a descending sort', async () =>
   await store.dispatch(toggleSort(DOCUMENT_ID, 'date'));
 
   expect(getTitles(store)).toEqual(['Dated', 'From Revu']);
+});
+
+test('other software’s lengths sort by value in every imperial form', () => {
+  const labels = ['3/4"', '2"', '6.25"', `1'-6.5"`, `12.5'`, '4 m', `14'`];
+  const getKey = measurementText =>
+    getMeasurementSortKey({markup: {isForeign: true}, measurementText});
+
+  expect(sortByKey([...labels].reverse(), getKey)).toEqual(labels);
 });

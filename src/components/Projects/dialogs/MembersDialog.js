@@ -12,6 +12,7 @@ import IconButton from 'common/IconButton';
 import ListRow from 'common/ListRow';
 import {useActionForm} from 'hooks/useActionForm';
 import {projectErrors, projectsText} from 'localization/projects';
+import {createEmailSchema} from 'shared/commandSchemas';
 import {selectUser} from 'store/account/selectors';
 import {addMember, removeMember} from 'store/projects/thunks';
 import {spacing} from 'theme';
@@ -20,7 +21,7 @@ import {useProfile} from '../useProfile';
 import {ProjectConfirmDialog} from './DocumentDialogs';
 
 const memberSchema = z.object({
-  email: z.string().trim().pipe(z.email(projectsText.invalidEmail)),
+  email: createEmailSchema(projectsText.invalidEmail),
 });
 
 function AddMemberForm({projectId}) {
