@@ -56,14 +56,6 @@ export default function FilterChips({documentId}) {
 
   return (
     <>
-      {FACETS.map(facet => (
-        <FacetMenu
-          key={facet.id}
-          documentId={documentId}
-          facet={facet}
-          values={facetValues[facet.id]}
-        />
-      ))}
       <Chip
         role="checkbox"
         label={listText.thisSheet}
@@ -76,6 +68,14 @@ export default function FilterChips({documentId}) {
           )
         }
       />
+      {FACETS.map(facet => (
+        <FacetMenu
+          key={facet.id}
+          documentId={documentId}
+          facet={facet}
+          values={facetValues[facet.id]}
+        />
+      ))}
     </>
   );
 }
