@@ -55,11 +55,13 @@ const SVG_FEATURE_NAMES = {
   filter: 'a shadow or blur',
   marker: 'arrowhead markers',
   color: 'a color that Keelmark can’t read',
+  transform: 'a CSS transform',
   selector: 'advanced style rules',
 };
 
 export const symbolErrorText = {
   notSvg: 'That file isn’t a readable SVG. Export it again as plain SVG.',
+  svgNotUtf8: 'The text in that SVG can’t be read. Save it again as UTF-8.',
   svgTooLarge: 'That SVG is larger than 1 MB. Simplify it and try again.',
   unsafeSvg:
     'That SVG has a script or a link to another file, which a symbol can’t have. Export it again as plain SVG.',

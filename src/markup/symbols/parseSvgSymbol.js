@@ -17,6 +17,10 @@ export function parseSvgSymbol(text) {
     );
   }
   const primitives = drawSvg(parseSvgTree(text));
+  // Reading a file puts U+FFFD in place of bytes that are not UTF-8.
+  if (primitives.some(primitive => primitive.text?.includes('\ufffd'))) {
+    throw new SymbolError('svgNotUtf8', 'SVG text was not decoded from UTF-8');
+  }
   const {symbol, color} = createSymbolFromPrimitives(
     primitives,
     SVG_TO_USER_MATRIX,

@@ -151,6 +151,11 @@ test.each([
     wrapSvg(' '.repeat(MAX_SVG_BYTES)),
     'svgTooLarge',
   ],
+  [
+    'text that was not saved as UTF-8',
+    Buffer.from(wrapSvg('<text y="50">Ø 12</text>'), 'latin1').toString(),
+    'svgNotUtf8',
+  ],
   ['a truncated file', PLAIN.slice(0, 120), 'notSvg'],
   ['another kind of XML', '<html><body/></html>', 'notSvg'],
   ['an empty file', '', 'notSvg'],
@@ -168,6 +173,11 @@ test.each([
   [
     'gradient',
     '<linearGradient id="a"/><rect width="9" height="9" fill="url(#a)"/>',
+  ],
+  ['transform', `<g style="transform: rotate(9deg)">${SQUARE}</g>`],
+  [
+    'transform',
+    `<g transform="rotate(9)" transform-origin="center">${SQUARE}</g>`,
   ],
   ['mask', `<mask id="a"/><g mask="url(#a)">${SQUARE}</g>`],
   [

@@ -1,16 +1,11 @@
 import {doBoundsIntersect, transformBounds} from '../../geometry/bounds';
-import {getMatrixScale, multiplyMatrices} from '../../geometry/matrix';
-import {transformPath} from '../../geometry/path';
-import {createPathPrimitive} from '../../primitives';
+import {multiplyMatrices} from '../../geometry/matrix';
 import {SymbolError} from '../SymbolError';
+import {drawSvgShape} from './drawSvgShape';
 import {drawSvgText} from './drawSvgText';
 import {isInsideRectangle} from './isInsideRectangle';
 import {HREF_ATTRIBUTE, listElements, TEXT_NODE} from './parseSvgTree';
-import {
-  createElementPath,
-  getViewBoxMatrix,
-  parseTransform,
-} from './svgGeometry';
+import {getViewBoxMatrix, parseTransform} from './svgGeometry';
 import {
   createUnsupportedError,
   getDeclaredStyle,
@@ -20,7 +15,6 @@ import {
   parseOpacity,
   parseStyleSheet,
   parseSvgLength,
-  resolvePaint,
 } from './svgStyles';
 
 /** Primitives have y up and SVG has y down; this matrix is its own inverse. */
@@ -40,35 +34,12 @@ const EFFECT_PROPERTIES = [
   'marker-end',
 ];
 
-function drawShape(element, {matrix, style, opacity}, svg) {
-  const path = createElementPath(element, svg.viewport);
-  if (!path || style.visibility !== 'visible') {
-    return [];
-  }
-  svg.coordinateCount += path.coordinates.length;
-  const scale = getMatrixScale(matrix);
-  const strokeWidth = parseSvgLength(style['stroke-width']) * scale;
-  const stroke = resolvePaint(style, 'stroke');
-  const fill = resolvePaint(style, 'fill');
-  const dash = parseNumberList(style['stroke-dasharray']);
-  const paint = {
-    stroke: strokeWidth > 0 ? stroke.color : null,
-    strokeWidth: stroke.color ? strokeWidth : 0,
-    strokeOpacity: stroke.opacity * opacity,
-    dash: dash.some(Boolean) ? dash.map(length => length * scale) : null,
-    fill: element.name === 'line' ? null : fill.color,
-    fillOpacity: fill.opacity * opacity,
-    fillRule: style['fill-rule'] === 'evenodd' ? 'evenodd' : 'nonzero',
-  };
-  return paint.stroke || paint.fill
-    ? [createPathPrimitive(transformPath(matrix, path), paint)]
-    : [];
-}
-
 function drawChildren(element, state, svg) {
-  return element.children
-    .filter(child => child.name !== TEXT_NODE)
-    .flatMap(child => drawElement(child, state, svg));
+  const children = element.children.filter(({name}) => name !== TEXT_NODE);
+  // The children of a switch are alternatives.
+  const drawnChildren =
+    element.name === 'switch' ? children.slice(0, 1) : children;
+  return drawnChildren.flatMap(child => drawElement(child, state, svg));
 }
 
 function findReferencedElement(reference, svg) {
@@ -124,18 +95,27 @@ function drawContent(element, state, svg) {
     return drawUse(element, state, svg);
   }
   return element.name === 'text'
-    ? drawSvgText(element, state, svg.rules)
-    : drawShape(element, state, svg);
+    ? drawSvgText(element, state, svg)
+    : drawSvgShape(element, state, svg);
 }
 
 /** Figma and Illustrator clip or mask to the artboard. A rectangle that hides nothing can be left out. */
 function assertNothingHidden(reference, primitives, state, svg) {
   const clip = findReferencedElement(reference, svg);
-  const clipState = {...state, style: INITIAL_STYLE};
+  const clipState = {...state, style: INITIAL_STYLE, opacity: 1};
   const clipPrimitives = drawElement({...clip, name: 'g'}, clipState, svg);
   if (!isInsideRectangle(primitives, clipPrimitives)) {
     throw createUnsupportedError(clip.name);
   }
+}
+
+/** Only the transform attribute, about the origin, is applied. */
+function hasCssTransform({attributes}, declaredStyle) {
+  const {transform = 'none', 'transform-origin': origin = ''} = declaredStyle;
+  return (
+    transform !== 'none' &&
+    (transform !== attributes.transform || /[^0px%\s]/.test(origin))
+  );
 }
 
 function drawElement(element, parentState, svg) {
@@ -158,6 +138,9 @@ function drawElement(element, parentState, svg) {
   const effect = EFFECT_PROPERTIES.find(hasReference);
   if (effect) {
     throw createUnsupportedError(effect.split('-')[0]);
+  }
+  if (hasCssTransform(element, declaredStyle)) {
+    throw createUnsupportedError('transform');
   }
   const state = {
     depth: parentState.depth + 1,
@@ -195,6 +178,9 @@ export function drawSvg(root) {
       width: boxWidth ?? parseSvgLength(width, 100),
       height: boxHeight ?? parseSvgLength(height, 100),
     },
+    unitsPerPixel: boxWidth
+      ? boxWidth / (parseSvgLength(width, boxWidth) || boxWidth)
+      : 1,
     elementCount: 0,
     coordinateCount: 0,
   };

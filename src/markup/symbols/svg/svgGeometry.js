@@ -35,6 +35,9 @@ export function getViewBoxMatrix({viewBox, width, height}, viewport) {
 function createRectangle(attributes, readX, readY) {
   const [x, y] = [readX('x'), readY('y')];
   const [width, height] = [readX('width'), readY('height')];
+  if (width <= 0 || height <= 0) {
+    return null;
+  }
   const radiusX = Math.min(readX(attributes.rx ? 'rx' : 'ry'), width / 2);
   const radiusY = Math.min(readY(attributes.ry ? 'ry' : 'rx'), height / 2);
   return radiusX > 0 && radiusY > 0
@@ -58,10 +61,12 @@ export function createElementPath({name, attributes}, viewport) {
   const readX = key => parseSvgLength(attributes[key], viewport.width);
   const readY = key => parseSvgLength(attributes[key], viewport.height);
   const createEllipse = (radiusX, radiusY) =>
-    transformPath(
-      [1, 0, 0, 1, readX('cx'), readY('cy')],
-      createEllipsePath(radiusX * 2, radiusY * 2),
-    );
+    radiusX > 0 && radiusY > 0
+      ? transformPath(
+          [1, 0, 0, 1, readX('cx'), readY('cy')],
+          createEllipsePath(radiusX * 2, radiusY * 2),
+        )
+      : null;
   const numbers = parseNumberList(attributes.points);
   const points = numbers.slice(0, numbers.length - (numbers.length % 2));
 

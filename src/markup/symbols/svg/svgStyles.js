@@ -8,9 +8,11 @@ const PIXELS_PER_UNIT = {
   in: 96,
   mm: 96 / 25.4,
   cm: 96 / 2.54,
-  em: 16,
 };
+const DEFAULT_FONT_SIZE = 16;
 
+const FONT_SIZE = /(?:^|\s)([\d.]+(?:[a-z]{2}|%))/;
+const BOLD_WEIGHT = /(?:^|\s)(?:bold|[6-9]00)\s/;
 const SIMPLE_SELECTOR = /^([a-z]+|\*)?(?:\.([\w-]+))?(?:#([\w-]+))?$/i;
 
 /** The inherited properties that Keelmark draws, with their initial values. */
@@ -23,9 +25,12 @@ export const INITIAL_STYLE = {
   'stroke-width': '1',
   'stroke-opacity': '1',
   'stroke-dasharray': 'none',
-  'font-size': '16',
+  'vector-effect': 'none',
+  'font-size': String(DEFAULT_FONT_SIZE),
   'font-weight': 'normal',
   'text-anchor': 'start',
+  'dominant-baseline': 'auto',
+  'alignment-baseline': 'auto',
   visibility: 'visible',
 };
 
@@ -33,12 +38,18 @@ export function createUnsupportedError(feature) {
   return new SymbolError('unsupportedSvg', `SVG uses ${feature}`, {feature});
 }
 
-/** `percentBase` is the length of 100%. */
-export function parseSvgLength(value = '0', percentBase = 1) {
+/** `percentBase` is the length of 100%, and `fontSize` that of 1em. */
+export function parseSvgLength(
+  value = '0',
+  percentBase = 1,
+  fontSize = DEFAULT_FONT_SIZE,
+) {
   const number = parseFloat(value) || 0;
-  return value.trim().endsWith('%')
-    ? (number * percentBase) / 100
-    : number * (PIXELS_PER_UNIT[value.trim().slice(-2)] ?? 1);
+  const unit = value.trim().slice(-2);
+  if (unit.endsWith('%')) {
+    return (number * percentBase) / 100;
+  }
+  return number * (unit === 'em' ? fontSize : (PIXELS_PER_UNIT[unit] ?? 1));
 }
 
 export function parseNumberList(value = '') {
@@ -52,11 +63,11 @@ export function parseOpacity(value = '1') {
 }
 
 /** Returns {color, opacity} for the 'fill' or 'stroke' property; `color` is null for no paint. */
-export function resolvePaint(style, property) {
+export function resolvePaint(style, property, groupOpacity) {
   const value = /^currentcolor$/i.test(style[property])
     ? style.color
     : style[property];
-  if (value === 'none') {
+  if (value === 'none' || style.visibility !== 'visible') {
     return {color: null, opacity: 1};
   }
   const channels = colorString.get.rgb(value.toLowerCase());
@@ -65,9 +76,19 @@ export function resolvePaint(style, property) {
       value.startsWith('url(') ? 'gradient' : 'color',
     );
   }
-  const opacity = channels[3] * parseOpacity(style[`${property}-opacity`]);
+  const opacity =
+    channels[3] * parseOpacity(style[`${property}-opacity`]) * groupOpacity;
   const color = opacity > 0 ? colorString.to.hex(channels.slice(0, 3)) : null;
   return {color, opacity};
+}
+
+function expandFontShorthand([property, value]) {
+  return property === 'font'
+    ? [
+        ['font-size', value.match(FONT_SIZE)?.[1]],
+        ['font-weight', BOLD_WEIGHT.test(value) ? 'bold' : 'normal'],
+      ]
+    : [[property, value]];
 }
 
 function parseDeclarations(text = '') {
@@ -76,7 +97,8 @@ function parseDeclarations(text = '') {
       .replace(/!important/g, '')
       .split(';')
       .map(declaration => declaration.split(':').map(part => part.trim()))
-      .filter(([, value]) => value),
+      .filter(([, value]) => value)
+      .flatMap(expandFontShorthand),
   );
 }
 
@@ -123,11 +145,18 @@ export function getDeclaredStyle({name, attributes}, rules) {
   );
 }
 
+/** The result's font size is absolute, because a relative one applies only once. */
 export function inheritStyle(parentStyle, declaredStyle) {
-  return Object.fromEntries(
+  const style = Object.fromEntries(
     Object.entries(parentStyle).map(([property, parentValue]) => {
       const value = declaredStyle[property]?.trim();
       return [property, !value || value === 'inherit' ? parentValue : value];
     }),
   );
+  const parentSize = Number(parentStyle['font-size']);
+  // A keyword, such as medium, keeps the parent's size.
+  const fontSize = /\d/.test(style['font-size'])
+    ? parseSvgLength(style['font-size'], parentSize, parentSize)
+    : parentSize;
+  return {...style, 'font-size': String(fontSize)};
 }
