@@ -1,6 +1,12 @@
 // Shows every screen, Viewer panel and main dialog with React Native's own components.
 import './nativeLibraries/mockNativeLibraries';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import {Dimensions, Modal, Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
@@ -65,15 +71,23 @@ function renderApp(store = app.store) {
   );
 }
 
+/** A visible modal covers the controls of the screen beneath it. */
+function getTopLayer() {
+  const modal = screen
+    .UNSAFE_queryAllByType(Modal)
+    .findLast(({props}) => props.visible);
+  return modal ? within(modal) : screen;
+}
+
 const findByName = name =>
-  findAfterLayout(
-    () =>
-      screen
-        .queryAllByLabelText(name)
-        .findLast(({props}) => props.accessible) ??
-      screen.queryAllByLabelText(name).at(-1) ??
-      screen.getAllByText(name).at(-1),
-  );
+  findAfterLayout(() => {
+    const layer = getTopLayer();
+    return (
+      layer.queryAllByLabelText(name).findLast(({props}) => props.accessible) ??
+      layer.queryAllByLabelText(name).at(-1) ??
+      layer.getAllByText(name).at(-1)
+    );
+  });
 
 /** Follows `steps`, pairs of a control to press and something that it shows. */
 async function followSteps(steps) {
