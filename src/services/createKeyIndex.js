@@ -7,25 +7,36 @@ const getParentPrefix = key => key.slice(0, key.lastIndexOf('/') + 1);
  * one document would take longer with every record of every other. Report each finished write to it.
  */
 export function createKeyIndex(keyValueStorage) {
-  const keysByPrefix = new Map();
+  const nodesByPrefix = new Map();
   // A write that finishes while the keys are being read must apply after that read.
   const queue = createSerialQueue();
   let isLoaded = false;
 
+  function getNode(prefix) {
+    if (!nodesByPrefix.has(prefix)) {
+      nodesByPrefix.set(prefix, {keys: new Set(), childPrefixes: []});
+      if (prefix !== '') {
+        getNode(getParentPrefix(prefix.slice(0, -1))).childPrefixes.push(
+          prefix,
+        );
+      }
+    }
+    return nodesByPrefix.get(prefix);
+  }
+
   function addKeys(keys) {
     for (const key of keys) {
-      const prefix = getParentPrefix(key);
-      const siblings = keysByPrefix.get(prefix);
-      if (siblings) {
-        siblings.add(key);
-      } else {
-        keysByPrefix.set(prefix, new Set([key]));
-      }
+      getNode(getParentPrefix(key)).keys.add(key);
     }
   }
 
   function removeKeys(keys) {
-    keys.forEach(key => keysByPrefix.get(getParentPrefix(key))?.delete(key));
+    keys.forEach(key => getNode(getParentPrefix(key)).keys.delete(key));
+  }
+
+  function collectKeys(prefix) {
+    const {keys, childPrefixes} = getNode(prefix);
+    return [...keys].concat(childPrefixes.flatMap(collectKeys));
   }
 
   async function listKeys(prefix) {
@@ -33,9 +44,7 @@ export function createKeyIndex(keyValueStorage) {
       addKeys(await keyValueStorage.getAllKeys());
       isLoaded = true;
     }
-    return [...keysByPrefix.keys()]
-      .filter(parentPrefix => parentPrefix.startsWith(prefix))
-      .flatMap(parentPrefix => [...keysByPrefix.get(parentPrefix)]);
+    return collectKeys(prefix);
   }
 
   return {

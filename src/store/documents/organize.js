@@ -6,6 +6,7 @@ import {selectUser} from 'store/account/selectors';
 import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {documentUnloaded} from 'store/records/reducer';
+import {selectContent} from 'store/records/selectors';
 import {
   BACKUPS_COLLECTION,
   DOCUMENTS_COLLECTION,
@@ -17,7 +18,7 @@ import {
   selectDirectoryContents,
 } from './directoryTree';
 import {selectDirectoriesById, selectDirectory} from './selectors';
-import {directoriesRemoved, documentRemoved} from './slice';
+import {directoriesRemoved, documentsRemoved} from './slice';
 import {saveDirectory, updateDocument} from './thunks';
 
 function assertDirectoryExists(state, directoryId) {
@@ -88,11 +89,11 @@ export const moveDocument =
   };
 
 /**
- * Removes the document's record first, so that an interruption never leaves a document without its files.
+ * Removes the documents' records first, so that an interruption never leaves a document without its files.
  * Resolves whether it did: `canDelete(state)` is asked after every earlier load and write has finished.
  */
-export const deleteDocument =
-  (documentId, {canDelete = () => true} = {}) =>
+const deleteDocuments =
+  (documentIds, {canDelete = () => true} = {}) =>
   async (
     dispatch,
     getState,
@@ -104,21 +105,32 @@ export const deleteDocument =
         return false;
       }
       await recordStorage.remove(
-        [DOCUMENTS_COLLECTION, BACKUPS_COLLECTION, PAGE_IDS_COLLECTION].map(
-          collection => ({collection, id: documentId}),
+        documentIds.flatMap(id =>
+          [DOCUMENTS_COLLECTION, BACKUPS_COLLECTION, PAGE_IDS_COLLECTION].map(
+            collection => ({collection, id}),
+          ),
         ),
-        RECORD_KINDS.map(kind => getCollectionName(kind, documentId)),
+        documentIds.flatMap(id =>
+          RECORD_KINDS.map(kind => getCollectionName(kind, id)),
+        ),
       );
-      dispatch(documentRemoved(documentId));
-      dispatch(documentUnloaded({documentId}));
+      dispatch(documentsRemoved(documentIds));
+      documentIds
+        .filter(id => selectContent(getState(), id))
+        .forEach(documentId => dispatch(documentUnloaded({documentId})));
       return true;
     });
     if (!isDeleted) {
       return false;
     }
-    await fileSystem.remove(`${getDocumentsDirectory(userId)}/${documentId}`);
+    for (const id of documentIds) {
+      await fileSystem.remove(`${getDocumentsDirectory(userId)}/${id}`);
+    }
     return true;
   };
+
+export const deleteDocument = (documentId, options) =>
+  deleteDocuments([documentId], options);
 
 export const hasProjectWork = document =>
   isProjectDocument(document) &&
@@ -141,9 +153,7 @@ export const deleteDirectory =
       directoryId,
     );
     documents.forEach(assertHasNoProjectWork);
-    for (const {id} of documents) {
-      await dispatch(deleteDocument(id));
-    }
+    await dispatch(deleteDocuments(documents.map(({id}) => id)));
     await recordStorage.remove(
       directories.map(({id}) => ({collection: 'directories', id})),
     );

@@ -12,8 +12,8 @@ const documentsSlice = createSlice({
     documentSaved(state, {payload: document}) {
       state.documentsById[document.id] = document;
     },
-    documentRemoved(state, {payload: documentId}) {
-      delete state.documentsById[documentId];
+    documentsRemoved(state, {payload: documentIds}) {
+      documentIds.forEach(id => delete state.documentsById[id]);
     },
     directoriesSaved(state, {payload: directories}) {
       Object.assign(state.directoriesById, indexById(directories));
@@ -27,7 +27,7 @@ const documentsSlice = createSlice({
 export const {
   documentsLoaded,
   documentSaved,
-  documentRemoved,
+  documentsRemoved,
   directoriesSaved,
   directoriesRemoved,
 } = documentsSlice.actions;

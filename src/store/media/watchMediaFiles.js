@@ -1,6 +1,6 @@
 import {addListener, isAnyOf} from '@reduxjs/toolkit';
 import {AppError} from 'services/errors';
-import {documentRemoved} from 'store/documents/slice';
+import {documentsRemoved} from 'store/documents/slice';
 import {subscribeToSelector} from 'store/listeners';
 import {documentUnloaded} from 'store/records/reducer';
 import {selectToolSets} from 'store/toolSets/selectors';
@@ -39,7 +39,7 @@ export const watchMediaFiles =
       dispatch(subscribeToSelector(selectToolSets, scheduleFreeing)),
       dispatch(
         addListener({
-          matcher: isAnyOf(documentRemoved, documentUnloaded),
+          matcher: isAnyOf(documentsRemoved, documentUnloaded),
           effect: scheduleFreeing,
         }),
       ),

@@ -1,7 +1,7 @@
 import {AppError} from 'services/errors';
 import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
-import {documentRemoved} from 'store/documents/slice';
+import {documentsRemoved} from 'store/documents/slice';
 import {saveDocument} from 'store/documents/thunks';
 import {withLoadedDocument} from 'store/records/loadDocument';
 import {selectContent, selectPages} from 'store/records/selectors';
@@ -83,7 +83,7 @@ const swapDocuments =
       await dispatch(
         saveDocument({...replacement, ...keptFields, remote}, relatedEntries),
       );
-      dispatch(documentRemoved(id));
+      dispatch(documentsRemoved([id]));
     });
 
 /** The old document leaves storage last, so that an interruption loses nothing. */
