@@ -103,7 +103,11 @@ export async function createCloudDevice({
       ),
 
     async close() {
-      stopWatchers?.();
+      if (stopWatchers) {
+        stopWatchers();
+        // The emulator keeps evaluating the listeners of a closed channel, so their removal must arrive first.
+        await Promise.allSettled([device.waitForListeners()]);
+      }
       await client.close();
     },
   };
