@@ -3,6 +3,7 @@ import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
+import {getDocumentName} from 'store/imports/thunks';
 import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {documentUnloaded} from 'store/records/reducer';
@@ -77,7 +78,10 @@ export const moveDirectory = (directoryId, parentId) =>
   updateDirectory(directoryId, {parentId});
 
 export const renameDocument = (documentId, name) =>
-  updateDocument(documentId, {name, isConflictCopy: false});
+  updateDocument(documentId, {
+    name: getDocumentName(name),
+    isConflictCopy: false,
+  });
 
 /** A PDF that sync has left alone is uploaded once the user moves it into a synced directory. */
 export const moveDocument =

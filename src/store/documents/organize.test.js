@@ -11,6 +11,7 @@ import {
   deleteDocument,
   moveDirectory,
   renameDirectory,
+  renameDocument,
 } from './organize';
 import {selectDirectories, selectDocuments} from './selectors';
 
@@ -46,6 +47,13 @@ test('allows a rename that changes only the case', async () => {
   await store.dispatch(renameDirectory(directory.id, 'Issued'));
 
   expect(listNames()).toEqual(['Issued']);
+});
+
+test('drops an extension typed in a new name, which sharing would repeat', async () => {
+  const document = await addTestDocument(app);
+  await store.dispatch(renameDocument(document.id, 'Level 1.PDF'));
+
+  expect(listNames()).toEqual(['Level 1']);
 });
 
 test('refuses to move a directory into its own descendant', async () => {
