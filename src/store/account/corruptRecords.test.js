@@ -1,3 +1,4 @@
+import {BACKUPS_COLLECTION} from 'store/documents/collections';
 import {createDirectory} from 'store/documents/organize';
 import {selectDocuments} from 'store/documents/selectors';
 import {freeUnusedMedia} from 'store/media/freeUnusedMedia';
@@ -83,7 +84,9 @@ test.each(['documents/', 'attachments/', 'media/'])(
   'clean-up keeps the files of a corrupt record under %s',
   async keyPrefix => {
     const {app} = await prepareOperation('an edit');
-    const {fileSystem} = app.services;
+    const {fileSystem, recordStorage} = app.services;
+    // A backup would replace the corrupt record before the clean-up.
+    await recordStorage.remove([], [BACKUPS_COLLECTION]);
     const paths = await listFilePaths(fileSystem, 'accounts');
     const store = await relaunchWithValue(app, keyPrefix);
 

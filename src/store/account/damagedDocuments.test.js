@@ -1,3 +1,4 @@
+import {AppError} from 'services/errors';
 import {duplicateDocument} from 'store/documents/duplicateDocument';
 import {deleteDocument} from 'store/documents/organize';
 import {salvageDocuments} from 'store/documents/salvageDocuments';
@@ -5,6 +6,7 @@ import {selectDocument, selectDocuments} from 'store/documents/selectors';
 import {updateDocument} from 'store/documents/thunks';
 import {shareStoredPdf} from 'store/export/thunks';
 import {selectRows} from 'store/markupsList/rows';
+import {createDocumentPath} from 'store/pdf/revisions';
 import {selectMarkups, selectPages} from 'store/records/selectors';
 import {loadDocument, releaseDocument} from 'store/records/thunks';
 import {setStatus} from 'store/review/thunks';
@@ -13,7 +15,10 @@ import {TEST_USER} from '../../../test/createTestStore';
 import {expectErrorCode} from '../../../test/expectErrorCode';
 import {createPagesTestStore} from '../../../test/pdfWorker/createPagesTestStore';
 import {createTextPdf, protectPdf} from '../../../test/pdfWorker/createTextPdf';
-import {listUnreferencedData} from '../../../test/storageOperations';
+import {
+  listFilePaths,
+  listUnreferencedData,
+} from '../../../test/storageOperations';
 import {addDesktopAnnotation} from '../../../test/storageSync/desktopEdits';
 
 const TRUNCATED_JSON = '{"id":"';
@@ -195,10 +200,14 @@ describe('a document’s record', () => {
 });
 
 describe('a document whose record and backup are both corrupt', () => {
-  async function relaunchAndSalvage() {
+  async function relaunchWithCorruptRecords() {
     await corruptRecord('documents');
     await corruptRecord('documentBackups');
     await relaunch();
+  }
+
+  async function relaunchAndSalvage() {
+    await relaunchWithCorruptRecords();
     await dispatch(salvageDocuments());
     return selectDocuments(app.store.getState())[0];
   }
@@ -215,12 +224,54 @@ describe('a document whose record and backup are both corrupt', () => {
     expect(await listUnreferencedData(app)).toEqual([]);
   });
 
-  test('is not paired with a structure file when it has two PDFs', async () => {
-    const {filePath} = getDocument();
-    await app.services.fileSystem.copyFile(filePath, `${filePath}.pdf`);
+  test('is salvaged with the markup on its sheet when its structure file is damaged too', async () => {
+    await writeStructureFile('');
 
     const document = await relaunchAndSalvage();
 
-    await expectErrorCode(dispatch(loadDocument(document.id)), 'pageIdsLost');
+    expect(await readMarkedPageTexts(document.id)).toEqual(['Section']);
+  });
+
+  test('is not left as a partial copy when storage is full', async () => {
+    const {fileSystem, keyValueStorage} = app.services;
+    const paths = await listFilePaths(fileSystem, 'accounts');
+    await relaunchWithCorruptRecords();
+    jest
+      .spyOn(keyValueStorage, 'setMany')
+      .mockRejectedValue(new AppError('storageFull', 'Simulated full disk'));
+
+    await expectErrorCode(dispatch(salvageDocuments()), 'storageFull');
+
+    expect(await listFilePaths(fileSystem, 'accounts')).toEqual(paths);
+  });
+
+  describe('beside the partial PDF of an interrupted save', () => {
+    beforeEach(() =>
+      app.services.fileSystem.writeText(
+        dispatch(createDocumentPath(id, 'pdf')),
+        '%PDF-1.7',
+      ),
+    );
+
+    test('is salvaged with the markup on its sheet', async () => {
+      const document = await relaunchAndSalvage();
+
+      expect(await readMarkedPageTexts(document.id)).toEqual(['Section']);
+    });
+
+    test('keeps its complete PDF when it has no page ids', async () => {
+      const {sizeBytes} = getDocument();
+      await removeRecord('pageIds');
+
+      expect(await relaunchAndSalvage()).toMatchObject({sizeBytes});
+    });
+
+    test('is not paired with a structure file when it has no page ids', async () => {
+      await removeRecord('pageIds');
+
+      const document = await relaunchAndSalvage();
+
+      await expectErrorCode(dispatch(loadDocument(document.id)), 'pageIdsLost');
+    });
   });
 });

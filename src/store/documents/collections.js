@@ -15,3 +15,12 @@ export function listPageIdEntries({id, filePath}, {pages}) {
   const record = {id, filePath, pageIds: pages.map(page => page.id)};
   return [{collection: PAGE_IDS_COLLECTION, record}];
 }
+
+/** Resolves `{filePath, pages: [{id}]}` as `listPageIdEntries` stored it, or null. */
+export async function loadPageIdBackup(recordStorage, documentId) {
+  const backups = await recordStorage.load(PAGE_IDS_COLLECTION);
+  const backup = backups.find(({id}) => id === documentId);
+  return backup
+    ? {filePath: backup.filePath, pages: backup.pageIds.map(id => ({id}))}
+    : null;
+}

@@ -1,5 +1,5 @@
 import {AppError} from 'services/errors';
-import {PAGE_IDS_COLLECTION} from 'store/documents/collections';
+import {loadPageIdBackup} from 'store/documents/collections';
 import {saveDocument} from 'store/documents/thunks';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {getStoredStructure, readStructure, writeStructure} from './revisions';
@@ -21,10 +21,9 @@ export const readStructureFile =
 const loadKnownPages =
   (document, recordsByKind) =>
   async (dispatch, getState, {recordStorage}) => {
-    const backups = await recordStorage.load(PAGE_IDS_COLLECTION);
-    const backup = backups.find(({id}) => id === document.id);
+    const backup = await loadPageIdBackup(recordStorage, document.id);
     if (document.filePath && backup?.filePath === document.filePath) {
-      return backup.pageIds.map(id => ({id}));
+      return backup.pages;
     }
     const hasRecords = Object.values(recordsByKind).flat().length > 0;
     if (hasRecords || isProjectDocument(document)) {

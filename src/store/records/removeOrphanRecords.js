@@ -9,7 +9,7 @@ export const removeOrphanRecords =
   () =>
   (dispatch, getState, {recordStorage, documentWriteQueue}) =>
     documentWriteQueue.runTask(async () => {
-      // These listings share one read, so an import appears in all of them or in none.
+      // The key index serves these listings with no write between them, so an import appears in all of them or in none.
       const [documentIds, backupIds, ...idsByKind] = await Promise.all(
         [DOCUMENTS_COLLECTION, BACKUPS_COLLECTION, ...RECORD_KINDS].map(
           recordStorage.listIds,
