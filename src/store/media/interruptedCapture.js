@@ -3,7 +3,11 @@ import {noticePosted} from 'store/notices/slice';
 import {addAttachments, importWithCaptureBackup} from './captures';
 import {addMediaDocuments} from './mediaDocuments';
 import {insertImages} from './placement';
-import {CAMERA_REQUESTS_COLLECTION, createCaptureItem} from './sources';
+import {
+  CAMERA_REQUESTS_COLLECTION,
+  createCaptureItem,
+  removeCameraRequest,
+} from './sources';
 
 function addToDestination({target, position, directoryId}, items) {
   if (target) {
@@ -18,15 +22,15 @@ function addToDestination({target, position, directoryId}, items) {
 
 /** Adds what the camera app wrote after Android had ended this app. Run `recoverCaptures` next, for what is refused. */
 export const recoverInterruptedCapture =
-  () =>
-  async (dispatch, getState, {mediaPicker, recordStorage}) => {
+  () => async (dispatch, getState, services) => {
+    const {mediaPicker, recordStorage} = services;
     const [request] = await recordStorage.load(CAMERA_REQUESTS_COLLECTION);
     if (!request) {
       return;
     }
-    const {id, kind, openedAt, destination} = request;
+    const {kind, openedAt, destination} = request;
     const file = await mediaPicker.takeInterruptedCapture(openedAt);
-    await recordStorage.remove([{collection: CAMERA_REQUESTS_COLLECTION, id}]);
+    await removeCameraRequest(services);
     if (!file) {
       return;
     }

@@ -69,6 +69,19 @@ describe('a photo taken after the app was ended', () => {
     ]);
   });
 
+  test('is attached when its request cannot be removed', async () => {
+    await captureAfterStop({target});
+    jest
+      .spyOn(app.services.recordStorage, 'remove')
+      .mockRejectedValueOnce(
+        new AppError('storageFull', 'Simulated full disk'),
+      );
+
+    await runLaunchTasks();
+
+    expect(app.listAttachments(target.markupId)).toHaveLength(1);
+  });
+
   test('is announced', async () => {
     await captureAfterStop({target});
 

@@ -20,32 +20,36 @@ export const createCaptureItem = (file, kind, capturedAt) => ({
   capturedAt,
 });
 
+/** A failed write of the camera request must not cost the photo. */
+function reportRequestError(crashReporter, error) {
+  if (error.code !== 'storageFull') {
+    crashReporter.notify(error);
+  }
+}
+
+/** Never rejects. */
+export const removeCameraRequest = ({recordStorage, crashReporter}) =>
+  recordStorage
+    .remove([{collection: CAMERA_REQUESTS_COLLECTION, id: CAMERA_REQUEST_ID}])
+    .catch(error => reportRequestError(crashReporter, error));
+
 /** The request is stored while the camera is open, for `recoverInterruptedCapture`. */
 async function captureItems(services, kind, destination) {
   const {mediaPicker, recordStorage, crashReporter} = services;
-  const collection = CAMERA_REQUESTS_COLLECTION;
   const record = {
     id: CAMERA_REQUEST_ID,
     kind,
     destination,
     openedAt: Date.now(),
   };
-
-  // A failed write of the request must not cost the photo.
-  function reportError(error) {
-    if (error.code !== 'storageFull') {
-      crashReporter.notify(error);
-    }
-  }
-
-  await recordStorage.save([{collection, record}]).catch(reportError);
+  await recordStorage
+    .save([{collection: CAMERA_REQUESTS_COLLECTION, record}])
+    .catch(error => reportRequestError(crashReporter, error));
   try {
     const files = await mediaPicker.captureMedia({kind});
     return files.map(file => createCaptureItem(file, kind, Date.now()));
   } finally {
-    await recordStorage
-      .remove([{collection, id: record.id}])
-      .catch(reportError);
+    await removeCameraRequest(services);
   }
 }
 
