@@ -1,5 +1,6 @@
 import {createSyncTestDevice} from '../../../test/storageSync/createSyncTestDevice';
 import {PDFDocument, PDFString} from 'pdf-lib';
+import {PAGE_IDS_COLLECTION} from 'store/documents/collections';
 import {selectPages} from 'store/records/selectors';
 import {saveLastViewport} from 'store/viewer/thunks';
 
@@ -67,4 +68,25 @@ test('a new version without that page has no last position', async () => {
   const {lastViewport} = await downloadNewVersion(['A1', 'A2'], ['A1']);
 
   expect(lastViewport).toBeNull();
+});
+
+test('Keep theirs replaces a document whose pages cannot be loaded', async () => {
+  const {device, remote} = await createSyncTestDevice();
+  await device.addMarkup('Plan', 'mine');
+  await device.withDocument('Plan', id => {
+    const [page] = selectPages(device.getState(), id);
+    return device.dispatch(
+      saveLastViewport(id, {...VIEWPORT, pageId: page.id}),
+    );
+  });
+  await remote.addMarkup(PLAN, 'theirs');
+  await device.sync();
+  const {fileSystem, recordStorage} = device.services;
+  await fileSystem.remove(device.getDocument('Plan').structurePath);
+  await recordStorage.remove([], [PAGE_IDS_COLLECTION]);
+  jest.spyOn(device.services.crashReporter, 'notify').mockReturnValue();
+
+  await device.decide('Plan', 'keepTheirs');
+
+  expect(await device.readComments('Plan')).toEqual(['theirs']);
 });

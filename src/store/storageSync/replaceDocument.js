@@ -3,8 +3,9 @@ import {deleteDocument} from 'store/documents/organize';
 import {selectDocument} from 'store/documents/selectors';
 import {documentsRemoved} from 'store/documents/slice';
 import {saveDocument} from 'store/documents/thunks';
+import {readStructureFile} from 'store/pdf/loadStructure';
 import {withLoadedDocument} from 'store/records/loadDocument';
-import {selectContent, selectPages} from 'store/records/selectors';
+import {selectContent} from 'store/records/selectors';
 import {downloadDocument} from './downloadDocument';
 import {updateLink} from './links';
 import {selectWouldLoseWork} from './lostWork';
@@ -47,22 +48,23 @@ const assertKeepsWork = (documentId, revision) => (dispatch, getState) =>
   );
 
 /** Moves the last view to `newPages`: to the sheet with the same label, or else to the same index. */
-const transferLastViewport = (documentId, newPages) => (dispatch, getState) =>
-  dispatch(
-    withLoadedDocument(documentId, () => {
-      const {lastViewport} = selectDocument(getState(), documentId);
-      const pages = selectPages(getState(), documentId);
-      const index = pages.findIndex(({id}) => id === lastViewport?.pageId);
-      if (index === -1) {
-        return null;
-      }
-      const page =
-        [newPages[index], ...newPages].find(
-          newPage => newPage?.label === pages[index].label,
-        ) ?? newPages[index];
-      return page ? {...lastViewport, pageId: page.id} : null;
-    }),
-  );
+const transferLastViewport =
+  (documentId, newPages) => async (dispatch, getState) => {
+    const document = selectDocument(getState(), documentId);
+    const lastViewport = document?.lastViewport;
+    const structure =
+      lastViewport && (await dispatch(readStructureFile(document)));
+    const pages = structure?.pages ?? [];
+    const index = pages.findIndex(({id}) => id === lastViewport.pageId);
+    if (index === -1) {
+      return null;
+    }
+    const page =
+      [newPages[index], ...newPages].find(
+        newPage => newPage?.label === pages[index].label,
+      ) ?? newPages[index];
+    return page ? {...lastViewport, pageId: page.id} : null;
+  };
 
 /** Stores `replacement` and takes `document` out of the store in one step, so that the user never sees both. */
 const swapDocuments =
