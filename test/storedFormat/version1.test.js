@@ -6,6 +6,7 @@ import {createAppServices} from 'services/createAppServices';
 import {launchApp} from 'store/account/lifecycle';
 import {selectLaunchErrorCode, selectUser} from 'store/account/selectors';
 import {getDirectoryPath} from 'store/documents/directoryTree';
+import {salvageDocuments} from 'store/documents/salvageDocuments';
 import {
   selectDirectoriesById,
   selectDocuments,
@@ -18,8 +19,10 @@ import {
   selectVisibleColumns,
 } from 'store/markupsList/selectors';
 import {selectAttachments, selectMedia} from 'store/media/selectors';
+import {removeOrphanFiles} from 'store/pdf/watchPdfFiles';
 import {isCheckedOut} from 'store/projectSync/status';
 import {isPending, listEntries} from 'store/records/pendingRecords';
+import {removeOrphanRecords} from 'store/records/removeOrphanRecords';
 import {selectContent} from 'store/records/selectors';
 import {loadDocument} from 'store/records/thunks';
 import {selectToolSets} from 'store/toolSets/selectors';
@@ -27,6 +30,7 @@ import {createMemoryFileSystem} from '../../dev/standIns/createMemoryFileSystem'
 import {createMemoryKeyValueStorage} from '../../dev/standIns/createMemoryKeyValueStorage';
 import {checkWithQpdf} from '../export/pdfTools';
 import {connectNodeWorker} from '../pdfWorker/connectNodeWorker';
+import {listFilePaths} from '../storageOperations';
 import storedValues from './version1/keyValues.json';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'version1');
@@ -159,6 +163,20 @@ describe('stored format version 1', () => {
     const base64 = await services.fileSystem.readBase64(file.path);
     expect(checkWithQpdf(Buffer.from(base64, 'base64'))).toBe('ok');
   });
+});
+
+test('the clean-up at launch keeps every record and file of version 1', async () => {
+  const {store, services} = await launchOnFixture(storedValues);
+  const paths = await listFilePaths(services.fileSystem, 'accounts');
+
+  await store.dispatch(removeOrphanFiles(Infinity));
+  await store.dispatch(removeOrphanRecords());
+  await store.dispatch(salvageDocuments());
+
+  expect(
+    await services.keyValueStorage.getMany(Object.keys(storedValues)),
+  ).toEqual(storedValues);
+  expect(await listFilePaths(services.fileSystem, 'accounts')).toEqual(paths);
 });
 
 test('a newer stored format is refused and left as it is', async () => {
