@@ -33,7 +33,7 @@ export const documentsText = {
   onThisTablet: 'On this tablet',
   salvagedName: 'Recovered document',
   salvaged:
-    'This device damaged a document’s details. Its PDF and markups are now in “Recovered document”.',
+    'A document’s details were damaged. Its PDF and markups are now in “Recovered document”.',
   onThisPhone: 'On this phone',
   documentCount: count => formatCount(count, 'document'),
   pdfSummary: ({pageCount, markupCount}) =>

@@ -13,7 +13,7 @@ export const commonErrorText = {
   permissionDenied: 'You don’t have permission to do that.',
   recordTooLarge: 'That is too large to save. Split it into smaller parts.',
   pageIdsLost:
-    'This device damaged the document’s page list, so Keelmark can’t tell which sheet each markup belongs on. You can still use the PDF without its markups.',
+    'The document’s page list is damaged, so Keelmark can’t tell which sheet each markup belongs on. You can still use the PDF without its markups.',
   newerFormat:
     'Your work was saved by a newer version of Keelmark. Update the app to open it.',
   unknown: 'Something went wrong. Please try again.',
