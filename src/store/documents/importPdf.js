@@ -3,6 +3,7 @@ import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
 import {analyzePdfFile} from 'store/pdf/analyzePdfFile';
 import {listStorageEntries} from 'store/records/collections';
+import {createPdfRecord} from './createPdfRecord';
 import {listPageIdEntries} from './collections';
 import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
@@ -19,20 +20,13 @@ const createDocument =
   async (dispatch, getState, {pdfPasswords}) => {
     function saveRevision(revision) {
       const {fields, structure, records} = revision;
-      const now = Date.now();
-      const document = {
+      const document = createPdfRecord({
         id,
-        kind: 'pdf',
         directoryId,
         name: file.name,
-        createdAt: now,
-        updatedAt: now,
-        openedAt: null,
-        lastViewport: null,
-        remote: null,
         ...fields,
         ...extraFields,
-      };
+      });
       const relatedEntries = [
         ...listStorageEntries(id, records),
         ...listPageIdEntries(document, structure),

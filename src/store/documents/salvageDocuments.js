@@ -14,6 +14,7 @@ import {
   loadPageIdBackup,
 } from './collections';
 import {deleteDocument} from './organize';
+import {createPdfRecord} from './createPdfRecord';
 import {selectDocument} from './selectors';
 import {saveDocument} from './thunks';
 
@@ -73,21 +74,12 @@ const copyDocument =
       await readRecordsByKind(recordStorage, corruptId),
       clearPending,
     );
-    const now = Date.now();
-    const document = {
+    const document = createPdfRecord({
       id,
-      kind: 'pdf',
-      directoryId: null,
       name: documentsText.salvagedName,
       markupCount: records.markups.filter(markup => !markup.deleted).length,
-      lastPunchNumber: 0,
-      createdAt: now,
-      updatedAt: now,
-      openedAt: null,
-      lastViewport: null,
-      remote: null,
       ...fields,
-    };
+    });
     return dispatch(
       saveDocument(document, [
         ...listStorageEntries(id, records),

@@ -1,4 +1,5 @@
 import {createId} from 'services/createId';
+import {createPdfRecord} from 'store/documents/createPdfRecord';
 import {selectDocument} from 'store/documents/selectors';
 import {saveDocument} from 'store/documents/thunks';
 import {writeStructure} from 'store/pdf/revisions';
@@ -72,24 +73,19 @@ const createDocument = source => async (dispatch, getState) => {
       : createPdfFields(remote, file),
   );
   const project = selectProject(getState(), source.projectId);
-  const now = Date.now();
+  const directoryId = project
+    ? await dispatch(ensureProjectDirectory(project, file.directoryNames))
+    : null;
   await dispatch(
-    saveDocument({
-      id: file.id,
-      kind: 'pdf',
-      directoryId: project
-        ? await dispatch(ensureProjectDirectory(project, file.directoryNames))
-        : null,
-      name: file.name,
-      markupCount: 0,
-      pendingCount: 0,
-      lastPunchNumber: 0,
-      createdAt: now,
-      updatedAt: now,
-      openedAt: null,
-      lastViewport: null,
-      ...fields,
-    }),
+    saveDocument(
+      createPdfRecord({
+        id: file.id,
+        directoryId,
+        name: file.name,
+        pendingCount: 0,
+        ...fields,
+      }),
+    ),
   );
 };
 
