@@ -17,7 +17,3 @@ export function loadPdfium(host) {
   pdfiumPromise ??= initializePdfium(host);
   return pdfiumPromise;
 }
-
-export async function initialize(_params, host) {
-  await loadPdfium(host);
-}
