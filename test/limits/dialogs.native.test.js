@@ -5,6 +5,7 @@ import ReplyComposer from 'common/Replies/ReplyComposer';
 import DetailsPanel from 'components/Details';
 import ColumnsDialog from 'components/MarkupsList/ColumnsDialog';
 import CustomValueInput from 'components/MarkupsList/CustomValueInput';
+import AttachmentSummary from 'components/Media/AttachmentSummary';
 import AddFilesDialog from 'components/Projects/dialogs/AddFilesDialog';
 import ChatComposer from 'components/SessionPanel/ChatComposer';
 import ReportDialog from 'components/Share/ReportDialog';
@@ -133,3 +134,25 @@ test.each([
     expect(screen.getByText(`${limit} / ${limit}`)).toBeOnTheScreen();
   },
 );
+
+test('a caption holds 500 characters', async () => {
+  const attachment = {
+    id: 'photo',
+    caption: 'x'.repeat(500),
+    authorName: 'Site lead',
+    createdAt: 0,
+  };
+
+  renderWithStore(
+    await createListTestStore(),
+    <AttachmentSummary
+      canEdit
+      documentId={DOCUMENT_ID}
+      attachment={attachment}
+      index={0}
+      count={1}
+    />,
+  );
+
+  expect(screen.getByLabelText('Caption')).toHaveProp('maxLength', 500);
+});

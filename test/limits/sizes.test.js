@@ -4,6 +4,7 @@ import {describeError} from 'localization/errors';
 import {mediaErrors} from 'localization/media';
 import {toolsErrorText} from 'localization/tools';
 import {parseSvgSymbol} from 'markup/symbols/parseSvgSymbol';
+import {symbolSchema} from 'markup/symbols/symbolSchema';
 import {BUILT_IN_TOOLS} from 'markup/tools';
 import {splitIntoBatches} from 'services/splitIntoBatches';
 import {importPdf} from 'store/documents/importPdf';
@@ -183,6 +184,16 @@ describe.each([
   test('refuses one more, with the reason', async () => {
     expect(await describeOutcome(limit + 1)).toBe(expectedMessage);
   });
+});
+
+test.each([
+  [100_000, true],
+  [100_001, false],
+])('a converted symbol of %i characters is valid: %s', (length, isValid) => {
+  const {symbol} = parseSvgSymbol(formatSvg(1));
+  symbol.shapes[0].d += 'Z'.repeat(length - JSON.stringify(symbol).length);
+
+  expect(symbolSchema.safeParse(symbol).success).toBe(isValid);
 });
 
 test('undo goes back through 200 of 201 changes', async () => {
