@@ -68,6 +68,22 @@ test('a docked panel leaves the whole sheet in view in portrait', async ({
     .toBeLessThanOrEqual(dock.y + 1);
 });
 
+test('closing a docked panel returns the sheet to the centre', async ({
+  page,
+}) => {
+  await page.setViewportSize(WINDOW_SIZES.portrait);
+  await page.getByRole('button', {name: 'Next page'}).click();
+  await waitForSheet(page);
+  const getTop = async () => (await getSheetTransform(page)).top;
+  const centeredTop = await getTop();
+  await page.getByRole('button', {name: 'Bookmarks'}).click();
+  await expect.poll(getTop).toBeLessThan(centeredTop);
+
+  await page.getByRole('button', {name: 'Close', exact: true}).click();
+
+  await expect.poll(getTop).toBeCloseTo(centeredTop, 0);
+});
+
 test('opening Stamps deactivates the pen', async ({page}) => {
   await chooseTool(page, 'Pen');
 

@@ -21,6 +21,16 @@ export function uncoverPage(transform, pageSize, visibleSize) {
     : transform;
 }
 
+/** Centres a page that `uncoverPage` left at the top, where the floating controls would cover it. */
+export function recenterPage(transform, pageSize, size) {
+  const offsetY = (size.height - pageSize.height * transform.scale) / 2;
+  const isAtTop =
+    transform.offsetY >= 0 && transform.offsetY <= CONTROLS_HEIGHT;
+  return isAtTop && offsetY - transform.offsetY >= MIN_PAN_DISTANCE
+    ? {...transform, offsetY}
+    : transform;
+}
+
 /** Pans `bounds` into view, and above the page control when a dock has moved that control up. */
 export function uncoverBounds(transform, bounds, {size, visibleSize}) {
   const reservedHeight = visibleSize.height < size.height ? CONTROLS_HEIGHT : 0;

@@ -1,5 +1,10 @@
 import {calculateToolbarPosition} from '../Sheet/calculateToolbarPosition';
-import {calculateFocusArea, uncoverBounds, uncoverPage} from './dockedView';
+import {
+  calculateFocusArea,
+  recenterPage,
+  uncoverBounds,
+  uncoverPage,
+} from './dockedView';
 import {convertDisplayToScreen, focusBounds} from './viewTransform';
 
 const PAGE_SIZE = {width: 360, height: 270};
@@ -25,6 +30,18 @@ test('a page that the dock does not reach stays where it is', () => {
   const transform = createTransform(200, 0.6);
 
   expect(uncoverPage(transform, PAGE_SIZE, VISIBLE_SIZE)).toBe(transform);
+});
+
+test('a page that moved above a dock returns to the centre without it', () => {
+  const uncovered = uncoverPage(createTransform(205), PAGE_SIZE, VISIBLE_SIZE);
+
+  expect(recenterPage(uncovered, PAGE_SIZE, SIZE).offsetY).toBe(205);
+});
+
+test('a zoomed page stays where it is when a dock closes', () => {
+  const transform = createTransform(20, 4);
+
+  expect(recenterPage(transform, PAGE_SIZE, SIZE)).toBe(transform);
 });
 
 test('a selection under the page control of a docked view moves above it', () => {
