@@ -5,9 +5,7 @@ import {createImagePrimitive} from 'markup/primitives';
 import {FULL_CROP} from 'markup/types/imageType';
 import {createImageEmbedder} from '../drawing/imageEmbedder';
 import {createPainter} from '../drawing/painter';
-import {loadPdfium} from '../pdfium/loadPdfium';
-import {PdfiumDocument} from '../pdfium/PdfiumDocument';
-import {renderPixels} from './renderPixels';
+import {renderPdfBytes} from './renderPdfBytes';
 
 async function buildPhotoPdf(media, drawings, host) {
   const pdfDocument = await PDFDocument.create();
@@ -34,23 +32,9 @@ async function buildPhotoPdf(media, drawings, host) {
 /** Writes a JPEG of the photo `media` with `drawings` on it, at the photo's own size. */
 export async function flattenPhoto({media, drawings, outputPath}, host) {
   const bytes = await buildPhotoPdf(media, drawings, host);
-  const document = new PdfiumDocument(await loadPdfium(host), bytes);
-  try {
-    const {width, height} = media;
-    const area = {
-      pageWidth: width,
-      pageHeight: height,
-      left: 0,
-      top: 0,
-      width,
-      height,
-    };
-    const image = await renderPixels(document, 0, area, host);
-    await host.writeBase64(
-      outputPath,
-      await host.encodeImage({...image, format: 'jpeg'}),
-    );
-  } finally {
-    document.close();
-  }
+  const image = await renderPdfBytes(bytes, media, host);
+  await host.writeBase64(
+    outputPath,
+    await host.encodeImage({...image, format: 'jpeg'}),
+  );
 }

@@ -1,6 +1,4 @@
-import {loadPdfium} from '../pdfium/loadPdfium';
-import {PdfiumDocument} from '../pdfium/PdfiumDocument';
-import {renderPixels} from './renderPixels';
+import {renderPdfBytes} from './renderPdfBytes';
 
 // A line, a curve, a fill and text. PDFium rebuilds the missing cross-reference table.
 const WARM_UP_PDF = `%PDF-1.7
@@ -13,23 +11,10 @@ const WARM_UP_PDF = `%PDF-1.7
 endstream endobj
 trailer <</Root 1 0 R>>`;
 
-const [width, height] = [3000, 2000];
-const WARM_UP_AREA = {
-  pageWidth: width,
-  pageHeight: height,
-  left: 0,
-  top: 0,
-  width,
-  height,
-};
+const WARM_UP_SIZE = {width: 3000, height: 2000};
 
 /** Starts PDFium and renders one sheet, so that the user's first sheet waits for neither compilation nor heap growth. */
 export async function initialize(_params, host) {
   const bytes = new TextEncoder().encode(WARM_UP_PDF);
-  const document = new PdfiumDocument(await loadPdfium(host), bytes);
-  try {
-    await renderPixels(document, 0, WARM_UP_AREA, host);
-  } finally {
-    document.close();
-  }
+  await renderPdfBytes(bytes, WARM_UP_SIZE, host);
 }
