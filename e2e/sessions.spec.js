@@ -86,6 +86,25 @@ test('an attendee who loses markup keeps no tool options and no empty rail', asy
   await expect(guestPage.getByRole('button', {name: 'Back'})).toBeVisible();
 });
 
+test('the host removes an attendee after confirming', async ({
+  page,
+  guestPage,
+}) => {
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await page.getByRole('button', {name: 'Remove from session'}).click();
+
+  await page
+    .getByRole('dialog', {name: 'Remove Architect?'})
+    .getByRole('button', {name: 'Remove from session'})
+    .click();
+
+  await expect(
+    guestPage.getByRole('toolbar', {name: 'Tools', exact: true}),
+  ).toBeHidden();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('an attendee sees only the save, print and add actions that the host permits', async ({
   page,
   guestPage,

@@ -214,12 +214,9 @@ describe('shows without a warning', () => {
 });
 
 // iOS dismisses only the upper of two modals that unmount together, and the lower then blocks every touch.
-describe('no dialog lies beneath the confirmation', () => {
+describe('one native modal holds a dialog and its confirmation', () => {
   async function countModalsAfter(controlName, confirmationTitle) {
     fireEvent.press(await findByName(controlName));
-    if (Platform.OS === 'ios') {
-      act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
-    }
     await findByName(confirmationTitle);
     return screen.UNSAFE_getAllByType(Modal).length;
   }

@@ -13,7 +13,7 @@ function OpenDialog({documentId, dialog}) {
   const markup = useSelector(state =>
     selectMarkup(state, documentId, dialog.markupId),
   );
-  // A colleague's deletion leaves the sheet open: iOS cannot dismiss it together with a layer above it.
+  // The dialog stays open when a colleague deletes its markup.
   const [initialMarkup] = useState(markup);
   const Dialog = DIALOGS[dialog.name];
   return (

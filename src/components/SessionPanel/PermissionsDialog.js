@@ -14,7 +14,7 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
   const dispatch = useDispatch();
   const [requestedPermissions, setRequestedPermissions] = useState({});
   const [error, setError] = useState(null);
-  const [step, setStep] = useState('permissions');
+  const [isRemoving, setIsRemoving] = useState(false);
 
   async function changePermission(change) {
     setError(null);
@@ -29,25 +29,8 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
     }
   }
 
-  // Not nested: the removal unmounts both dialogs, and iOS would dismiss only the upper one.
-  if (step === 'remove') {
-    return (
-      <ConfirmDialog
-        title={sessionsText.removeTitle(attendee.displayName)}
-        message={sessionsText.removeMessage}
-        confirmLabel={sessionsText.remove}
-        isDestructive
-        errorMessages={sessionErrors}
-        onConfirm={() => dispatch(removeAttendee(sessionId, attendee.userId))}
-        onClose={onClose}
-      />
-    );
-  }
-
   return (
     <Dialog
-      isVisible={step === 'permissions'}
-      onClosed={() => setStep('remove')}
       title={sessionsText.permissionsOf(attendee.displayName)}
       subtitle={sessionsText.permissionsMessage}
       width={440}
@@ -62,8 +45,19 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
         variant="secondary"
         icon={UserMinus}
         label={sessionsText.remove}
-        onPress={() => setStep('closing')}
+        onPress={() => setIsRemoving(true)}
       />
+      {isRemoving && (
+        <ConfirmDialog
+          title={sessionsText.removeTitle(attendee.displayName)}
+          message={sessionsText.removeMessage}
+          confirmLabel={sessionsText.remove}
+          isDestructive
+          errorMessages={sessionErrors}
+          onConfirm={() => dispatch(removeAttendee(sessionId, attendee.userId))}
+          onClose={onClose}
+        />
+      )}
     </Dialog>
   );
 }

@@ -112,26 +112,10 @@ function MemberRow({project, memberId, onLeave}) {
 
 export default function MembersDialog({project, onClose}) {
   const userId = useSelector(state => selectUser(state)?.id);
-  const [step, setStep] = useState('members');
-
-  // Not nested: leaving unmounts both dialogs, and iOS would dismiss only the upper one.
-  if (step === 'leave') {
-    return (
-      <ProjectConfirmDialog
-        title={projectsText.leaveTitle(project.name)}
-        message={projectsText.leaveMessage}
-        confirmLabel={projectsText.leave}
-        isDestructive
-        createThunk={() => removeMember(project.id, userId)}
-        onClose={onClose}
-      />
-    );
-  }
+  const [isLeaving, setIsLeaving] = useState(false);
 
   return (
     <Dialog
-      isVisible={step === 'members'}
-      onClosed={() => setStep('leave')}
       title={projectsText.members}
       subtitle={project.name}
       onClose={onClose}>
@@ -142,10 +126,20 @@ export default function MembersDialog({project, onClose}) {
             key={memberId}
             project={project}
             memberId={memberId}
-            onLeave={() => setStep('closing')}
+            onLeave={() => setIsLeaving(true)}
           />
         ))}
       </View>
+      {isLeaving && (
+        <ProjectConfirmDialog
+          title={projectsText.leaveTitle(project.name)}
+          message={projectsText.leaveMessage}
+          confirmLabel={projectsText.leave}
+          isDestructive
+          createThunk={() => removeMember(project.id, userId)}
+          onClose={onClose}
+        />
+      )}
     </Dialog>
   );
 }
