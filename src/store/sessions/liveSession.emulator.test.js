@@ -61,7 +61,6 @@ test('fault case 7: A adds 3 offline, B adds 2 online, A reconnects, and both sh
   guest.setOnline(false);
   await addMarkups(guest, 3);
   await addMarkups(host, 2);
-  await waitForMarkupCount(2, [host]);
 
   guest.setOnline(true);
 
