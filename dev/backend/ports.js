@@ -19,6 +19,7 @@ function getPorts(basePort) {
     functions: basePort + 3,
     fileServer: basePort + 4,
     storageProviders: basePort + 5,
+    firestoreProxy: basePort + 6,
     firestoreWebsocket: basePort + 10,
     hub: basePort + 11,
     logging: basePort + 12,
@@ -37,7 +38,7 @@ function getEmulatorAddresses(ports) {
   return {
     host: HOST,
     authPort: ports.auth,
-    firestorePort: ports.firestore,
+    firestorePort: ports.firestoreProxy,
     functionsPort: ports.functions,
   };
 }

@@ -5,6 +5,7 @@ const path = require('node:path');
 const fakeServerStarters = require('./fakeServers');
 const {getBackendPorts} = require('./ports');
 const {startEmulators} = require('./startEmulators');
+const {startFirestoreProxy} = require('./startFirestoreProxy');
 
 const SECRETS_PATH = path.join(__dirname, '../../functions/.secret.local');
 const PARAMETERS_PATH = path.join(__dirname, '../../functions/.env.local');
@@ -48,6 +49,7 @@ async function runWithBackend({dataDirectory, keepsData}, task) {
   );
   writeLocalSecrets(servers);
   writeLocalParameters();
+  const firestoreProxy = await startFirestoreProxy(ports);
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators({
     ports,
@@ -61,6 +63,7 @@ async function runWithBackend({dataDirectory, keepsData}, task) {
     );
     await Promise.race([taskResult, stopSignal]);
   } finally {
+    await firestoreProxy.close();
     await emulators.close();
     await Promise.all(servers.map(server => server.close()));
   }

@@ -2,7 +2,7 @@
 const {execFileSync} = require('node:child_process');
 const {DEVELOPMENT_BASE_PORT, getPorts} = require('../backend/ports');
 
-const {auth, firestore, functions, storageProviders} = getPorts(
+const {auth, firestoreProxy, functions, storageProviders} = getPorts(
   DEVELOPMENT_BASE_PORT,
 );
 
@@ -10,6 +10,6 @@ execFileSync('react-native', ['run-android', ...process.argv.slice(2)], {
   stdio: 'inherit',
   shell: process.platform === 'win32',
 });
-for (const port of [auth, firestore, functions, storageProviders]) {
+for (const port of [auth, firestoreProxy, functions, storageProviders]) {
   execFileSync('adb', ['reverse', `tcp:${port}`, `tcp:${port}`]);
 }
