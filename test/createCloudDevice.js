@@ -72,7 +72,7 @@ export async function createCloudDevice({
 
     /**
      * Resolves when the emulator has registered the listeners started so far: it answers a read on
-     * the same stream after them. It would not report a write that commits during a registration.
+     * the same stream after them. A root or document listener can miss a write that commits earlier.
      */
     waitForListeners: () =>
       getDocFromServer(doc(client.firebase.firestore, 'users', createId())),
