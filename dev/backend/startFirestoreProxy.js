@@ -36,6 +36,7 @@ async function forwardRequest(emulatorUrl, request, body, response) {
     // The emulator closes a connection after a WebChannel response without announcing it.
     agent: false,
   });
+  emulatorRequest.on('error', error => response.destroy(error));
   response.on('close', () => emulatorRequest.destroy());
   const [emulatorResponse] = await once(emulatorRequest.end(body), 'response');
   response.writeHead(emulatorResponse.statusCode, emulatorResponse.headers);
