@@ -28,6 +28,7 @@ const DECISIONS = {
       revision: DISCARDED_REVISION,
       syncedVersion: updatedAt,
       isOutdated: true,
+      versions: [],
     }),
 
   /** The original file is left without a document, so the sync downloads it. */

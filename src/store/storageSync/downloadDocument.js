@@ -30,7 +30,7 @@ export const downloadDocument =
     const {connection, signal} = run;
     const path = `cache/storage/${createId()}`;
 
-    async function importStagedFile({entry, url}) {
+    async function importStagedFile({entry, sha256, url}) {
       await mediaStore.get(url, {targetPath: path, signal});
       const updatedAt = Date.now();
       const remote = createDocumentLink(
@@ -41,6 +41,7 @@ export const downloadDocument =
           name: file.name,
           revision: entry.revision,
           syncedVersion: updatedAt,
+          versions: [{sha256, isUpload: false}],
         },
       );
       return dispatch(

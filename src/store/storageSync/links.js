@@ -24,13 +24,17 @@ export const createDocumentLink = ({connectionId, provider}, fields) => ({
   errorCode: null,
   isOutdated: false,
   uploadAttempts: [],
+  versions: [],
   ...fields,
 });
 
-/** Does nothing to a document that has been unlinked meanwhile. */
-export const updateLink = (documentId, fields) =>
+/** `patch` is an object or a function of the current link. Does nothing to a document that has been unlinked meanwhile. */
+export const updateLink = (documentId, patch) =>
   updateDocument(documentId, ({remote}) => ({
-    remote: remote && {...remote, ...fields},
+    remote: remote && {
+      ...remote,
+      ...(typeof patch === 'function' ? patch(remote) : patch),
+    },
   }));
 
 /** `isLocalOnly` keeps the next sync from uploading the document as a new file. */

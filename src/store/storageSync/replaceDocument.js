@@ -14,6 +14,7 @@ import {
   hasLocalChanges,
   selectLinkedDocuments,
 } from './status';
+import {appendVersion, isSupersededVersion} from './versionHistory';
 
 /** False once `document` has been edited or deleted, and while it is open or holds an unsaved edit. */
 const selectIsUntouched = (state, {id, updatedAt}) =>
@@ -31,6 +32,15 @@ function assertIsUntouched(state, document) {
     throw new AppError(
       'documentInUse',
       `Document ${document.id} is open, edited or deleted`,
+    );
+  }
+}
+
+function assertIsNotSuperseded({id, remote}, sha256) {
+  if (isSupersededVersion(remote, sha256)) {
+    throw new AppError(
+      'workMissing',
+      `sha256 ${sha256} predates the latest upload of document ${id}`,
     );
   }
 }
@@ -92,14 +102,24 @@ const swapDocuments =
 const downloadReplacement =
   (run, document, file) => async (dispatch, getState) => {
     const saveImport = (replacement, relatedEntries, revision) => async () => {
+      const [version] = replacement.remote.versions;
       if (document.remote.revision !== DISCARDED_REVISION) {
+        assertIsNotSuperseded(document, version.sha256);
         await dispatch(assertKeepsWork(document.id, revision));
       }
       const lastViewport = await dispatch(
         transferLastViewport(document.id, revision.structure.pages),
       );
+      const remote = {
+        ...replacement.remote,
+        versions: appendVersion(document.remote, version),
+      };
       await dispatch(
-        swapDocuments(document, {...replacement, lastViewport}, relatedEntries),
+        swapDocuments(
+          document,
+          {...replacement, lastViewport, remote},
+          relatedEntries,
+        ),
       );
     };
     assertIsUntouched(getState(), document);

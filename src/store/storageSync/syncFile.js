@@ -77,7 +77,7 @@ const recognizeOwnUpload = (run, document, file) => async dispatch => {
     withStagedFile(run, file, async ({entry, sha256}) => {
       const attempt = uploadAttempts.findLast(other => other.sha256 === sha256);
       if (attempt) {
-        await dispatch(markUploaded(document.id, entry, attempt.version));
+        await dispatch(markUploaded(document.id, entry, attempt));
       }
       return Boolean(attempt);
     }),

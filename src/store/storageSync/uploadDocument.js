@@ -8,6 +8,7 @@ import {withLoadedDocument} from 'store/records/loadDocument';
 import {selectContent} from 'store/records/selectors';
 import {updateLink} from './links';
 import {assertSyncableSize, getPasswordKey, removeStagedMedia} from './staging';
+import {appendVersion} from './versionHistory';
 
 const MAX_UPLOAD_ATTEMPTS_KEPT = 10;
 
@@ -48,10 +49,8 @@ const sendFile =
     try {
       // If the response is lost, the hash tells the next sync that the remote change is ours.
       const sha256 = await fileSystem.calculateSha256(path);
-      const attempts = [
-        ...uploadAttempts,
-        {sha256, version: document.updatedAt},
-      ];
+      const attempt = {sha256, version: document.updatedAt};
+      const attempts = [...uploadAttempts, attempt];
       await dispatch(
         updateLink(document.id, {
           uploadAttempts: attempts.slice(-MAX_UPLOAD_ATTEMPTS_KEPT),
@@ -61,17 +60,18 @@ const sendFile =
         ? {entryId, expectedRevision: revision}
         : {parentId, name};
       const args = {connectionId, mediaId: parseMediaUrl(url), target};
-      return await dispatch(
+      const {entry} = await dispatch(
         runStorageCommand('uploadRemoteFile', args, signal),
       );
+      return {entry, attempt};
     } finally {
       dispatch(removeStagedMedia(url));
     }
   };
 
 /** Records that the remote `entry` holds the local `version`. Later edits stay pending. */
-export const markUploaded = (documentId, entry, version) =>
-  updateLink(documentId, {
+export const markUploaded = (documentId, entry, {sha256, version}) =>
+  updateLink(documentId, link => ({
     entryId: entry.id,
     revision: entry.revision,
     syncedVersion: version,
@@ -79,7 +79,8 @@ export const markUploaded = (documentId, entry, version) =>
     errorCode: null,
     isOutdated: false,
     uploadAttempts: [],
-  });
+    versions: appendVersion(link, {sha256, isUpload: true}),
+  }));
 
 /** Uploads the PDF with its markups as annotations. Rejects with 'conflict' if the remote file has changed. */
 export const uploadDocument =
@@ -89,8 +90,8 @@ export const uploadDocument =
     const path = createExportPath('pdf');
     try {
       await dispatch(exportDocument(document, path, signal));
-      const {entry} = await dispatch(sendFile(document, path, signal));
-      await dispatch(markUploaded(documentId, entry, document.updatedAt));
+      const {entry, attempt} = await dispatch(sendFile(document, path, signal));
+      await dispatch(markUploaded(documentId, entry, attempt));
     } finally {
       await fileSystem.remove(path);
     }
