@@ -54,7 +54,7 @@ async function resizeInto(services, sourcePath, targetPath, options) {
 }
 
 /** Writes the thumbnail of a photo and resolves `{thumbnailPath, width, height}`. */
-export async function createPhotoPreview(services, path, directory, format) {
+async function createPhotoPreview(services, path, directory, format) {
   const thumbnailPath = `${directory}/thumbnail.${format.extension}`;
   const {sourceSize} = await resizeInto(services, path, thumbnailPath, {
     maxSize: THUMBNAIL_SIZE,
@@ -64,7 +64,7 @@ export async function createPhotoPreview(services, path, directory, format) {
 }
 
 /** Writes the thumbnail of a video and resolves `{thumbnailPath, durationSeconds, width, height}`. */
-export async function createVideoPreview(services, path, directory) {
+async function createVideoPreview(services, path, directory) {
   const {posterPath, durationSeconds} =
     await services.videoCompressor.inspectVideo(path);
   try {
@@ -79,6 +79,15 @@ export async function createVideoPreview(services, path, directory) {
   } finally {
     await services.fileSystem.remove(posterPath);
   }
+}
+
+const PREVIEW_WRITERS = {photo: createPhotoPreview, video: createVideoPreview};
+
+/** Writes the thumbnail of a file of any `format`, and resolves its fields. A file that is neither photo nor video has none. */
+export async function createPreview(services, path, directory, format) {
+  return (
+    PREVIEW_WRITERS[format?.kind]?.(services, path, directory, format) ?? {}
+  );
 }
 
 async function storePhoto(

@@ -1,16 +1,10 @@
 import {AppError, throwIfAborted} from 'services/errors';
-import {
-  createPhotoPreview,
-  createVideoPreview,
-  readFormat,
-} from 'services/media/createMediaFiles';
+import {createPreview, readFormat} from 'services/media/createMediaFiles';
 import {createMediaUrl, mediaIdSchema} from 'shared/mediaProtocol';
 import {selectMediaGrant} from './grants';
 import {selectMedia, selectMediaDirectory} from './selectors';
 import {mediaPinned} from './slice';
 import {saveMedia} from './thunks';
-
-const PREVIEW_WRITERS = {photo: createPhotoPreview, video: createVideoPreview};
 
 // The bytes are stored as their author uploaded them, so that the mediaId keeps naming one content.
 const storeDownload =
@@ -20,8 +14,7 @@ const storeDownload =
     const path = `${directory}/original.${format?.extension ?? 'bin'}`;
     await fileSystem.remove(directory);
     await fileSystem.moveFile(download.path, path);
-    const createPreview = PREVIEW_WRITERS[format?.kind];
-    const preview = await createPreview?.(services, path, directory, format);
+    const preview = await createPreview(services, path, directory, format);
     return dispatch(
       saveMedia({
         ...preview,

@@ -68,6 +68,16 @@ export const compressMedia = media => dispatch =>
   );
 
 function getFailureFields(media, errorCode) {
+  // Only the server can tell that a rebuilt record is of a colleague's object.
+  if (media.isRebuilt && errorCode === 'permissionDenied') {
+    const remoteUrl = createMediaUrl(media.id);
+    return {
+      remoteUrl,
+      uploadState: 'done',
+      errorCode: null,
+      isDownloaded: true,
+    };
+  }
   if (UNAVAILABLE_CODES.includes(errorCode)) {
     return {errorCode, retryAt: Date.now() + UNAVAILABLE_DELAY_MS};
   }

@@ -7,14 +7,16 @@ import {selectToolSets} from 'store/toolSets/selectors';
 import {recoverCaptures} from './captures';
 import {freeUnusedMedia} from './freeUnusedMedia';
 import {recoverInterruptedCapture} from './interruptedCapture';
+import {rebuildMedia} from './rebuildMedia';
+import {MEDIA_COLLECTION} from './thunks';
 
 // Longer than a toast offers Undo, and keeps the work away from launch.
 export const FREE_DELAY_MS = 20_000;
 
-/** Finishes interrupted captures, and frees unused media after whatever can release some. */
+/** Rebuilds corrupt records, finishes interrupted captures, and frees unused media after whatever can release some. */
 export const watchMediaFiles =
   () =>
-  (dispatch, getState, {crashReporter}) => {
+  (dispatch, getState, {crashReporter, recordStorage}) => {
     let timer;
     let isWatching = true;
 
@@ -44,9 +46,13 @@ export const watchMediaFiles =
         }),
       ),
     ];
-    runInBackground(recoverInterruptedCapture()).then(
-      () => isWatching && runInBackground(recoverCaptures()),
-    );
+    // A recovered capture can overwrite the directory that a rebuild reads.
+    Promise.all([
+      ...recordStorage
+        .listCorruptIds(MEDIA_COLLECTION)
+        .map(mediaId => runInBackground(rebuildMedia(mediaId))),
+      runInBackground(recoverInterruptedCapture()),
+    ]).then(() => isWatching && runInBackground(recoverCaptures()));
     scheduleFreeing();
 
     return () => {
