@@ -3,11 +3,13 @@ import {createId} from 'services/createId';
 import {AppError} from 'services/errors';
 import {getDocumentsDirectory} from 'services/pdfFiles/revisionPaths';
 import {selectUser} from 'store/account/selectors';
+import {listDependentDrafts} from 'store/drafts/listDependentDrafts';
 import {getDocumentName} from 'store/imports/thunks';
 import {getCollectionName, RECORD_KINDS} from 'store/records/collections';
 import {isProjectDocument} from 'store/records/pendingRecords';
 import {documentUnloaded} from 'store/records/reducer';
 import {selectContent} from 'store/records/selectors';
+import {replyDraftChanged} from 'store/review/slice';
 import {
   BACKUPS_COLLECTION,
   DOCUMENTS_COLLECTION,
@@ -105,6 +107,7 @@ const deleteDocuments =
   ) => {
     const userId = selectUser(getState()).id;
     const isDeleted = await documentWriteQueue.runTask(async () => {
+      const draftMarkupIds = await dispatch(listDependentDrafts(documentIds));
       if (!canDelete(getState())) {
         return false;
       }
@@ -119,6 +122,9 @@ const deleteDocuments =
         ),
       );
       dispatch(documentsRemoved(documentIds));
+      draftMarkupIds.forEach(markupId =>
+        dispatch(replyDraftChanged({markupId, text: ''})),
+      );
       documentIds
         .filter(id => selectContent(getState(), id))
         .forEach(documentId => dispatch(documentUnloaded({documentId})));
