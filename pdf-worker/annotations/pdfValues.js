@@ -6,7 +6,7 @@ import {
   PDFRawStream,
   PDFString,
 } from 'pdf-lib';
-import {getEntry, getText} from '../pdfLib/readObjects';
+import {decodeText, getEntry, getText} from '../pdfLib/readObjects';
 
 const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
 
@@ -18,9 +18,11 @@ export function getStream(dictionary, key) {
   return value instanceof PDFRawStream ? value : undefined;
 }
 
+const normalizeLineBreaks = text => text.replace(/\r\n?/g, '\n');
+
 /** Returns the string with its line breaks as \n, or '' when it is missing. */
 export function getPlainText(dictionary, key) {
-  return (getText(dictionary, key) ?? '').replace(/\r\n?/g, '\n');
+  return normalizeLineBreaks(getText(dictionary, key) ?? '');
 }
 
 /** Returns epoch milliseconds. */
@@ -43,6 +45,14 @@ export function createText(text) {
   return PRINTABLE_ASCII.test(text)
     ? PDFString.of(text.replace(/[\\()]/g, '\\$&'))
     : PDFHexString.fromText(text);
+}
+
+/** True when `storedText` is what reading `createText(text)` gives: reading drops NULs, truncates and may change line breaks. */
+export function isStoredFormOf(storedText, text) {
+  return (
+    normalizeLineBreaks(storedText) ===
+    normalizeLineBreaks(decodeText(createText(text)))
+  );
 }
 
 export function createDate(epochMilliseconds) {

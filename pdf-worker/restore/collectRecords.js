@@ -10,6 +10,7 @@ import {
   readColumnEntries,
   readColumnValues,
 } from '../annotations/columnValues';
+import {isStoredFormOf} from '../annotations/pdfValues';
 import {readPrivateData} from '../annotations/privateData';
 import {
   readAuthorship,
@@ -97,7 +98,8 @@ function collectCustomValues(result, {root}, targetId, isOwnRoot) {
     const field = CUSTOM_FIELD_PREFIX + id;
     const value = storedValues[id] ?? '';
     const ownChange = ownChanges.find(
-      change => change.field === field && String(change.value) === value,
+      change =>
+        change.field === field && isStoredFormOf(value, String(change.value)),
     );
     if (ownChange || (isOwnRoot && value)) {
       const change = ownChange ?? createExternalRecord(root, {field, value});
@@ -154,7 +156,7 @@ function isColumnChangeCurrent({targetId, value}, columnEntries) {
   const entry = columnEntries.find(({id}) => id === targetId);
   return (
     value.isDeleted ||
-    (entry && readColumnDefinition(entry).name === value.name)
+    (entry && isStoredFormOf(readColumnDefinition(entry).name, value.name))
   );
 }
 
