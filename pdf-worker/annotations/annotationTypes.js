@@ -1,5 +1,6 @@
 import {PDFName} from 'pdf-lib';
 import {
+  decodeText,
   getDictionary,
   getElements,
   getEntry,
@@ -36,8 +37,7 @@ const TYPES_BY_SUBTYPE = {
 
 function hasArrowhead(dictionary) {
   return getElements(getEntry(dictionary, 'LE')).some(
-    ending =>
-      ending instanceof PDFName && ending.decodeText().includes('Arrow'),
+    ending => ending instanceof PDFName && decodeText(ending).includes('Arrow'),
   );
 }
 

@@ -80,25 +80,29 @@ export function getBounds(dictionary, key) {
   return decodeBounds(getEntry(dictionary, key));
 }
 
-/** Decodes a string or a name. pdf-lib does not know the UTF-8 strings of PDF 2.0. */
+/** pdf-lib does not know the UTF-8 strings of PDF 2.0. */
+function decodeStringBytes(bytes) {
+  if (UTF8_BYTE_ORDER_MARK.every((byte, index) => bytes[index] === byte)) {
+    return new TextDecoder().decode(bytes);
+  }
+  return hasUtf16BOM(bytes) ? utf16Decode(bytes) : pdfDocEncodingDecode(bytes);
+}
+
+/** Decodes the first MAX_TEXT_BYTES of a string or a name. */
 export function decodeText(object) {
   if (object instanceof PDFName) {
-    return object.decodeText();
+    return String.fromCharCode(...object.asBytes().subarray(0, MAX_TEXT_BYTES));
   }
   if (!(object instanceof PDFString || object instanceof PDFHexString)) {
     return undefined;
   }
-  const bytes = object.asBytes().subarray(0, MAX_TEXT_BYTES);
-  const isUtf8 = UTF8_BYTE_ORDER_MARK.every(
-    (byte, index) => bytes[index] === byte,
+  const bytes = object.asBytes();
+  const text = decodeStringBytes(bytes.subarray(0, MAX_TEXT_BYTES)).replaceAll(
+    '\0',
+    '',
   );
-  const decodeLegacyText = hasUtf16BOM(bytes)
-    ? utf16Decode
-    : pdfDocEncodingDecode;
-  const text = isUtf8
-    ? new TextDecoder().decode(bytes)
-    : decodeLegacyText(bytes);
-  return text.replaceAll('\0', '');
+  // A character that spans the limit decodes as U+FFFD.
+  return bytes.length > MAX_TEXT_BYTES ? text.replace(/\uFFFD$/, '') : text;
 }
 
 /** Returns a string or a name (without its slash). */
