@@ -2,23 +2,46 @@
 // takes less time than rebuilding a tree after an edit would, and keeps the z order.
 import {getMarkupBounds, isMarkupHit} from './markupTypes';
 
-const indexesByMarkups = new WeakMap();
+// The latest index of each page object.
+const indexesByPage = new WeakMap();
+
+const EMPTY_INDEX = {markups: [], boundsList: []};
+
+/** Reuses the bounds of the prefix and the suffix that `markups` shares with `previous.markups`. */
+function listBounds(markups, previous, context) {
+  const {markups: previousMarkups, boundsList} = previous;
+  let start = 0;
+  let end = markups.length;
+  let previousEnd = previousMarkups.length;
+  while (start < end && markups[start] === previousMarkups[start]) {
+    start++;
+  }
+  while (
+    start < end &&
+    start < previousEnd &&
+    markups[end - 1] === previousMarkups[previousEnd - 1]
+  ) {
+    end--;
+    previousEnd--;
+  }
+  const changedBounds = markups
+    .slice(start, end)
+    .map(markup => getMarkupBounds(markup, context));
+  return boundsList
+    .slice(0, start)
+    .concat(changedBounds, boundsList.slice(previousEnd));
+}
 
 function getIndex(markups, context) {
-  const cachedIndex = indexesByMarkups.get(markups);
-  if (
-    cachedIndex &&
-    cachedIndex.calibration === context.calibration &&
-    cachedIndex.pageRotation === context.page.rotation
-  ) {
-    return cachedIndex.boundsList;
+  const {page, calibration} = context;
+  const cachedIndex = indexesByPage.get(page) ?? EMPTY_INDEX;
+  const previous =
+    cachedIndex.calibration === calibration ? cachedIndex : EMPTY_INDEX;
+  if (previous.markups === markups) {
+    return previous.boundsList;
   }
-  const boundsList = markups.map(markup => getMarkupBounds(markup, context));
-  indexesByMarkups.set(markups, {
-    boundsList,
-    calibration: context.calibration,
-    pageRotation: context.page.rotation,
-  });
+  const boundsList = listBounds(markups, previous, context);
+  indexesByPage.set(page, {markups, boundsList, calibration});
   return boundsList;
 }
 

@@ -1,4 +1,9 @@
-import {drawMarkup, LETTER_PAGE} from '../../test/markupFixtures';
+import fc from 'fast-check';
+import {
+  drawMarkup,
+  LETTER_PAGE,
+  PROPERTY_OPTIONS,
+} from '../../test/markupFixtures';
 import {findMarkupAt, findMarkupsInBounds} from './spatialIndex';
 import {BUILT_IN_TOOLS} from './tools';
 
@@ -25,4 +30,23 @@ test('returns the markups that intersect a region, back to front', () => {
     line,
     cloud,
   ]);
+});
+
+test('finds each markup at its own position after any edit of the list', () => {
+  const lines = [100, 200, 300, 400, 500].map(x =>
+    drawMarkup(BUILT_IN_TOOLS.line, [x, 100, x, 200]),
+  );
+  const findAt = (list, {geometry: [x]}) =>
+    findMarkupsInBounds(list, [x, 150, x, 150], context);
+
+  fc.assert(
+    fc.property(fc.array(fc.shuffledSubarray(lines)), lists => {
+      for (const list of lists) {
+        expect(list.map(markup => findAt(list, markup))).toEqual(
+          list.map(markup => [markup]),
+        );
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
 });

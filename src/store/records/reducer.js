@@ -1,5 +1,7 @@
 import {createAction} from '@reduxjs/toolkit';
 import {RECORD_KINDS} from './collections';
+import {updateMarkupsByPage} from './markupsByPage';
+import {RecordMap} from './RecordMap';
 
 export const documentLoaded = createAction('records/documentLoaded');
 export const documentRetained = createAction('records/documentRetained');
@@ -19,11 +21,15 @@ function putRecords(content, recordsByKind) {
   const nextContent = {...content};
   for (const kind of RECORD_KINDS) {
     if (recordsByKind[kind]?.length > 0) {
-      nextContent[kind] = new Map(content[kind]);
-      for (const record of recordsByKind[kind]) {
-        nextContent[kind].set(record.id, record);
-      }
+      nextContent[kind] = content[kind].withRecords(recordsByKind[kind]);
     }
+  }
+  if (nextContent.markups !== content.markups) {
+    nextContent.markupsByPage = updateMarkupsByPage(
+      content,
+      nextContent.markups,
+      recordsByKind.markups,
+    );
   }
   for (const markup of recordsByKind.markups ?? []) {
     nextContent.lastPunchNumber = Math.max(
@@ -37,7 +43,8 @@ function putRecords(content, recordsByKind) {
 
 function createContent({structure, recordsByKind, lastPunchNumber}) {
   const emptyContent = {
-    ...Object.fromEntries(RECORD_KINDS.map(kind => [kind, new Map()])),
+    ...Object.fromEntries(RECORD_KINDS.map(kind => [kind, new RecordMap()])),
+    markupsByPage: new Map(),
     structure,
     lastPunchNumber,
     topZIndex: 0,
@@ -80,8 +87,8 @@ const CONTENT_REDUCERS = {
 };
 
 /**
- * Holds the content of each loaded document, by document id. It copies Maps and
- * does not use Immer, whose cost per edit grows with the number of markups.
+ * Holds the content of each loaded document, by document id. It does not
+ * use Immer, whose cost per edit grows with the number of markups.
  */
 export default function recordsReducer(state = {}, {type, payload}) {
   if (type === documentLoaded.type) {

@@ -7,7 +7,7 @@ import {recordsSaved, saveFailed} from './reducer';
 import {
   selectContent,
   selectForeignAnnotations,
-  selectMarkups,
+  selectMarkupCount,
   selectSaveState,
 } from './selectors';
 
@@ -18,7 +18,7 @@ export function summarizeContent(state, documentId) {
   const isShared = isProjectDocument(selectDocument(state, documentId));
   return {
     markupCount:
-      selectMarkups(state, documentId).length +
+      selectMarkupCount(state, documentId) +
       selectForeignAnnotations(state, documentId).length,
     lastPunchNumber: content.lastPunchNumber,
     pendingCount: isShared ? listEntries(content, isPending).length : 0,

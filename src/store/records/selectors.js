@@ -2,9 +2,10 @@ import {createSelector} from '@reduxjs/toolkit';
 import {createMapById, groupBy} from 'services/collections';
 import {getFieldKey} from './collections';
 import {isPending} from './pendingRecords';
+import {RecordMap} from './RecordMap';
 
 const EMPTY_LIST = [];
-const EMPTY_MAP = new Map();
+const EMPTY_MAP = new RecordMap();
 
 export const selectContent = (state, documentId) => state.records[documentId];
 
@@ -39,13 +40,23 @@ export const selectMarkups = createSelector(
 );
 
 /** One page's markups, back to front. */
-export const selectPageMarkups = createSelector(
-  [selectMarkups, (state, documentId, pageId) => pageId],
-  (markups, pageId) =>
-    markups
-      .filter(markup => markup.pageId === pageId)
-      .sort((a, b) => a.zIndex - b.zIndex || (a.id < b.id ? -1 : 1)),
-);
+export function selectPageMarkups(state, documentId, pageId) {
+  if (!selectPagesById(state, documentId).has(pageId)) {
+    return EMPTY_LIST;
+  }
+  return (
+    selectContent(state, documentId).markupsByPage.get(pageId) ?? EMPTY_LIST
+  );
+}
+
+/** The length of `selectMarkups`, without a pass over the markups. */
+export function selectMarkupCount(state, documentId) {
+  const {markupsByPage} = selectContent(state, documentId);
+  return selectPages(state, documentId).reduce(
+    (count, page) => count + (markupsByPage.get(page.id)?.length ?? 0),
+    0,
+  );
+}
 
 /** Returns a Keelmark markup or another program's annotation. */
 export function selectMarkup(state, documentId, markupId) {
@@ -71,7 +82,7 @@ export const selectLatestChanges = createSelector(
   createRecordsSelector('changes'),
   changesById => {
     const latestChanges = new Map();
-    changesById.forEach(change => {
+    for (const change of changesById.values()) {
       const key = getFieldKey(change.targetId, change.field);
       const latestChange = latestChanges.get(key);
       if (
@@ -80,7 +91,7 @@ export const selectLatestChanges = createSelector(
       ) {
         latestChanges.set(key, change);
       }
-    });
+    }
     return latestChanges;
   },
 );
