@@ -72,20 +72,21 @@ export function joinPaths(paths) {
 
 /** Returns SVG path data, rounded to 0.01. */
 export function formatPath({commands, coordinates}) {
-  let data = '';
+  // `+=` would make a rope in V8, which the markup layer would traverse on every join.
+  const parts = [];
   let index = 0;
   for (let commandIndex = 0; commandIndex < commands.length; commandIndex++) {
     let prefix = commands[commandIndex];
     const endIndex = index + COORDINATE_COUNTS[prefix];
     if (prefix === 'Z') {
-      data += prefix;
+      parts.push(prefix);
     }
     for (; index < endIndex; index++) {
-      data += prefix + Math.round(coordinates[index] * 100) / 100;
+      parts.push(prefix, Math.round(coordinates[index] * 100) / 100);
       prefix = ' ';
     }
   }
-  return data;
+  return parts.join('');
 }
 
 function convertSegment([command, ...values], x, y) {

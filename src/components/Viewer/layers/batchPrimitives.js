@@ -78,10 +78,17 @@ function mergePaths(paths, zoom, maxStyleCount) {
   ];
 }
 
+function groupByKind(primitives) {
+  const groups = {path: [], image: [], text: []};
+  for (const primitive of primitives) {
+    groups[primitive.kind].push(primitive);
+  }
+  return groups;
+}
+
 /** Returns primitives that draw `primitives` at `zoom` with at most MAX_ELEMENT_COUNT elements. */
 export function batchPrimitives(primitives, zoom) {
-  const paths = primitives.filter(({kind}) => kind === 'path');
-  const images = primitives.filter(({kind}) => kind === 'image');
+  const {path: paths, image: images, text: texts} = groupByKind(primitives);
   const countImageElements = list => list.length * ELEMENTS_PER_IMAGE;
   const exactCount =
     primitives.length - images.length + countImageElements(images);
@@ -91,7 +98,6 @@ export function batchPrimitives(primitives, zoom) {
   const getPlaceholder = primitive =>
     getCached(placeholderCache, primitive, createPlaceholder);
 
-  const texts = primitives.filter(({kind}) => kind === 'text');
   const shownImages = images.slice(-MAX_IMAGE_COUNT);
   const mergedPaths = mergePaths(paths, zoom, MAX_STYLE_COUNT);
   const textBudget =

@@ -33,8 +33,11 @@ export function buildMarkupLayer({
     getScreenMatrix({page: context.page, transform}),
   );
   const region = transformBounds(screenToUser, screenBounds);
-  const primitives = findMarkupsInBounds(markups, region, context)
-    .filter(markup => !hiddenIds.has(markup.id))
-    .flatMap(markup => getPrimitives(markup, context));
+  const primitives = [];
+  for (const markup of findMarkupsInBounds(markups, region, context)) {
+    if (!hiddenIds.has(markup.id)) {
+      primitives.push(...getPrimitives(markup, context));
+    }
+  }
   return batchPrimitives(primitives, transform.scale);
 }
