@@ -41,12 +41,12 @@ function describePackage({directory, manifest}) {
   };
 }
 
-/** `component` is an entry of embeddedComponents.json: it has a `path` or a `credit`. */
+/** `component` is not an npm package. It has a `path`, or a `credit` and an optional `url`. */
 function describeComponent(component, rootDirectory) {
-  const {name, license, credit} = component;
+  const {name, license, credit, url = ''} = component;
   const text = component.path
     ? readText(path.join(rootDirectory, component.path))
-    : getStandardText(license, credit);
+    : getStandardText(license, `${credit}\n\n${url}`);
   return {name, version: '', license, text};
 }
 

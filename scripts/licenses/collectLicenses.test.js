@@ -2,12 +2,13 @@ const path = require('node:path');
 const {dependencies} = require('../../package.json');
 const {collectLicenses} = require('./collectLicenses');
 const embeddedComponents = require('./embeddedComponents.json');
+const nativeLibraries = require('./nativeLibraries.json');
 const {splitIntoParagraphs} = require('./splitIntoParagraphs');
 
-const {entries, texts} = collectLicenses(
-  path.join(__dirname, '../..'),
-  embeddedComponents,
-);
+const {entries, texts} = collectLicenses(path.join(__dirname, '../..'), [
+  ...embeddedComponents,
+  ...nativeLibraries,
+]);
 const names = entries.map(entry => entry.name);
 
 const getText = name =>
@@ -43,6 +44,10 @@ test.each([
 
 test('a package without a licence file gets the standard text of its declared licence', () => {
   expect(getText('firebase')).toContain('Version 2.0, January 2004');
+});
+
+test('the text of a native library has its project address', () => {
+  expect(getText('OkHttp')).toContain('https://github.com/square/okhttp');
 });
 
 test('joins hard-wrapped lines, and starts a paragraph at a numbered clause', () => {
