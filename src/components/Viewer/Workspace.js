@@ -26,14 +26,18 @@ export default function Workspace({documentId, rail, canMarkup}) {
   return (
     <View onLayout={handleLayout} style={styles.workspace}>
       {size && visibleSize && (
-        <PageSheet
-          key={`${page.id} ${page.contentId} ${page.rotation}`}
-          documentId={documentId}
-          page={page}
-          size={size}
-          visibleSize={visibleSize}
-          onTouch={rail.closeFlyout}
-        />
+        <View style={styles.sheetFrame}>
+          <View style={[styles.sheet, {width: size.width}]}>
+            <PageSheet
+              key={`${page.id} ${page.contentId} ${page.rotation}`}
+              documentId={documentId}
+              page={page}
+              size={size}
+              visibleSize={visibleSize}
+              onTouch={rail.closeFlyout}
+            />
+          </View>
+        </View>
       )}
       <PanelHost
         documentId={documentId}
@@ -55,4 +59,9 @@ export default function Workspace({documentId, rail, canMarkup}) {
   );
 }
 
-const styles = StyleSheet.create({workspace: {flex: 1}});
+const styles = StyleSheet.create({
+  workspace: {flex: 1},
+  sheetFrame: {position: 'absolute', inset: 0, overflow: 'hidden'},
+  // Anchored on the right, so that the tool rail does not displace it before the camera has the new size.
+  sheet: {position: 'absolute', top: 0, right: 0, bottom: 0},
+});

@@ -1,14 +1,10 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {getDisplaySize} from 'markup/pageSpace';
-import {
-  convertFromViewport,
-  convertToViewport,
-  isSameTransform,
-  snapToPixels,
-} from './viewTransform';
+import {planResize} from './resizedView';
+import {isSameTransform, snapToPixels} from './viewTransform';
 
 const DEFAULT_DURATION_MS = 260;
 
@@ -56,14 +52,21 @@ export function useCamera({page, size, visibleSize, getInitialTransform}) {
     return {current, isUserDriven, settleAt};
   }, [current, isUserDriven, pixelRatio, storeTransform]);
 
-  // Rotating the device keeps the same part of the page in the centre.
   const previousSizeRef = useRef(size);
-  useEffect(() => {
+  useLayoutEffect(() => {
     const previousSize = previousSizeRef.current;
     previousSizeRef.current = size;
     if (previousSize.width !== size.width) {
-      const viewport = convertToViewport(current.get(), pageSize, previousSize);
-      live.settleAt(convertFromViewport(viewport, pageSize, size), 0);
+      const {start, target} = planResize(
+        current.get(),
+        pageSize,
+        previousSize,
+        size,
+      );
+      live.settleAt(start, 0);
+      if (target) {
+        live.settleAt(target);
+      }
     }
   }, [size, pageSize, current, live]);
 
