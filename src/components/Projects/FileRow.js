@@ -50,7 +50,7 @@ function Thumbnail({path, width}) {
 function FileRow({projectId, file, canReleaseLocks}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const {isPhone, isLandscape} = useLayout();
+  const {isPhone, isPortrait, isLandscape} = useLayout();
   const document = useSelector(state => selectDocument(state, file.id));
   const progress = useSelector(state => selectTransferProgress(state, file.id));
   const {run, passwordDialog} = useDownloadAction(file.name);
@@ -58,6 +58,9 @@ function FileRow({projectId, file, canReleaseLocks}) {
   const [fileToRelease, setFileToRelease] = useState(null);
   const source = {projectId, fileId: file.id};
   const badge = <Badge {...getStatusBadge(getFileStatus(file, document))} />;
+  const checkoutButton = (
+    <CheckoutButton documentId={file.id} file={file} projectId={projectId} />
+  );
 
   async function openFile(password) {
     await dispatch(addProjectDocument({...source, password}));
@@ -105,18 +108,11 @@ function FileRow({projectId, file, canReleaseLocks}) {
                 size: formatFileSize(file.sizeBytes),
               })}
             </Text>
-            {!isLandscape && <View style={styles.stackedBadge}>{badge}</View>}
+            {isPortrait && <View style={styles.stackedBadge}>{badge}</View>}
           </View>
           {isLandscape && <View style={styles.inlineBadge}>{badge}</View>}
         </Touchable>
-        <View style={!isPhone && styles.action}>
-          <CheckoutButton
-            documentId={file.id}
-            file={file}
-            projectId={projectId}
-            isCollapsed={isPhone}
-          />
-        </View>
+        {!isPhone && <View style={styles.action}>{checkoutButton}</View>}
         <View style={styles.menu}>
           {menuItems.length > 0 && (
             <Menu
@@ -126,6 +122,12 @@ function FileRow({projectId, file, canReleaseLocks}) {
           )}
         </View>
       </View>
+      {isPhone && (
+        <View style={styles.phoneFooter}>
+          <View style={styles.phoneBadge}>{badge}</View>
+          {checkoutButton}
+        </View>
+      )}
       {progress !== undefined && (
         <ProgressBar
           progress={progress}
@@ -180,5 +182,13 @@ const styles = StyleSheet.create({
   stackedBadge: {alignItems: 'flex-start', marginTop: spacing.xs},
   inlineBadge: {maxWidth: 220},
   action: {minWidth: 136},
+  phoneFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  phoneBadge: {flex: 1, alignItems: 'flex-start'},
   menu: {width: sizes.touchTarget},
 });
