@@ -118,6 +118,21 @@ test('a large sheet shows tiles while its PDF downloads, then changes over witho
   expect(await getSheetTransform(colleague.page)).toEqual(transform);
 });
 
+test('cancelling Leave returns to the members', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const colleague = await openDevice('Architect');
+  await shareProject({page, account}, colleague, await createPlans());
+  await colleague.page.getByRole('button', {name: 'Members'}).click();
+  await colleague.page.getByRole('button', {name: 'Leave'}).click();
+
+  await colleague.page.getByRole('button', {name: 'Cancel'}).click();
+
+  await expect(colleague.page.getByText('Architect (you)')).toBeVisible();
+});
+
 test('a new version of a protected file syncs once its password is entered', async ({
   page,
   account,

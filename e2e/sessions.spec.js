@@ -86,6 +86,36 @@ test('an attendee who loses markup keeps no tool options and no empty rail', asy
   await expect(guestPage.getByRole('button', {name: 'Back'})).toBeVisible();
 });
 
+test('a zoomed-in attendee keeps the view when the host turns markup off', async ({
+  page,
+  guestPage,
+}) => {
+  await pinchSheet(guestPage, [900, 700], 3);
+  const transform = await getSheetTransform(guestPage);
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+
+  await page.getByRole('switch', {name: 'Mark up'}).click();
+
+  await expect(guestPage.getByRole('toolbar', {name: /^Tool/})).toHaveCount(0);
+  await waitForSheet(guestPage);
+  expect(await getSheetTransform(guestPage)).toEqual(transform);
+});
+
+test('cancelling a removal returns to the attendee’s permissions', async ({
+  page,
+  guestPage,
+}) => {
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await page.getByRole('button', {name: 'Remove from session'}).click();
+
+  await page.getByRole('button', {name: 'Cancel'}).click();
+
+  await expect(page.getByRole('switch', {name: 'Mark up'})).toBeVisible();
+  await expect(guestPage.getByRole('button', {name: 'Select'})).toBeVisible();
+});
+
 test('the host removes an attendee after confirming', async ({
   page,
   guestPage,

@@ -63,6 +63,12 @@ test('projects', async ({page, account, openDevice, capture}) => {
   await page.getByRole('button', {name: 'Members'}).click();
   await capture('project-members');
   await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await colleague.page.getByRole('button', {name: 'Members'}).click();
+  await colleague.page.getByRole('button', {name: 'Leave'}).click();
+  await expect(
+    colleague.page.getByRole('dialog', {name: /^Leave/}),
+  ).toBeVisible();
+  await capture('project-leave', colleague.page);
   await chooseEntryAction(page, 'Site plan', 'Release lock');
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('project-release-lock');

@@ -74,6 +74,10 @@ test('sessions', async ({page, account, openDevice, capture}) => {
     guest.page.getByText('The host has turned off markups for you.'),
   ).toBeVisible();
   await capture('session-view-only', guest.page);
+  await page.getByRole('button', {name: 'Remove from session'}).click();
+  await expect(page.getByRole('dialog', {name: /^Remove/})).toBeVisible();
+  await capture('session-remove-attendee');
+  await page.getByRole('button', {name: 'Cancel'}).click();
   await page.getByRole('button', {name: 'Done'}).click();
   await page.getByRole('button', {name: 'Follow Architect'}).click();
   await waitForSheet(page);

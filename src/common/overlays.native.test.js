@@ -109,6 +109,21 @@ describe('a menu inside a dialog', () => {
   });
 });
 
+test('a dialog is invisible below its confirmation', () => {
+  render(
+    <Dialog title="Members" onClose={jest.fn()}>
+      <Dialog title="Leave?" onClose={jest.fn()} />
+    </Dialog>,
+    {wrapper: Root},
+  );
+
+  const [lowerLayer] = screen.getAllByTestId('modal-layer', {
+    includeHiddenElements: true,
+  });
+
+  expect(lowerLayer).toHaveStyle({opacity: 0});
+});
+
 test('a confirmation that fails stays open and shows the cause', async () => {
   const onClose = jest.fn();
   const onConfirm = () =>

@@ -102,7 +102,7 @@ export const projectsText = {
   leave: 'Leave',
   leaveTitle: name => `Leave “${name}”?`,
   leaveMessage:
-    'Its files are removed from this device. Unsent work is kept as conflict copies.',
+    'You lose access to the project, and its files are removed from this device. Unsent work is kept as a copy in Documents.',
   you: name => `${name} (you)`,
   unknownMember: 'Member',
   invalidEmail: 'Enter an email address like name@company.com.',

@@ -67,6 +67,7 @@ export default function Dialog({
 
   return (
     <ModalLayer
+      isDialog
       isVisible={isVisible}
       label={title}
       onClose={requestClose}

@@ -10,13 +10,19 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 export default function NativeLayer({
   isVisible,
   label,
+  isDialog,
   onClose,
   onClosed,
   children,
 }) {
   const [nestedLayers, setNestedLayers] = useState(() => new Map());
-  const layers = [{id: 'base', onClose, children}, ...nestedLayers.values()];
+  const layers = [
+    {id: 'base', isDialog, onClose, children},
+    ...nestedLayers.values(),
+  ];
   const topLayer = layers.at(-1);
+  // A lower dialog would protrude around the upper one, and double the backdrop.
+  const hiddenLayers = layers.filter(layer => layer.isDialog).slice(0, -1);
 
   return (
     <Modal
@@ -33,11 +39,16 @@ export default function NativeLayer({
           {layers.map(layer => (
             <View
               key={layer.id}
+              testID="modal-layer"
               collapsable={false}
               role={layer.label ? 'dialog' : undefined}
               aria-label={layer.label}
               aria-hidden={layer !== topLayer}
-              style={[styles.layer, layer !== topLayer && styles.covered]}>
+              style={[
+                styles.layer,
+                layer !== topLayer && styles.covered,
+                hiddenLayers.includes(layer) && styles.hidden,
+              ]}>
               {layer.children}
             </View>
           ))}
@@ -52,4 +63,5 @@ const styles = StyleSheet.create({
   root: {flex: 1},
   layer: {position: 'absolute', inset: 0},
   covered: {pointerEvents: 'none'},
+  hidden: {opacity: 0},
 });

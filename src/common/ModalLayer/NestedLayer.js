@@ -9,15 +9,15 @@ export const NestedLayerContext = createContext(null);
  * root, and update one commit after this component: a text field among them must hold its own value,
  * as FormField does, or its caret jumps.
  */
-export default function NestedLayer({label, onClose, children}) {
+export default function NestedLayer({label, isDialog, onClose, children}) {
   const id = useId();
   const setLayers = useContext(NestedLayerContext);
 
   useLayoutEffect(() => {
     setLayers(layers =>
-      new Map(layers).set(id, {id, label, onClose, children}),
+      new Map(layers).set(id, {id, label, isDialog, onClose, children}),
     );
-  }, [setLayers, id, label, onClose, children]);
+  }, [setLayers, id, label, isDialog, onClose, children]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

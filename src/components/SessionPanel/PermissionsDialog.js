@@ -29,6 +29,11 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
     }
   }
 
+  async function confirmRemoval() {
+    await dispatch(removeAttendee(sessionId, attendee.userId));
+    onClose();
+  }
+
   return (
     <Dialog
       title={sessionsText.permissionsOf(attendee.displayName)}
@@ -54,8 +59,8 @@ export default function PermissionsDialog({sessionId, attendee, onClose}) {
           confirmLabel={sessionsText.remove}
           isDestructive
           errorMessages={sessionErrors}
-          onConfirm={() => dispatch(removeAttendee(sessionId, attendee.userId))}
-          onClose={onClose}
+          onConfirm={confirmRemoval}
+          onClose={() => setIsRemoving(false)}
         />
       )}
     </Dialog>

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
 import Badge from 'common/Badge';
 import Button from 'common/Button';
+import ConfirmDialog from 'common/ConfirmDialog';
 import Dialog from 'common/Dialog';
 import ErrorBanner from 'common/ErrorBanner';
 import FormField from 'common/FormField';
@@ -111,8 +112,14 @@ function MemberRow({project, memberId, onLeave}) {
 }
 
 export default function MembersDialog({project, onClose}) {
+  const dispatch = useDispatch();
   const userId = useSelector(state => selectUser(state)?.id);
   const [isLeaving, setIsLeaving] = useState(false);
+
+  async function leaveProject() {
+    await dispatch(removeMember(project.id, userId));
+    onClose();
+  }
 
   return (
     <Dialog
@@ -131,13 +138,14 @@ export default function MembersDialog({project, onClose}) {
         ))}
       </View>
       {isLeaving && (
-        <ProjectConfirmDialog
+        <ConfirmDialog
           title={projectsText.leaveTitle(project.name)}
           message={projectsText.leaveMessage}
           confirmLabel={projectsText.leave}
           isDestructive
-          createThunk={() => removeMember(project.id, userId)}
-          onClose={onClose}
+          errorMessages={projectErrors}
+          onConfirm={leaveProject}
+          onClose={() => setIsLeaving(false)}
         />
       )}
     </Dialog>
