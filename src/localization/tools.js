@@ -34,7 +34,7 @@ export const toolsText = {
   basicTools: 'Comments and shapes',
   searchTools: 'Search tools',
   editTool: 'Edit tool',
-  position: (number, count) => `${number} of ${count}`,
+  position: (number, count) => `Position ${number} of ${count}`,
   toolDuplicated: label => `Duplicated “${label}”`,
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',

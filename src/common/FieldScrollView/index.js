@@ -3,7 +3,7 @@ import {Keyboard, ScrollView, TextInput} from 'react-native';
 import {spacing} from 'theme';
 
 /** A ScrollView that brings its focused field back into view once the keyboard has shortened it. */
-export default function FieldScrollView({ref, ...scrollProps}) {
+export default function FieldScrollView({ref, onLayout, ...scrollProps}) {
   const scrollRef = useRef(null);
   const viewportRef = useRef({offset: 0, height: 0});
   useImperativeHandle(ref, () => scrollRef.current);
@@ -31,8 +31,9 @@ export default function FieldScrollView({ref, ...scrollProps}) {
   }
 
   // Android reports the keyboard before the layout that makes room for it, and iOS after.
-  function handleLayout({nativeEvent}) {
-    viewportRef.current.height = nativeEvent.layout.height;
+  function handleLayout(event) {
+    onLayout?.(event);
+    viewportRef.current.height = event.nativeEvent.layout.height;
     if (Keyboard.isVisible()) {
       revealFocusedField();
     }

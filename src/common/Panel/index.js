@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import X from 'lucide-react-native/icons/x';
 import FieldScrollView from 'common/FieldScrollView';
@@ -24,6 +25,10 @@ export default function Panel({
   contentStyle,
   children,
 }) {
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - bodyHeight) > 0;
+
   return (
     <View role="region" aria-label={title} style={[styles.panel, style]}>
       <View style={[styles.titleBar, hasLargeTitle && styles.largeTitleBar]}>
@@ -55,13 +60,20 @@ export default function Panel({
       </View>
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
-        <FieldScrollView contentContainerStyle={[styles.content, contentStyle]}>
+        <FieldScrollView
+          onLayout={({nativeEvent}) => setBodyHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(width, height) => setContentHeight(height)}
+          contentContainerStyle={[styles.content, contentStyle]}>
           {children}
         </FieldScrollView>
       ) : (
         <View style={[styles.fixedBody, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -93,5 +105,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.transparent,
   },
+  // The line shows that the body continues below it.
+  dividedFooter: {borderColor: colors.border},
 });

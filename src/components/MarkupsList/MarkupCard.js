@@ -20,6 +20,10 @@ const COLUMN_IDS_WITH_OWN_SLOT = [
 /** A page label or a custom value means nothing without its column's name. */
 function formatDetail(column, row) {
   const text = column.getText(row);
+  if (column.id === 'date') {
+    // No-break spaces keep the time on the line of its date.
+    return text.replaceAll(' ', '\u00A0');
+  }
   const needsLabel = column.id === 'page' || Boolean(column.definition);
   return text !== '' && needsLabel ? `${column.label} ${text}` : text;
 }

@@ -16,6 +16,9 @@ export default function OverlayButton({style, ...buttonProps}) {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
+    // Without an outline, the part that lies over the dark letterbox is invisible.
+    borderWidth: 1,
+    borderColor: colors.railContent,
     borderRadius: radii.round,
     backgroundColor: colors.backdrop,
   },
