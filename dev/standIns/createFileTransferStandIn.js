@@ -23,8 +23,9 @@ export function createFileTransferStandIn({
       if (responsePath) {
         await fileSystem.writeBase64(responsePath, '');
       }
+      // A typed array body occupies Chromium's page and browser processes, which file reads wait for. A Blob does not.
       const body = bodyPath
-        ? decodeBase64(await fileSystem.readBase64(bodyPath))
+        ? new Blob([decodeBase64(await fileSystem.readBase64(bodyPath))])
         : request.bodyText;
       const {status, bytes} = await fetchBytes(url, {
         method,
