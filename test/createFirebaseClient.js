@@ -12,7 +12,11 @@ import {
 } from '../dev/backend/ports';
 
 /** Signs a new account, or the given `user`, in to the emulators. Resolves `{user, firebase, close}`. */
-export async function createFirebaseClient({displayName, user} = {}) {
+export async function createFirebaseClient({
+  displayName,
+  user,
+  addresses = getEmulatorAddresses(getBackendPorts()),
+} = {}) {
   const account = user ?? (await createUniqueAccount(displayName));
   const firebase = connectEmulators(
     createFirebaseServices({
@@ -20,7 +24,7 @@ export async function createFirebaseClient({displayName, user} = {}) {
       persistence: inMemoryPersistence,
       appName: randomUUID(),
     }),
-    getEmulatorAddresses(getBackendPorts()),
+    addresses,
   );
   await signInWithEmailAndPassword(
     firebase.auth,
