@@ -117,11 +117,17 @@ test('viewer on a protected PDF that forbids markups', async ({
 
 test('viewer without its PDF worker', async ({page, account, capture}) => {
   await openInViewer(page, account, await createFloorPlan());
-  // Lockdown Mode removes WebAssembly from web views.
+  // Lockdown Mode removes WebAssembly from web views. An init script can reach the worker's iframe
+  // after its own scripts have run, so the removal is prepended to the iframe's HTML.
   await page.addInitScript(() => {
-    if (window !== window.top) {
-      delete window.WebAssembly;
-    }
+    Object.defineProperty(window.HTMLIFrameElement.prototype, 'srcdoc', {
+      set(html) {
+        this.setAttribute(
+          'srcdoc',
+          `<script>delete window.WebAssembly</script>${html}`,
+        );
+      },
+    });
   });
   await page.reload();
   await openDocument(page, 'Plans');

@@ -7,6 +7,31 @@ function collectErrors(page, errors) {
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
 }
 
+/** Playwright stops only CSS animations; Reanimated and Animated write inline styles on each frame. */
+function waitForAnimations(page) {
+  return page.evaluate(
+    ({quietPeriodMs, timeoutMs}) =>
+      new Promise(resolve => {
+        let quietTimer = setTimeout(finish, quietPeriodMs);
+        const observer = new window.MutationObserver(() => {
+          clearTimeout(quietTimer);
+          quietTimer = setTimeout(finish, quietPeriodMs);
+        });
+        function finish() {
+          observer.disconnect();
+          resolve();
+        }
+        observer.observe(document.body, {
+          subtree: true,
+          attributeFilter: ['style'],
+        });
+        // A loading skeleton animates without end.
+        setTimeout(finish, timeoutMs);
+      }),
+    {quietPeriodMs: 150, timeoutMs: 1000},
+  );
+}
+
 const test = playwright.test.extend({
   /** Any uncaught exception in a page fails the test. */
   pageErrors: [
@@ -38,12 +63,13 @@ const test = playwright.test.extend({
 
   /** `capture(name)` writes build/screenshots/NAME-SIZE.png. */
   capture: async ({page}, use, testInfo) => {
-    await use((name, targetPage = page) =>
-      targetPage.screenshot({
+    await use(async (name, targetPage = page) => {
+      await waitForAnimations(targetPage);
+      await targetPage.screenshot({
         path: `build/screenshots/${name}-${testInfo.project.name}.png`,
         animations: 'disabled',
-      }),
-    );
+      });
+    });
   },
 });
 
