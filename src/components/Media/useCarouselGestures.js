@@ -7,11 +7,10 @@ import {
 } from 'react-native-gesture-handler';
 import {clamp, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {getSwipeDirection, SWIPE_FRACTION} from './getSwipeDirection';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
-const SWIPE_FRACTION = 0.2;
-const FLING_SECONDS = 0.15;
 const DRAG_THRESHOLD = 12;
 const NO_ZOOM = {scale: 1, x: 0, y: 0};
 
@@ -69,13 +68,10 @@ export function useCarouselGestures({
     },
     onDeactivate: ({velocityX, canceled}) => {
       'worklet';
-      const offset = position.get() - index;
-      const travel = offset - (velocityX * FLING_SECONDS) / frame.width;
-      const isSwipe =
-        !canceled && offset !== 0 && Math.abs(travel) > SWIPE_FRACTION;
-      const nextIndex = isSwipe
-        ? clamp(index + Math.sign(travel), 0, count - 1)
-        : index;
+      const direction = canceled
+        ? 0
+        : getSwipeDirection(position.get() - index, -velocityX / frame.width);
+      const nextIndex = clamp(index + direction, 0, count - 1);
       position.set(withTiming(nextIndex));
       if (nextIndex !== index) {
         scheduleOnRN(onIndexChange, nextIndex);
