@@ -12,7 +12,7 @@ export async function createRulesEnvironment() {
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
     firestore: {
       host: HOST,
-      port: getBackendPorts().firestore,
+      port: getBackendPorts().firestoreProxy,
       rules: readFileSync(path.join(__dirname, '../firestore.rules'), 'utf8'),
     },
   });
