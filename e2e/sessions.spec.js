@@ -55,14 +55,18 @@ async function followHost(guestPage) {
 }
 
 // The 3 s of the specification is a row of the benchmark.
+async function openGuestPermissions(page) {
+  await openSessionTab(page, 'People');
+  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+}
+
 test('acceptance 10: the attendee’s tools disappear when the host turns markup off', async ({
   page,
   guestPage,
 }) => {
   const penTool = guestPage.getByRole('button', {name: 'Pen', exact: true});
   await expect(penTool).toBeVisible();
-  await openSessionTab(page, 'People');
-  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await openGuestPermissions(page);
 
   await page.getByRole('switch', {name: 'Mark up'}).click();
 
@@ -77,8 +81,7 @@ test('an attendee who loses markup keeps no tool options and no empty rail', asy
   guestPage,
 }) => {
   await chooseTool(guestPage, 'Pen');
-  await openSessionTab(page, 'People');
-  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await openGuestPermissions(page);
 
   await page.getByRole('switch', {name: 'Mark up'}).click();
 
@@ -92,8 +95,7 @@ test('a zoomed-in attendee keeps the view when the host turns markup off', async
 }) => {
   await pinchSheet(guestPage, [900, 700], 3);
   const transform = await getSheetTransform(guestPage);
-  await openSessionTab(page, 'People');
-  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await openGuestPermissions(page);
 
   await page.getByRole('switch', {name: 'Mark up'}).click();
 
@@ -106,8 +108,7 @@ test('cancelling a removal returns to the attendee’s permissions', async ({
   page,
   guestPage,
 }) => {
-  await openSessionTab(page, 'People');
-  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await openGuestPermissions(page);
   await page.getByRole('button', {name: 'Remove from session'}).click();
 
   await page.getByRole('button', {name: 'Cancel'}).click();
@@ -120,8 +121,7 @@ test('the host removes an attendee after confirming', async ({
   page,
   guestPage,
 }) => {
-  await openSessionTab(page, 'People');
-  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await openGuestPermissions(page);
   await page.getByRole('button', {name: 'Remove from session'}).click();
 
   await page
@@ -148,8 +148,7 @@ test('an attendee sees only the save, print and add actions that the host permit
   await openSessionTab(guestPage, 'Files');
   await expect(shareButton).toBeVisible();
   await expect(addButton).toBeHidden();
-  await openSessionTab(page, 'People');
-  await page.getByRole('button', {name: 'Permissions for Architect'}).click();
+  await openGuestPermissions(page);
 
   await page.getByRole('switch', {name: 'Add documents'}).click();
   await expect(addButton).toBeVisible();
